@@ -1,0 +1,5 @@
+export const METERS_PER_KILOMETER = 1000;
+export const METERS_PER_MILE = 1609.344;
+export const METERS_PER_FOOT = 0.3048;
+export const KPH_PER_MPS = 3.6;
+export const KPH_PER_MPH = METERS_PER_MILE / METERS_PER_KILOMETER;

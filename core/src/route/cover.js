@@ -1,0 +1,14 @@
+import { getBounds } from '../geometry/bounds.js';
+import { getCoordinateDistanceM } from '../geometry/distance.js';
+import { encodePolyline } from '../geometry/polyline.js';
+import { simplifyPoints } from '../geometry/simplify.js';
+
+// A cover is at most about 400 points across, so this error is under one point.
+const TOLERANCE_PER_DIAGONAL = 1 / 600;
+
+/** Encodes `points` with only the detail that a card's cover can show. */
+export function createCoverGeometry(points) {
+  const { south, west, north, east } = getBounds(points);
+  const toleranceM = getCoordinateDistanceM(south, west, north, east) * TOLERANCE_PER_DIAGONAL;
+  return encodePolyline(simplifyPoints(points, toleranceM));
+}

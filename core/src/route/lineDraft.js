@@ -1,0 +1,56 @@
+import { InputError } from '../errors.js';
+import { decodeLine, findSegmentIndex, sliceLine } from '../geometry/line.js';
+import { encodePolyline } from '../geometry/polyline.js';
+import { projectOntoLine, projectOntoSegment } from '../geometry/projection.js';
+import { assembleDraft } from './assembleDraft.js';
+
+export const UNMATCHED_SPEED_MPS = 14;
+// Two passes of one road differ by lane width and GPS noise.
+const SAME_ROAD_TOLERANCE_M = 20;
+
+/** Progress of the first pass of `line` after `startM` that is about as near to `point` as any. */
+function findFirstPassM(line, point, startM) {
+  const limitM = projectOntoLine(line, point, { startM }).distanceM + SAME_ROAD_TOLERANCE_M;
+  let nearest = null;
+  for (let index = findSegmentIndex(line, startM); index < line.points.length - 1; index++) {
+    const projection = projectOntoSegment(line, index, point);
+    if (nearest && projection.distanceM > limitM) break;
+    if (projection.distanceM < (nearest?.distanceM ?? limitM)) nearest = projection;
+  }
+  return Math.max(startM, nearest.progressM);
+}
+
+/** Ascending progress on `line` for each of `stops`. The first and last are the line's ends. */
+export function locateStopsOnLine(line, stops) {
+  const progressesM = [0];
+  for (const stop of stops.slice(1, -1)) {
+    progressesM.push(findFirstPassM(line, stop, progressesM.at(-1)));
+  }
+  return [...progressesM, line.lengthM];
+}
+
+/**
+ * Builds a draft from `plan.geometry` and `plan.stops` alone. Without road data it has no turn
+ * instructions, so its spans are unmatched. `plan.durationS` is optional.
+ */
+export function createDraftFromLine(plan) {
+  const line = decodeLine(plan.geometry);
+  if (!(line.lengthM > 0)) {
+    throw new InputError('invalidLegs', 'geometry must have at least 2 distinct points');
+  }
+  const speedMps = plan.durationS ? line.lengthM / plan.durationS : UNMATCHED_SPEED_MPS;
+  const progressesM = locateStopsOnLine(line, plan.stops);
+  const legs = progressesM.slice(1).map((endM, legIndex) => {
+    const startM = progressesM[legIndex];
+    const points = sliceLine(line, startM, endM);
+    const durationS = (endM - startM) / speedMps;
+    return {
+      geometry: encodePolyline(points),
+      curveDistanceM: 0,
+      isFixed: true,
+      maneuvers: [],
+      spans: [{ endIndex: points.length - 1, durationS, isUnmatched: true }],
+    };
+  });
+  return assembleDraft({ mode: 'balanced', ...plan, legs });
+}

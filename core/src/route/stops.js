@@ -1,0 +1,52 @@
+function getStopKind(index, stopCount) {
+  if (index === 0) return 'start';
+  return index === stopCount - 1 ? 'destination' : 'waypoint';
+}
+
+/** The point that the user chose for `stop`, which can lie beside the road. */
+export function getStopMarker(stop) {
+  return { lat: stop.markerLat ?? stop.lat, lon: stop.markerLon ?? stop.lon };
+}
+
+// An id derived from the marker stays the same in every version that contains the stop.
+function createStopId(stop, usedIds) {
+  const { lat, lon } = getStopMarker(stop);
+  const baseId = `stop_${Math.round(lat * 1e5)}_${Math.round(lon * 1e5)}`;
+  let id = baseId;
+  for (let suffix = 2; usedIds.has(id); suffix++) id = `${baseId}_${suffix}`;
+  return id;
+}
+
+/**
+ * Gives each of `stops` every stop field and a unique id. `locations[index]` is its position on
+ * the line, `{ lat, lon, pointIndex, progressM }`; stops that have no line yet take no `locations`.
+ */
+export function completeStops(stops, locations = []) {
+  const usedIds = new Set();
+  return stops.map((stop, index) => {
+    const id = stop.id && !usedIds.has(stop.id) ? stop.id : createStopId(stop, usedIds);
+    usedIds.add(id);
+    const kind = getStopKind(index, stops.length);
+    const marker = getStopMarker(stop);
+    return {
+      id,
+      order: index,
+      kind,
+      name: stop.name ?? '',
+      lat: stop.lat,
+      lon: stop.lon,
+      markerLat: marker.lat,
+      markerLon: marker.lon,
+      isShapingPoint: kind === 'waypoint' && Boolean(stop.isShapingPoint),
+      purpose: stop.purpose ?? null,
+      dwellS: stop.dwellS ?? 0,
+      notes: stop.notes ?? '',
+      ...locations[index],
+    };
+  });
+}
+
+/** The entries of `stops` that drivers see and hear: all but the shaping points. */
+export function getAnnouncedStops(stops) {
+  return stops.filter((stop) => !stop.isShapingPoint);
+}

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+export const DEFAULT_PAGE_SIZE = 30;
+export const MAX_PAGE_SIZE = 100;
+
+export const idSchema = z.guid();
+export const latSchema = z.number().min(-90).max(90);
+export const lonSchema = z.number().min(-180).max(180);
+export const pointSchema = z.object({ lat: latSchema, lon: lonSchema });
+export const geometrySchema = z.string().regex(/^[?-~]+$/, 'must be an encoded polyline');
+export const dateTimeSchema = z.iso
+  .datetime({ offset: true })
+  .regex(/^2[01]/, 'must be between the years 2000 and 2199');
+
+// PostgreSQL stores neither NUL nor an unpaired surrogate, and XML forbids these control characters.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]/gu;
+
+/** Schema of user-typed text: normalized, trimmed and `minLength` to `maxLength` characters long. */
+export function createTextSchema({ minLength = 0, maxLength }) {
+  return z
+    .string()
+    .overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, '').normalize('NFC').trim())
+    .min(minLength)
+    .max(maxLength);
+}
+
+/** Schema of a query-string parameter whose numeric value must satisfy `numberSchema`. */
+export function createQueryNumberSchema(numberSchema) {
+  return z.string().trim().min(1).transform(Number).pipe(numberSchema);
+}
+
+function isTimeZone(name) {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'must be an IANA time zone');
+
+export const pointQuerySchema = z.object({
+  lat: createQueryNumberSchema(latSchema),
+  lon: createQueryNumberSchema(lonSchema),
+});
+
+export const pageQuerySchema = z.object({
+  limit: createQueryNumberSchema(z.int().min(1).max(MAX_PAGE_SIZE)).default(DEFAULT_PAGE_SIZE),
+  cursor: z.string().max(500).optional(),
+});
+
+/** Schema of a list reply whose items satisfy `itemSchema`. */
+export function createPageSchema(itemSchema) {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export const errorReplySchema = z.object({
+  error: z.object({ code: z.string(), message: z.string(), details: z.looseObject({}).optional() }),
+});
