@@ -1,0 +1,55 @@
+import { Router } from 'express';
+import { createAccountRouter } from './routes/account.js';
+import { createApprovalsRouter } from './routes/approvals.js';
+import { createAuthRouter } from './routes/auth.js';
+import { createBillingRouter } from './routes/billing.js';
+import { createConditionsRouter } from './routes/conditions.js';
+import { createDescriptionsRouter } from './routes/descriptions.js';
+import { createDirectionsRouter } from './routes/directions.js';
+import { createDrivesRouter } from './routes/drives.js';
+import { createEventsRouter } from './routes/events.js';
+import { createExportsRouter } from './routes/exports.js';
+import { createImportsRouter } from './routes/imports.js';
+import { createInvitationRouter } from './routes/invitation.js';
+import { createLegalRouter } from './routes/legal.js';
+import { createPacksRouter } from './routes/packs.js';
+import { createPlacesRouter } from './routes/places.js';
+import { createPreviewsRouter } from './routes/previews.js';
+import { createRecordingsRouter } from './routes/recordings.js';
+import { createRemindersRouter } from './routes/reminders.js';
+import { createReportsRouter } from './routes/reports.js';
+import { createRoadsRouter } from './routes/roads.js';
+import { createRoutesRouter } from './routes/routes.js';
+import { createShareRouter } from './routes/share.js';
+import { createTilesRouter } from './routes/tiles.js';
+import { createVehiclesRouter } from './routes/vehicles.js';
+
+/** Mounts every resource. Each router declares its full paths. */
+export function createApiRouter(context) {
+  const router = Router();
+  router.use(createAccountRouter(context));
+  router.use(createApprovalsRouter(context));
+  router.use(createAuthRouter(context));
+  router.use(createBillingRouter(context));
+  router.use(createConditionsRouter(context));
+  router.use(createDescriptionsRouter(context));
+  router.use(createDirectionsRouter(context));
+  router.use(createDrivesRouter(context));
+  router.use(createEventsRouter(context));
+  router.use(createExportsRouter(context));
+  router.use(createImportsRouter(context));
+  router.use(createInvitationRouter(context));
+  router.use(createLegalRouter(context));
+  router.use(createPacksRouter(context));
+  router.use(createPlacesRouter(context));
+  router.use(createPreviewsRouter(context));
+  router.use(createRecordingsRouter(context));
+  router.use(createRemindersRouter(context));
+  router.use(createReportsRouter(context));
+  router.use(createRoadsRouter(context));
+  router.use(createRoutesRouter(context));
+  router.use(createShareRouter(context));
+  router.use(createTilesRouter(context));
+  router.use(createVehiclesRouter(context));
+  return router;
+}

@@ -1,0 +1,48 @@
+import { EventEmitter, once } from 'node:events';
+import { createServer } from 'node:http';
+import { createExpressApp } from './api/expressApp.js';
+import { createLogger } from './logger.js';
+import { startMaintenance } from './maintenance.js';
+import { startRealtimeServer } from './realtime/realtimeServer.js';
+import { openRoadData } from './roadData/roadData.js';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+/**
+ * Builds the HTTP and realtime server. Every router and service receives the same `context`.
+ * The caller owns `database` and closes it after `close()`.
+ */
+export async function createApp({ config, database, integrations }) {
+  const context = {
+    config,
+    database,
+    integrations,
+    logger: createLogger(config),
+    events: new EventEmitter(),
+    getNow: integrations.clock.getNow,
+  };
+  context.roadData = await openRoadData(context);
+  const httpServer = createServer(createExpressApp(context));
+  const realtimeServer = await startRealtimeServer(context, httpServer);
+  const stopMaintenance = startMaintenance(context);
+
+  /** Resolves to the bound port. */
+  async function startListening() {
+    httpServer.listen(config.port, config.host);
+    await once(httpServer, 'listening');
+    return httpServer.address().port;
+  }
+
+  /** Refuses new connections and lets requests in progress finish. */
+  async function closeApp() {
+    stopMaintenance();
+    const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    const httpClosed = new Promise((resolve) => httpServer.close(resolve));
+    await realtimeServer.close();
+    await httpClosed;
+    clearTimeout(timer);
+    await context.roadData.close();
+  }
+
+  return { context, listen: startListening, close: closeApp };
+}

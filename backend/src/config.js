@@ -1,0 +1,57 @@
+import { availableParallelism } from 'node:os';
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { StartupError } from './errors.js';
+import { toCamelCase } from './naming.js';
+
+const DEFAULT_WORKER_COUNT = Math.min(4, Math.max(1, availableParallelism() - 1));
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+
+const storageSettings = {
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATA_DIRECTORY: z
+    .string()
+    .default('.data')
+    .transform((directory) => resolve(directory)),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  WORKER_COUNT: z.coerce.number().int().min(1).default(DEFAULT_WORKER_COUNT),
+};
+
+const serverSettings = {
+  ...storageSettings,
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: httpUrlSchema,
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  CORS_ORIGINS: listSchema.default([]),
+  WEATHER_URL: httpUrlSchema.optional(),
+  RIDE_WITH_GPS_API_KEY: z.string().optional(),
+  RIDE_WITH_GPS_AUTH_TOKEN: z.string().optional(),
+};
+
+function parseSettings(settings, environment) {
+  const presentEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = z.object(settings).safeParse(Object.fromEntries(presentEntries), {
+    error: (issue) => (issue.input === undefined ? 'must be set' : undefined),
+  });
+  if (!result.success) {
+    const problems = result.error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`);
+    throw new StartupError(`Invalid settings. ${problems.join('; ')}`);
+  }
+  const entries = Object.entries(result.data).map(([name, value]) => [toCamelCase(name), value]);
+  return Object.fromEntries(entries);
+}
+
+/** Settings of the server, read from `environment`. `PUBLIC_URL` becomes `config.publicUrl`. */
+export function loadServerConfig(environment) {
+  return parseSettings(serverSettings, environment);
+}
+
+/** The subset of settings that migrations and importers need. */
+export function loadStorageConfig(environment) {
+  return parseSettings(storageSettings, environment);
+}

@@ -1,0 +1,96 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import { StartupError } from '../errors.js';
+import { toCamelCase } from '../naming.js';
+
+const POOL_SIZE = 12;
+const CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0[123]|53300)$/;
+const CONNECTION_ERROR_MESSAGE = /Connection terminated|trying to connect|is not queryable/;
+
+// Like psql, connect as the operating-system user when the URL names no role.
+pg.defaults.user ??= userInfo().username;
+
+/** Whether `error` means that PostgreSQL is unreachable, as opposed to a refused statement. */
+export function isConnectionError(error) {
+  return CONNECTION_ERROR_CODE.test(error.code) || CONNECTION_ERROR_MESSAGE.test(error.message);
+}
+
+function convertRows({ fields, rows }) {
+  const keys = fields.map((field) => toCamelCase(field.name));
+  return rows.map((values) => Object.fromEntries(keys.map((key, index) => [key, values[index]])));
+}
+
+function createPool(databaseUrl) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // A dropped connection rejects its pending query and the pool replaces it. Without these
+  // listeners the accompanying `error` event would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+function createDatabase(pool) {
+  const transactionStorage = new AsyncLocalStorage();
+
+  /** Runs one statement, inside the caller's transaction if there is one. Keys are camel case. */
+  async function queryRows(text, values) {
+    const connection = transactionStorage.getStore()?.client ?? pool;
+    return convertRows(await connection.query({ text, values, rowMode: 'array' }));
+  }
+
+  async function queryRow(text, values) {
+    const [row = null] = await queryRows(text, values);
+    return row;
+  }
+
+  /** Runs every query of `action` in one transaction. A nested call joins the outer one. */
+  async function runTransaction(action) {
+    if (transactionStorage.getStore()?.client) return action();
+    const client = await pool.connect();
+    const transaction = { client, commitCallbacks: [] };
+    let result;
+    try {
+      await client.query('BEGIN');
+      result = await transactionStorage.run(transaction, action);
+      await client.query('COMMIT');
+    } catch (error) {
+      // ROLLBACK fails only on a lost connection, which has already ended the transaction.
+      await client.query('ROLLBACK').catch(() => {});
+      throw error;
+    } finally {
+      transaction.client = null;
+      client.release();
+    }
+    for (const callback of transaction.commitCallbacks) callback();
+    return result;
+  }
+
+  /** Calls `callback` once the caller's transaction has committed, or now if there is none. */
+  function runAfterCommit(callback) {
+    const transaction = transactionStorage.getStore();
+    if (transaction?.client) transaction.commitCallbacks.push(callback);
+    else callback();
+  }
+
+  return { pool, queryRows, queryRow, runTransaction, runAfterCommit, close: () => pool.end() };
+}
+
+/** Opens a connection pool on `databaseUrl` and confirms that the database answers. */
+export async function connectDatabase(databaseUrl) {
+  const pool = createPool(databaseUrl);
+  try {
+    await pool.query('SELECT 1');
+  } catch (error) {
+    await pool.end();
+    const address = databaseUrl.replace(/\/\/.*@/, '//').replace(/\?.*/, '');
+    const message = `Cannot connect to PostgreSQL at DATABASE_URL (${address}): ${error.message || error.code}`;
+    throw new StartupError(message, { cause: error });
+  }
+  return createDatabase(pool);
+}

@@ -1,0 +1,129 @@
+import { InputError } from '@cavalcade/core/errors';
+import { decodePolyline } from '@cavalcade/core/geometry/polyline';
+import { assembleDraft } from '@cavalcade/core/route/assembleDraft';
+import { createCoverGeometry } from '@cavalcade/core/route/cover';
+import { createDraftFromLine } from '@cavalcade/core/route/lineDraft';
+import { getRouteOptions } from '@cavalcade/core/route/options';
+import { getAnnouncedStops } from '@cavalcade/core/route/stops';
+import { routeSummarySchema } from '@cavalcade/core/schemas/route';
+import {
+  deleteRouteRow,
+  incrementRouteVersion,
+  insertRoute,
+  insertRouteVersion,
+  markRouteDeleted,
+  selectOwnedRoute,
+  selectRouteSummaries,
+  selectRouteVersion,
+} from '../db/routes.js';
+import { createNotFoundError, HttpError } from '../errors.js';
+import { attachCoverage } from './coverage.js';
+import { publishEvent } from './domainEvents.js';
+import { createPage, decodeCursor } from './pagination.js';
+import { isAttendingRoute, listRouteDrives } from './routeDrives.js';
+
+const MAX_ROUTE_DISTANCE_M = 40_000_000;
+const MAX_ROUTE_DURATION_S = 365 * 24 * 3600;
+const sortKeySchema = routeSummarySchema.pick({ updatedAt: true, id: true });
+
+function buildDraft(input) {
+  if (input.legs) return assembleDraft(input);
+  if (input.geometry) return createDraftFromLine(input);
+  throw new HttpError(400, 'invalidRequest', 'Either legs or geometry is required');
+}
+
+/** Totals are derived from the legs, never taken from the client. */
+function buildVersionContent(input) {
+  const draft = buildDraft(input);
+  if (draft.distanceM > MAX_ROUTE_DISTANCE_M || draft.durationS > MAX_ROUTE_DURATION_S) {
+    const message = `A route is limited to ${MAX_ROUTE_DISTANCE_M} m and ${MAX_ROUTE_DURATION_S} s, received ${draft.distanceM} m and ${draft.durationS} s`;
+    throw new InputError('routeTooLong', message);
+  }
+  return {
+    ...draft,
+    title: input.title,
+    options: getRouteOptions(draft),
+    stopCount: getAnnouncedStops(draft.stops).length,
+    coverGeometry: createCoverGeometry(decodePolyline(draft.geometry)),
+  };
+}
+
+function isDriveActive(drive) {
+  return drive.status === 'planned' || drive.status === 'live';
+}
+
+/** `{ id, version }` of the route, or a 404 unless `userId` owns it. */
+export async function requireOwnedRoute(context, userId, routeId) {
+  const route = await selectOwnedRoute(context.database, routeId, userId);
+  if (!route) throw createNotFoundError('The route');
+  return route;
+}
+
+/** A whole route without its owner's id; the latest unless `version` is given. Checks no access. */
+export async function loadRoute(context, routeId, version) {
+  const row = await selectRouteVersion(context.database, routeId, version);
+  if (!row) throw createNotFoundError('The route');
+  const { options, ...fields } = row;
+  return attachCoverage(context, { ...fields, ...assembleDraft({ ...fields, ...options }) });
+}
+
+/** A whole route, for its owner or an attendee of a drive on it. */
+export async function getRoute(context, actor, routeId, version) {
+  if (await selectOwnedRoute(context.database, routeId, actor.userId)) {
+    const route = await loadRoute(context, routeId, version);
+    const drives = await listRouteDrives(context, routeId);
+    return { ...route, ownerId: actor.userId, activeDrives: drives.filter(isDriveActive) };
+  }
+  if (await isAttendingRoute(context, actor, routeId)) return loadRoute(context, routeId, version);
+  throw createNotFoundError('The route');
+}
+
+export async function listRoutes(context, actor, { q, cursor, limit }) {
+  const rows = await selectRouteSummaries(context.database, actor.userId, {
+    searchText: q,
+    after: decodeCursor(cursor, sortKeySchema),
+    limit: limit + 1,
+  });
+  return createPage(rows, limit, ({ updatedAt, id }) => ({ updatedAt, id }));
+}
+
+export async function createRoute(context, actor, input) {
+  const { database } = context;
+  const content = buildVersionContent(input);
+  return database.runTransaction(async () => {
+    const fields = { ownerId: actor.userId, source: input.source, updatedAt: context.getNow() };
+    // A body copied from an existing route carries that route's id, and the copy needs its own.
+    const route =
+      (await insertRoute(database, { ...fields, id: input.id })) ??
+      (await insertRoute(database, fields));
+    await insertRouteVersion(database, route, content);
+    return getRoute(context, actor, route.id);
+  });
+}
+
+export async function updateRoute(context, actor, routeId, input) {
+  const { database } = context;
+  return database.runTransaction(async () => {
+    await requireOwnedRoute(context, actor.userId, routeId);
+    const route = await incrementRouteVersion(database, routeId, input.version, context.getNow());
+    if (!route) {
+      const message = `version ${input.version} is not the latest version of the route`;
+      throw new HttpError(409, 'staleVersion', message);
+    }
+    await insertRouteVersion(database, route, buildVersionContent(input));
+    publishEvent(context, 'routeUpdated', { routeId, version: route.version });
+    return getRoute(context, actor, routeId);
+  });
+}
+
+export async function deleteRoute(context, actor, routeId) {
+  await requireOwnedRoute(context, actor.userId, routeId);
+  const drives = await listRouteDrives(context, routeId);
+  const activeDrive = drives.find(isDriveActive);
+  if (activeDrive) {
+    const message = `The route is used by the ${activeDrive.status} drive ${activeDrive.id}`;
+    throw new HttpError(409, 'routeInUse', message, { title: activeDrive.title });
+  }
+  if (drives.length > 0) await markRouteDeleted(context.database, routeId);
+  else await deleteRouteRow(context.database, routeId);
+}

@@ -1,0 +1,17 @@
+import { randomBytes } from 'node:crypto';
+import { insertSession, selectSession } from '../db/sessions.js';
+import { computeSha256 } from '../hashing.js';
+
+const TOKEN_BYTE_COUNT = 32;
+
+/** Starts a session for `actor`, `{ userId }` or `{ guestId, driveId }`, and returns its token. */
+export async function createSession(context, actor) {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await insertSession(context.database, computeSha256(token), actor);
+  return token;
+}
+
+/** The `{ userId, guestId, driveId }` of `token`, with unused fields null; null if it is unknown. */
+export function findActor(context, token) {
+  return selectSession(context.database, computeSha256(token));
+}
