@@ -1,0 +1,69 @@
+import { InputError } from '@cavalcade/core/errors';
+import { decodeBuffer } from 'encoding-sniffer';
+import { SaxesParser } from 'saxes';
+
+function createNotGpxError() {
+  return new InputError('gpxNotGpx', 'The file is not GPX: its root element must be <gpx>');
+}
+
+function createTruncatedError() {
+  return new InputError('gpxTruncated', 'The GPX file is truncated: it ends before </gpx>');
+}
+
+function createMalformedError(cause, line) {
+  const message = `The GPX file is not well-formed XML at ${cause.message}`;
+  return new InputError('gpxMalformed', message, { line });
+}
+
+// Exporters choose their own prefixes, and some never declare them.
+function getLocalName(tag) {
+  return tag.name.slice(tag.name.indexOf(':') + 1);
+}
+
+/**
+ * Streams the elements below the `<gpx>` root of `bytes` to `onOpen(name, attributes, line)` and
+ * `onClose(name, text)`. Names have no namespace prefix. Throws an `InputError` that names the
+ * cause if `bytes` is not a complete GPX document.
+ */
+export function readGpxElements(bytes, { onOpen, onClose }) {
+  const xml = decodeBuffer(bytes, { defaultEncoding: 'utf-8' }).trim();
+  if (!xml) throw new InputError('gpxEmpty', 'The GPX file is empty');
+  if (!xml.startsWith('<')) throw createNotGpxError();
+
+  const parser = new SaxesParser();
+  let depth = 0;
+  let hasRoot = false;
+  let isAtEnd = false;
+  let text = '';
+
+  function appendText(chunk) {
+    text += chunk;
+  }
+
+  parser.on('doctype', (doctype) => {
+    if (/^\s*html/i.test(doctype)) throw createNotGpxError();
+    throw new InputError('gpxDoctype', 'A GPX file must not declare a DOCTYPE or entities');
+  });
+  parser.on('error', (cause) => {
+    if (isAtEnd) throw createTruncatedError();
+    throw hasRoot ? createMalformedError(cause, parser.line) : createNotGpxError();
+  });
+  parser.on('opentag', (tag) => {
+    const name = getLocalName(tag);
+    if (depth > 0) onOpen(name, tag.attributes, parser.line);
+    else if (name !== 'gpx') throw createNotGpxError();
+    hasRoot = true;
+    depth++;
+    text = '';
+  });
+  parser.on('text', appendText);
+  parser.on('cdata', appendText);
+  parser.on('closetag', (tag) => {
+    depth--;
+    if (depth > 0) onClose(getLocalName(tag), text);
+  });
+
+  parser.write(xml);
+  isAtEnd = true;
+  parser.close();
+}
