@@ -3,11 +3,24 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- Only a verified address is stored, because it links sign-in methods to this account.
   email text UNIQUE,
   display_name text NOT NULL DEFAULT '',
   auth_provider text NOT NULL CHECK (auth_provider IN ('apple', 'google', 'email')),
   time_zone text NOT NULL DEFAULT 'UTC',
+  time_zone_changed_at timestamptz,
+  -- The latest expiry among the user's subscriptions. The user is a subscriber until then.
   subscription_expires_at timestamptz,
+  ai_plans_today integer NOT NULL DEFAULT 0,
+  ai_plans_date date,
+  previews_used integer NOT NULL DEFAULT 0,
+  -- NULL follows the region of the device.
+  units text CHECK (units IN ('metric', 'imperial')),
+  chimes_on boolean NOT NULL DEFAULT true,
+  voice_on boolean NOT NULL DEFAULT true,
+  is_headset_mode boolean NOT NULL DEFAULT false,
+  is_sharing_by_default boolean NOT NULL DEFAULT false,
+  is_name_visible_by_default boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL DEFAULT now()
 );
 

@@ -5,6 +5,7 @@ import { StartupError } from './errors.js';
 import { toCamelCase } from './naming.js';
 
 const DEFAULT_WORKER_COUNT = Math.min(4, Math.max(1, availableParallelism() - 1));
+const DEFAULT_APP_ID = 'app.cavalcade.mobile';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
@@ -31,7 +32,43 @@ const serverSettings = {
   WEATHER_URL: httpUrlSchema.optional(),
   RIDE_WITH_GPS_API_KEY: z.string().optional(),
   RIDE_WITH_GPS_AUTH_TOKEN: z.string().optional(),
+  SUPPORT_EMAIL: z.email().optional(),
+  IOS_BUNDLE_ID: z.string().default(DEFAULT_APP_ID),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_SIGN_IN_KEY_ID: z.string().optional(),
+  APPLE_SIGN_IN_KEY_FILE: z.string().optional(),
+  APP_STORE_URL: httpUrlSchema.optional(),
+  APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
+  APP_STORE_ISSUER_ID: z.string().optional(),
+  APP_STORE_KEY_ID: z.string().optional(),
+  APP_STORE_KEY_FILE: z.string().optional(),
+  APP_STORE_ROOT_CERTIFICATE_FILE: z.string().optional(),
+  ANDROID_PACKAGE: z.string().default(DEFAULT_APP_ID),
+  ANDROID_CERT_FINGERPRINTS: listSchema.default([]),
+  GOOGLE_CLIENT_IDS: listSchema.default([]),
+  PLAY_STORE_URL: httpUrlSchema.optional(),
+  PLAY_SERVICE_ACCOUNT_FILE: z.string().optional(),
 };
+
+// A key file turns its integration on, and the integration then needs these settings too.
+const DEPENDENT_SETTINGS = {
+  APPLE_SIGN_IN_KEY_FILE: ['APPLE_TEAM_ID', 'APPLE_SIGN_IN_KEY_ID'],
+  APP_STORE_KEY_FILE: [
+    'APP_STORE_APP_ID',
+    'APP_STORE_ISSUER_ID',
+    'APP_STORE_KEY_ID',
+    'APP_STORE_ROOT_CERTIFICATE_FILE',
+  ],
+};
+
+function assertDependentSettings(environment) {
+  for (const [name, dependentNames] of Object.entries(DEPENDENT_SETTINGS)) {
+    const missingNames = dependentNames.filter((dependentName) => !environment[dependentName]);
+    if (environment[name] && missingNames.length > 0) {
+      throw new StartupError(`Invalid settings. ${name} also needs ${missingNames.join(', ')}`);
+    }
+  }
+}
 
 function parseSettings(settings, environment) {
   const presentEntries = Object.entries(environment).filter(([, value]) => value !== '');
@@ -48,6 +85,7 @@ function parseSettings(settings, environment) {
 
 /** Settings of the server, read from `environment`. `PUBLIC_URL` becomes `config.publicUrl`. */
 export function loadServerConfig(environment) {
+  assertDependentSettings(environment);
   return parseSettings(serverSettings, environment);
 }
 

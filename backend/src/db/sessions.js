@@ -11,3 +11,9 @@ export function selectSession(database, tokenHash) {
     [tokenHash],
   );
 }
+
+export function deleteSession(database, tokenHash) {
+  return database.queryRow('DELETE FROM sessions WHERE token_hash = $1 RETURNING user_id', [
+    tokenHash,
+  ]);
+}

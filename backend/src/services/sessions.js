@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { insertSession, selectSession } from '../db/sessions.js';
+import { deleteSession, insertSession, selectSession } from '../db/sessions.js';
 import { computeSha256 } from '../hashing.js';
+import { publishEvent } from './domainEvents.js';
 
 const TOKEN_BYTE_COUNT = 32;
 
@@ -14,4 +15,10 @@ export async function createSession(context, actor) {
 /** The `{ userId, guestId, driveId }` of `token`, with unused fields null; null if it is unknown. */
 export function findActor(context, token) {
   return selectSession(context.database, computeSha256(token));
+}
+
+/** Ends the session of `token`. The user's sessions on other devices continue. */
+export async function revokeSession(context, token) {
+  const session = await deleteSession(context.database, computeSha256(token));
+  if (session?.userId) publishEvent(context, 'sessionsRevoked', { userId: session.userId });
 }

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema } from './common.js';
+
+export const VEHICLE_KINDS = ['car', 'motorcycle'];
+export const MAX_VEHICLE_COUNT = 50;
+export const MAX_VEHICLE_TEXT_LENGTH = 60;
+export const MIN_VEHICLE_YEAR = 1885;
+export const MAX_VEHICLE_YEAR = 2100;
+export const MAX_PHOTO_COUNT = 10;
+export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
+export const MAX_PHOTO_EDGE_PX = 1600;
+
+export const vehicleInputSchema = z.object({
+  id: idSchema.optional(),
+  kind: z.enum(VEHICLE_KINDS),
+  make: createTextSchema({ minLength: 1, maxLength: MAX_VEHICLE_TEXT_LENGTH }),
+  model: createTextSchema({ minLength: 1, maxLength: MAX_VEHICLE_TEXT_LENGTH }),
+  year: z.int().min(MIN_VEHICLE_YEAR).max(MAX_VEHICLE_YEAR).nullable().default(null),
+});
+
+export const vehicleSchema = vehicleInputSchema.extend({
+  id: idSchema,
+  userId: idSchema,
+  photoIds: z.array(idSchema).max(MAX_PHOTO_COUNT),
+  photoUrls: z.array(z.string()).max(MAX_PHOTO_COUNT),
+});
+
+/** The name by which drivers know `vehicle`, such as "1994 Mazda Miata". */
+export function formatVehicleName({ year, make, model }) {
+  return [year, make, model].filter(Boolean).join(' ');
+}
