@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import {
+  createTextSchema,
+  dateTimeSchema,
+  geometrySchema,
+  idSchema,
+  timeZoneSchema,
+} from './common.js';
+import { MAX_TITLE_LENGTH, titleSchema } from './route.js';
+
+const MAX_RECORDING_DURATION_S = 60 * 24 * 3600;
+
+/** Time from `recording.startedAt` to `recording.endedAt`, including time parked. */
+export function getElapsedDurationS(recording) {
+  return Math.round((new Date(recording.endedAt) - new Date(recording.startedAt)) / 1000);
+}
+
+function hasValidDuration(recording) {
+  const elapsedS = getElapsedDurationS(recording);
+  return elapsedS >= 0 && elapsedS <= MAX_RECORDING_DURATION_S;
+}
+
+/** Body of `POST /recordings`. The server measures `track`, so the body has no distance. */
+export const recordingInputSchema = z
+  .object({
+    id: idSchema.optional(),
+    driveId: idSchema.nullish(),
+    title: createTextSchema({ maxLength: MAX_TITLE_LENGTH }).default(''),
+    track: geometrySchema,
+    startedAt: dateTimeSchema,
+    endedAt: dateTimeSchema,
+    movingDurationS: z.int().min(0).max(MAX_RECORDING_DURATION_S).optional(),
+    timeZone: timeZoneSchema.optional(),
+    isSimulated: z.boolean().default(false),
+  })
+  .refine(hasValidDuration, {
+    path: ['endedAt'],
+    error: `must be 0 to ${MAX_RECORDING_DURATION_S} s after startedAt`,
+  });
+
+export const recordingUpdateSchema = z.object({ title: titleSchema });
+
+/** An item of `GET /recordings`. A single recording adds `track`. */
+export const recordingSummarySchema = z.object({
+  id: idSchema,
+  driveId: idSchema.nullable(),
+  title: z.string(),
+  coverGeometry: geometrySchema,
+  distanceM: z.int(),
+  movingDurationS: z.int(),
+  startedAt: dateTimeSchema,
+  endedAt: dateTimeSchema,
+  timeZone: z.string(),
+  isSimulated: z.boolean(),
+});
