@@ -1,0 +1,82 @@
+import { driveSchema } from '@cavalcade/core/schemas/drive';
+import lookUpTimeZone from '@photostructure/tz-lookup';
+import { insertAttendance } from '../db/attendances.js';
+import {
+  insertDrive,
+  selectPastDrives,
+  selectUpcomingDrives,
+  updateDriveRow,
+} from '../db/drives.js';
+import { HttpError } from '../errors.js';
+import { publishEvent } from './domainEvents.js';
+import { assertDriveActive, lockOrganizedDrive, requireAttendee } from './driveAccess.js';
+import { buildDriveReplies, buildDriveReply, loadDriveReply } from './driveReplies.js';
+import { createPage, decodeCursor } from './pagination.js';
+import { loadRoute, requireOwnedRoute } from './routes.js';
+import { createShareToken } from './shareLinks.js';
+
+const sortKeySchema = driveSchema.pick({ startsAt: true, id: true });
+
+function getSchedule({ startsAt, meetLat, meetLon }) {
+  return { startsAt: new Date(startsAt), timeZone: lookUpTimeZone(meetLat, meetLon) };
+}
+
+export async function getDrive(context, actor, driveId) {
+  const { drive } = await requireAttendee(context, actor, driveId);
+  return buildDriveReply(context, actor, drive);
+}
+
+/** What the holder of the link to `drive` gets. `actor` is null when signed out. */
+export async function getSharedDrive(context, actor, drive) {
+  return {
+    drive: await buildDriveReply(context, actor, drive),
+    route: await loadRoute(context, drive.routeId, drive.routeVersion),
+  };
+}
+
+export async function listDrives(context, actor, { period, cursor, limit }) {
+  const selectDrives = period === 'upcoming' ? selectUpcomingDrives : selectPastDrives;
+  const rows = await selectDrives(context.database, actor, {
+    now: context.getNow(),
+    after: decodeCursor(cursor, sortKeySchema),
+    limit: limit + 1,
+  });
+  const page = createPage(rows, limit, ({ startsAt, id }) => ({ startsAt, id }));
+  return { ...page, items: await buildDriveReplies(context, actor, page.items) };
+}
+
+export function createDrive(context, actor, input) {
+  const { database } = context;
+  return database.runTransaction(async () => {
+    const route = await requireOwnedRoute(context, actor.userId, input.routeId);
+    const drive = await insertDrive(database, {
+      ...input,
+      ...getSchedule(input),
+      organizerId: actor.userId,
+      routeVersion: route.version,
+      shareToken: createShareToken(),
+      lastActivityAt: context.getNow(),
+    });
+    if (!drive) throw new HttpError(409, 'driveExists', `The drive id ${input.id} is already used`);
+    await insertAttendance(database, drive.id, actor, 'going');
+    return loadDriveReply(context, actor, drive.id);
+  });
+}
+
+export async function updateDrive(context, actor, driveId, changes) {
+  const { drive } = await lockOrganizedDrive(context, actor, driveId);
+  assertDriveActive(drive);
+  const updatedDrive = { ...drive, ...changes };
+  const route = await requireOwnedRoute(context, actor.userId, updatedDrive.routeId);
+  if (drive.status === 'live' && route.id !== drive.routeId) {
+    const message = 'routeId cannot change while the drive is live; edit the route instead';
+    throw new HttpError(409, 'driveLive', message);
+  }
+  await updateDriveRow(context.database, {
+    ...updatedDrive,
+    ...getSchedule(updatedDrive),
+    routeVersion: route.version,
+  });
+  publishEvent(context, 'driveUpdated', { driveId });
+  return loadDriveReply(context, actor, driveId);
+}

@@ -1,0 +1,67 @@
+import { createDraft, ORIGIN } from '@cavalcade/core/test/support/drafts';
+import { createClient } from './testServer.js';
+
+/** The ISO time `minuteCount` minutes from now. */
+export function getTimeInMinutes(minuteCount) {
+  return new Date(Date.now() + minuteCount * 60_000).toISOString();
+}
+
+async function createRouteId(organizer) {
+  const input = { title: 'Lake Road', ...createDraft() };
+  const { body } = await organizer.client.post('/routes').send(input).expect(201);
+  return body.id;
+}
+
+/** A planned drive that starts in 30 minutes, on a new route unless `overrides` has a `routeId`. */
+export async function createDrive(organizer, overrides = {}) {
+  const input = {
+    routeId: overrides.routeId ?? (await createRouteId(organizer)),
+    title: 'Sunday Lake Run',
+    meetPlace: 'Village Green',
+    meetLat: ORIGIN.lat,
+    meetLon: ORIGIN.lon,
+    startsAt: getTimeInMinutes(30),
+    ...overrides,
+  };
+  const { body } = await organizer.client.post('/drives').send(input).expect(201);
+  return body;
+}
+
+/** Joins `user` to `drive` and returns the attendance. */
+export async function joinDrive(user, drive, input = {}) {
+  const path = `/share/${drive.shareToken}/join`;
+  const { body } = await user.client.post(path).send(input).expect(200);
+  return body;
+}
+
+export async function joinAsGuest(server, drive, input) {
+  const { shareToken } = drive;
+  const { body } = await server.client.post('/auth/guest').send({ shareToken }).expect(200);
+  const guest = { ...body, client: createClient(server.url, body.token) };
+  return { ...guest, attendance: await joinDrive(guest, drive, input) };
+}
+
+/** `drive` as `user` sees it now. */
+export async function fetchDrive(user, drive) {
+  const { body } = await user.client.get(`/drives/${drive.id}`).expect(200);
+  return body;
+}
+
+/** Makes `subject` accept a request of `viewer`. Both must attend `drive`. */
+export async function approveViewer(drive, { viewer, subject }) {
+  const { attendance } = await fetchDrive(subject, drive);
+  const request = { driveId: drive.id, attendeeId: attendance.id };
+  await viewer.client.post('/approval-requests').send(request).expect(204);
+  const { body } = await subject.client.get('/approvals').expect(200);
+  await subject.client.post(`/approval-requests/${body.requests[0].id}/accept`).expect(204);
+}
+
+/** Makes `organizer` offer `role` and `attendee` accept it. */
+export async function assignRole(drive, { organizer, attendee, role }) {
+  const { attendance } = await fetchDrive(attendee, drive);
+  await organizer.client
+    .patch(`/drives/${drive.id}/attendees/${attendance.id}`)
+    .send({ offeredRole: role })
+    .expect(204);
+  await attendee.client.patch(`/drives/${drive.id}/attendance`).send({ role }).expect(200);
+}
