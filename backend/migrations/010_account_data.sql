@@ -58,3 +58,6 @@ CREATE TABLE subscriptions (
   PRIMARY KEY (store, purchase_id)
 );
 CREATE INDEX ON subscriptions (user_id);
+
+-- Account deletion finds the stored replies that describe one of the user's drives.
+CREATE INDEX ON idempotency_keys ((reply ->> 'id'));

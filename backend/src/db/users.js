@@ -16,14 +16,11 @@ export function selectUserForUpdate(database, userId) {
 }
 
 /** The id of the user with `email`, who is created if necessary. A null `email` always creates. */
-export async function upsertUser(database, { email, authProvider, displayName, timeZone }) {
+export async function upsertUser(database, { email, authProvider, timeZone }) {
   const { id } = await database.queryRow(
-    `INSERT INTO users (email, auth_provider, display_name, time_zone)
-     VALUES ($1, $2, coalesce($3, ''), coalesce($4, 'UTC'))
-     ON CONFLICT (email) DO UPDATE
-       SET display_name = coalesce(nullif(users.display_name, ''), excluded.display_name)
-     RETURNING id`,
-    [email, authProvider, displayName, timeZone],
+    `INSERT INTO users (email, auth_provider, time_zone) VALUES ($1, $2, coalesce($3, 'UTC'))
+     ON CONFLICT (email) DO UPDATE SET email = excluded.email RETURNING id`,
+    [email, authProvider, timeZone],
   );
   return id;
 }
@@ -67,6 +64,15 @@ export function incrementPreviewsUsed(database, userId) {
   return database.queryRow(
     'UPDATE users SET previews_used = previews_used + 1 WHERE id = $1 RETURNING previews_used',
     [userId],
+  );
+}
+
+/** The stored reply to an attendee's write can repeat the drive and its organizer's name. */
+export async function clearStoredDriveReplies(database, organizerId) {
+  await database.queryRows(
+    `UPDATE idempotency_keys SET reply = NULL
+     WHERE reply ->> 'id' IN (SELECT id::text FROM drives WHERE organizer_id = $1)`,
+    [organizerId],
   );
 }
 

@@ -1,6 +1,5 @@
 import { FREE_AI_PLANS_PER_DAY, FREE_PREVIEW_COUNT } from '@cavalcade/core/schemas/account';
-import { tz } from '@date-fns/tz';
-import { formatISO } from 'date-fns/formatISO';
+import { getLocalDate } from '@cavalcade/core/text/dateTime';
 import { incrementPreviewsUsed, selectUser, updateAiPlanUsage } from '../db/users.js';
 import { HttpError } from '../errors.js';
 import { runWithUserLock } from './userLock.js';
@@ -11,7 +10,7 @@ export function isSubscriber(user, now) {
 
 /** The count resets only on a later local date, so moving to an earlier time zone gains nothing. */
 export function getAiPlanUsage(user, now) {
-  const localDate = formatISO(now, { representation: 'date', in: tz(user.timeZone) });
+  const localDate = getLocalDate(now, user.timeZone);
   if (user.aiPlansDate === null || localDate > user.aiPlansDate) {
     return { aiPlansToday: 0, aiPlansDate: localDate };
   }

@@ -53,7 +53,6 @@ export const platformSignInSchema = z.object({
   identityToken: z.string().min(1).max(10_000),
   nonce: z.string().min(16).max(200),
   authorizationCode: z.string().max(1000).nullish(),
-  displayName: displayNameSchema.optional().catch(undefined),
   ...signInFields,
 });
 
