@@ -1,0 +1,10 @@
+/** A Map from each `getKey(item)` to its `items`, in their order. Node 20 and Hermes lack `Map.groupBy`. */
+export function groupItems(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

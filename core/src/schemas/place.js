@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import {
+  createQueryNumberSchema,
+  createTextSchema,
+  pointQuerySchema,
+  pointSchema,
+} from './common.js';
+
+export const MAX_PLACE_QUERY_LENGTH = 200;
+export const DEFAULT_PLACE_COUNT = 10;
+const MAX_PLACE_COUNT = 30;
+
+export const PLACE_KINDS = [
+  'town',
+  'street',
+  'address',
+  'fuel',
+  'food',
+  'coffee',
+  'viewpoint',
+  'pass',
+  'peak',
+  'park',
+  'lake',
+  'landmark',
+  'coordinates',
+];
+
+export const placeSchema = pointSchema.extend({
+  name: z.string(),
+  detail: z.string(),
+  kind: z.enum(PLACE_KINDS),
+});
+
+/** Query of `GET /places`. `lat` and `lon` are the point that results should be near. */
+export const placeQuerySchema = pointQuerySchema
+  .partial()
+  .extend({
+    q: createTextSchema({ maxLength: MAX_PLACE_QUERY_LENGTH }),
+    limit: createQueryNumberSchema(z.int().min(1).max(MAX_PLACE_COUNT)).optional(),
+  })
+  .refine((query) => (query.lat === undefined) === (query.lon === undefined), {
+    path: ['lon'],
+    error: 'must be given together with lat',
+  });
