@@ -1,0 +1,49 @@
+import { isAccurate, isStationary } from './fix.js';
+import { followLaterLeg } from './laterLeg.js';
+import { isEnteringLine, matchLocationToRoute } from './matching.js';
+import { enterOnRoute, enterWaiting } from './phases.js';
+import { followRejoinPath } from './rejoinPath.js';
+import { findRejoinTarget } from './rejoinTarget.js';
+import { isInMeetingArea } from './startWait.js';
+import { getNextStop } from './stopStatuses.js';
+import { createMatchedTrack, WINDOW_BEHIND_M } from './track.js';
+
+const ENTRY_FIX_COUNT = 2;
+
+function matchRejoinRange(state, route) {
+  const { startM, endM } = findRejoinTarget(state, route);
+  const departureM = Math.min(state.progressM, startM);
+  return matchLocationToRoute(route.line, state.fix, {
+    startM: departureM - WINDOW_BEHIND_M,
+    endM,
+    expectedM: state.detour.path?.targetProgressM ?? departureM,
+    toleranceM: endM - departureM + WINDOW_BEHIND_M,
+  });
+}
+
+function detectReturn(transition) {
+  const { state, route } = transition;
+  if (isStationary(state.fix)) return;
+  const match = matchRejoinRange(state, route);
+  const entryFixCount = isEnteringLine(match) ? state.detour.entryFixCount + 1 : 0;
+  if (entryFixCount >= ENTRY_FIX_COUNT) enterOnRoute(transition, createMatchedTrack(match));
+  else state.detour = { ...state.detour, entryFixCount };
+}
+
+// A car on its path is led right to the start. One that parks or turns off nearby has got there.
+function detectMeetingArea(transition) {
+  const { state, route } = transition;
+  const isOnPath = Boolean(state.detour.track?.match) && !isStationary(state.fix);
+  if (!isOnPath && isInMeetingArea(route, state.fix)) enterWaiting(transition);
+}
+
+/** Handles a fix away from the route: follows the rejoin path and detects the return. */
+export function followDetour(transition, step) {
+  const { state, route } = transition;
+  const drivenM = state.detour.drivenM + step.travelM;
+  state.detour = followRejoinPath({ ...state.detour, drivenM }, state.fix, step);
+  followLaterLeg(transition, step);
+  if (!isAccurate(state.fix)) return;
+  if (getNextStop(state, route).kind === 'start') detectMeetingArea(transition);
+  else detectReturn(transition);
+}

@@ -1,0 +1,78 @@
+import { getDistanceM } from '../geometry/distance.js';
+import { sliceLine } from '../geometry/line.js';
+import { encodePolyline } from '../geometry/polyline.js';
+import { getRouteOptions } from '../route/options.js';
+import { prepareCourse } from './course.js';
+import { isMoving } from './fix.js';
+import { findRejoinTarget } from './rejoinTarget.js';
+import { advanceTrack, createTrack, hasLeftLine } from './track.js';
+import { emitEffect } from './transition.js';
+
+const REQUEST_INTERVAL_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 30_000;
+const PARKED_RETRY_INTERVAL_MS = 60_000;
+
+// The state holds the encoded path, so that it stays plain JSON. This avoids decoding on each fix.
+const coursesByPath = new WeakMap();
+
+/** The course of the rejoin `path`. */
+export function getPathCourse(path) {
+  if (!coursesByPath.has(path)) coursesByPath.set(path, prepareCourse(path));
+  return coursesByPath.get(path);
+}
+
+function getRequestIntervalMs({ detour, fix }) {
+  if (detour.status === 'requested') return REQUEST_TIMEOUT_MS;
+  if (detour.status === 'failed' && !isMoving(fix)) return PARKED_RETRY_INTERVAL_MS;
+  return REQUEST_INTERVAL_MS;
+}
+
+/** Emits a `rejoinRequest` from the current fix, which supersedes every earlier request. */
+export function requestRejoinPath(transition) {
+  const { state, route } = transition;
+  const { startM, endM } = findRejoinTarget(state, route);
+  const requestId = (state.lastRequest?.id ?? 0) + 1;
+  state.lastRequest = { id: requestId, timestampMs: state.timestampMs };
+  state.detour = { ...state.detour, status: 'requested' };
+  const request = {
+    location: { lat: state.fix.lat, lon: state.fix.lon },
+    headingDeg: state.fix.headingDeg,
+    targetGeometry: encodePolyline(sliceLine(route.line, startM, endM)),
+    targetStartM: startM,
+    ...getRouteOptions(route.route),
+  };
+  emitEffect(transition, 'rejoinRequest', { requestId, request });
+}
+
+/** Whether `state` is on a detour without a path, and the last request is old enough. */
+export function isRequestDue(state) {
+  const { detour, lastRequest } = state;
+  if (!detour || detour.path) return false;
+  if (!lastRequest) return true;
+  return state.timestampMs - lastRequest.timestampMs >= getRequestIntervalMs(state);
+}
+
+/** Takes `path` as the reply to the request `requestId`. No path means that the request failed. */
+export function receiveRejoinPath({ state }, { requestId, path }) {
+  if (state.detour?.status !== 'requested' || requestId !== state.lastRequest.id) return;
+  if (!path) {
+    state.detour = { ...state.detour, status: 'failed' };
+    return;
+  }
+  const { line } = getPathCourse(path);
+  const travelM = getDistanceM(line.points[0], state.fix);
+  const stepSinceRequest = { elapsedS: 0, travelM, reachM: travelM * 2 };
+  const track = advanceTrack(createTrack(0), line, state.fix, stepSinceRequest);
+  state.detour = { ...state.detour, status: 'following', path, track };
+  state.maneuverPrompt = null;
+}
+
+/** Moves along the path of `detour` to `fix`, and drops the path when the driver leaves it. */
+export function followRejoinPath(detour, fix, step) {
+  if (!detour.path) return detour;
+  const track = advanceTrack(detour.track, getPathCourse(detour.path).line, fix, step);
+  if (hasLeftLine(track) || track.isReversing) {
+    return { ...detour, status: null, path: null, track: null };
+  }
+  return { ...detour, track };
+}

@@ -1,0 +1,70 @@
+import { getDistanceM } from '../geometry/distance.js';
+import { getAccuracyM, GPS_LOSS_S, isAccurate, isMoving } from './fix.js';
+import { hasCompatibleHeading } from './matching.js';
+import { enterWaiting, leadToRoute } from './phases.js';
+import { getStopDistanceM, PASSING_RADIUS_M } from './stopDetection.js';
+import { getNextStop, setStopStatus } from './stopStatuses.js';
+import { advanceTrack } from './track.js';
+import { emitPrompt } from './transition.js';
+
+const WAIT_DISTANCE_M = 150;
+const WAIT_MOVING_S = 120;
+const MEETING_AREA_RADIUS_M = 200;
+
+/** Whether `fix` is near enough to the start of `route` to need no road guidance there. */
+export function isInMeetingArea(route, fix) {
+  return getStopDistanceM(route.stops[0], fix) <= MEETING_AREA_RADIUS_M;
+}
+
+function leaveStart(transition) {
+  const stop = getNextStop(transition.state, transition.route);
+  if (stop.kind === 'start') setStopStatus(transition, stop, 'reached');
+}
+
+function advanceStartWait(startWait, track, fix, step) {
+  const { origin } = startWait;
+  const isAway = isMoving(fix) && getDistanceM(origin, fix) > WAIT_DISTANCE_M;
+  const movingS = startWait.movingS + (isAway ? Math.min(step.elapsedS, GPS_LOSS_S) : 0);
+  const originM = startWait.originM ?? track.matchedM;
+  return { origin, movingS, originM: isMoving(fix) ? Math.min(originM, track.matchedM) : originM };
+}
+
+/** Handles a fix during start-wait, in which no off-route logic runs. */
+export function followStartWait(transition, step) {
+  const { state, route } = transition;
+  const { fix } = state;
+  const track = advanceTrack(state.track, route.line, fix, step);
+  const startWait = advanceStartWait(state.startWait, track, fix, step);
+  const isDeparting = isMoving(fix) && track.match !== null && hasCompatibleHeading(track.match);
+  if (isDeparting) state.progressM = Math.max(state.progressM, track.matchedM);
+  state.track = { ...track, progressM: state.progressM, deviationS: null, isReversing: false };
+  state.startWait = startWait;
+
+  const hasTravelled = isDeparting && track.matchedM - startWait.originM >= WAIT_DISTANCE_M;
+  const hasEnded = isAccurate(fix) && (hasTravelled || startWait.movingS >= WAIT_MOVING_S);
+  // A car park can have its exit beyond the start, so driving off counts as having been there.
+  if (hasEnded || state.progressM > PASSING_RADIUS_M) leaveStart(transition);
+  if (hasEnded) {
+    state.phase = 'onRoute';
+    state.startWait = null;
+  }
+}
+
+/** Handles the first fixes: waits at the start, or leads there from further away. */
+export function chooseFirstPhase(transition) {
+  const { state, route } = transition;
+  const { fix } = state;
+  const stop = getNextStop(state, route);
+  const distanceM = getStopDistanceM(stop, fix);
+  const isAmbiguous = Math.abs(distanceM - MEETING_AREA_RADIUS_M) < getAccuracyM(fix);
+  if (isAmbiguous && !isAccurate(fix)) return;
+
+  if (stop.kind === 'start' && isInMeetingArea(route, fix)) {
+    enterWaiting(transition);
+    emitPrompt(transition, 'depart', { maneuver: route.route.maneuvers[0] });
+    followStartWait(transition, { elapsedS: 0, travelM: 0, reachM: MEETING_AREA_RADIUS_M });
+  } else {
+    leadToRoute(transition);
+    emitPrompt(transition, 'approach', { stop, distanceM });
+  }
+}
