@@ -1,6 +1,6 @@
 import { SYNC_INTERVAL_MS } from '../../src/realtime/roomTicks.js';
 import { fetchDrive, renameStop } from '../support/drives.js';
-import { startServerProcess } from '../support/serverProcess.js';
+import { startProductionServer } from '../support/productionServer.js';
 import {
   closeClients,
   connectClient,
@@ -19,7 +19,7 @@ let local;
 let remote;
 
 beforeEach(async () => {
-  otherServer ??= await startServerProcess(server.context.config);
+  otherServer ??= await startProductionServer(server.context.config);
   fixture = await createLiveDrive(server);
   local = await connectClient(server, fixture.first, fixture.drive);
   remote = await connectClient(otherServer, fixture.second, fixture.drive);

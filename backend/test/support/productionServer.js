@@ -16,7 +16,7 @@ function waitForPort(child) {
 }
 
 /** Runs the production entry point as a second server on the database of `config`. */
-export async function startServerProcess(config) {
+export async function startProductionServer(config) {
   const child = spawn(process.execPath, [ENTRY_PATH], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
