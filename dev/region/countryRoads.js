@@ -1,0 +1,121 @@
+import { traceRoad } from './curves.js';
+import { getEntrance } from './highways.js';
+import { linkJunctions } from './junctions.js';
+import { getRuggedness, isNearLake } from './terrain.js';
+import { getAngleDifferenceRad, getAngleRad, movePosition } from './vectors.js';
+
+const MAX_RUGGEDNESS = 0.62;
+const MIN_JUNCTION_ANGLE_RAD = 0.95;
+const MAX_DEFLECTION_RAD = 0.9;
+const GROWTH_ROUND_COUNT = 5;
+const MIN_TERTIARY_LINK_COUNT = 5;
+const GRAVEL_PROBABILITY = 0.25;
+const LANE_PROBABILITY = 0.45;
+const HAMLET_PROBABILITY = 0.25;
+
+function hasRoomToward(junction, other) {
+  const angleRad = getAngleRad(junction, other);
+  return junction.linked.every(
+    (linked) =>
+      getAngleDifferenceRad(getAngleRad(junction, linked), angleRad) > MIN_JUNCTION_ANGLE_RAD,
+  );
+}
+
+function listOpenNeighbors(junction) {
+  return junction.neighbors.filter(
+    (other) =>
+      other.ruggedness < MAX_RUGGEDNESS &&
+      hasRoomToward(junction, other) &&
+      hasRoomToward(other, junction),
+  );
+}
+
+function findStraightestNeighbor(previous, junction) {
+  const getDeflectionRad = (other) =>
+    getAngleDifferenceRad(getAngleRad(previous, junction), getAngleRad(junction, other));
+  return listOpenNeighbors(junction)
+    .filter((other) => getDeflectionRad(other) < MAX_DEFLECTION_RAD)
+    .sort((left, right) => getDeflectionRad(left) - getDeflectionRad(right))[0];
+}
+
+/** Links junctions onward from `start`, usually until the road meets another. */
+function growPath(start, random) {
+  const path = [start];
+  const choices = listOpenNeighbors(start);
+  let next = choices[Math.floor(random() * choices.length)];
+  while (next) {
+    const previous = path.at(-1);
+    const isEnd = next.town || (next.linked.length > 0 && random() < 0.65);
+    linkJunctions(previous, next);
+    path.push(next);
+    next = isEnd ? null : findStraightestNeighbor(previous, next);
+  }
+  return path;
+}
+
+function chooseRoadTags(linkCount, random) {
+  if (linkCount >= MIN_TERTIARY_LINK_COUNT)
+    return { highway: 'tertiary', surface: 'asphalt', maxspeed: '40 mph' };
+  if (random() < GRAVEL_PROBABILITY) return { highway: 'unclassified', surface: 'gravel' };
+  return { highway: 'unclassified', surface: 'asphalt', maxspeed: '35 mph' };
+}
+
+function buildRoad({ random, takeName }, start) {
+  const path = growPath(start, random);
+  if (path.length < 2) return [];
+  const tags = { ...chooseRoadTags(path.length - 1, random), name: takeName('road') };
+  return path.slice(1).map((to, index) => ({
+    positions: traceRoad(getEntrance(path[index], to), getEntrance(to, path[index]), random),
+    tags,
+  }));
+}
+
+/** Grows roads outward from junctions that already have one, so that the network is connected. */
+export function buildCountryRoads(generator, junctions) {
+  const roads = [];
+  for (let round = 0; round < GROWTH_ROUND_COUNT; round++) {
+    for (const junction of junctions.filter(({ ruggedness }) => ruggedness < MAX_RUGGEDNESS)) {
+      const linkCount = junction.linked.length;
+      const isBranching =
+        junction.town || linkCount === 1 || (linkCount === 2 && generator.random() < 0.3);
+      if (isBranching) roads.push(...buildRoad(generator, junction));
+    }
+  }
+  return roads;
+}
+
+function buildLane({ random, takeName }, positions, fraction) {
+  const index = Math.floor(positions.length * (fraction + random() * 0.2));
+  const start = positions[index];
+  const angleRad =
+    getAngleRad(positions[index - 1], start) + (random() < 0.5 ? 1 : -1) * (1.2 + random() * 0.7);
+  return {
+    positions: traceRoad(start, movePosition(start, angleRad, 250 + random() * 550), random, 0.9),
+    tags: {
+      highway: 'residential',
+      name: takeName('lane'),
+      surface: random() < 0.5 ? 'gravel' : 'asphalt',
+    },
+  };
+}
+
+/** Dead-end farm lanes off `roads`. */
+export function buildLanes(generator, roads) {
+  return roads
+    .flatMap(({ positions }) =>
+      [0.25, 0.55]
+        .filter(() => generator.random() < LANE_PROBABILITY)
+        .map((fraction) => buildLane(generator, positions, fraction)),
+    )
+    .filter(
+      ({ positions }) =>
+        getRuggedness(positions[0]) < MAX_RUGGEDNESS && !isNearLake(positions.at(-1), 80),
+    );
+}
+
+export function writeHamlets({ writer, random, takeName }, junctions) {
+  for (const junction of junctions.filter(({ name, linked }) => !name && linked.length >= 4)) {
+    if (random() < HAMLET_PROBABILITY)
+      writer.addNode(junction, { place: 'hamlet', name: takeName('hamlet') });
+  }
+}

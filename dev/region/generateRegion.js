@@ -1,0 +1,35 @@
+import { createRandom } from '@cavalcade/core/test/support/seededRandom';
+import { buildCountryRoads, buildLanes, writeHamlets } from './countryRoads.js';
+import { createElementWriter } from './elementWriter.js';
+import { buildHighways, writePasses } from './highways.js';
+import { scatterJunctions } from './junctions.js';
+import { writeMotorway } from './motorway.js';
+import { createNameSource } from './names.js';
+import { writeNature } from './nature.js';
+import { HIGHWAYS, TOWNS } from './plan.js';
+import { layOutTown, writeTown } from './towns.js';
+
+export const REGION_NAME = 'Alder Valley';
+const SEED = 7;
+
+/** The OSM elements of a fictional US region, 100 km across. Every call returns the same ones. */
+export function generateRegionElements() {
+  const random = createRandom(SEED);
+  const writer = createElementWriter();
+  const generator = { writer, random, takeName: createNameSource(random) };
+
+  const towns = TOWNS.map((plan) => layOutTown(plan, random));
+  const passes = HIGHWAYS.flatMap(({ via }) => via.filter((stop) => stop.name));
+  const junctions = scatterJunctions({ towns, passes }, random);
+  const highways = buildHighways(generator, junctions);
+  const roads = [...highways, ...buildCountryRoads(generator, junctions)];
+
+  for (const { positions, tags } of [...roads, ...buildLanes(generator, roads)])
+    writer.addWay(positions, tags);
+  for (const town of towns) writeTown(generator, town);
+  writeMotorway(generator, highways);
+  writePasses(generator, highways);
+  writeHamlets(generator, junctions);
+  writeNature(generator);
+  return writer.elements;
+}
