@@ -1,0 +1,1 @@
+export { planDirections as default } from '@cavalcade/core/routing/directions';

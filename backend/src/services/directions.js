@@ -1,0 +1,36 @@
+import { InputError } from '@cavalcade/core/errors';
+import { getStopMarker } from '@cavalcade/core/route/stops';
+import { attachCoverage } from './coverage.js';
+import { nameStops } from './stopNames.js';
+
+const DIRECTIONS_TASK = new URL('../roadData/tasks/directions.js', import.meta.url);
+const LOOP_TASK = new URL('../roadData/tasks/loop.js', import.meta.url);
+const REJOIN_TASK = new URL('../roadData/tasks/rejoin.js', import.meta.url);
+
+async function completeDraft(context, draft) {
+  return attachCoverage(context, { ...draft, stops: await nameStops(context, draft.stops) });
+}
+
+/** The draft for `request`, which satisfies `directionsRequestSchema`. */
+export async function planRoute(context, request, { signal } = {}) {
+  const near = request.stops.map(getStopMarker);
+  const draft = await context.roadData.runTask(DIRECTIONS_TASK, request, { near, signal });
+  return completeDraft(context, draft);
+}
+
+/** The loop draft for `request`, which satisfies `loopRequestSchema`. */
+export async function planLoop(context, request, { signal } = {}) {
+  const near = getStopMarker(request.start);
+  const draft = await context.roadData.runTask(LOOP_TASK, request, { near, signal });
+  return completeDraft(context, draft);
+}
+
+/** The path back to a route. The coordinates of `request` are neither stored nor logged. */
+export async function planRejoin(context, request, { signal } = {}) {
+  const near = request.location;
+  const path = await context.roadData.runTask(REJOIN_TASK, request, { near, signal });
+  if (!path) {
+    throw new InputError('rejoinNotFound', 'No known road leads from location to targetGeometry');
+  }
+  return path;
+}

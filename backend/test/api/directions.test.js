@@ -1,0 +1,147 @@
+import { encodePolyline } from '@cavalcade/core/geometry/polyline';
+import { createPoint } from '@cavalcade/core/test/support/drafts';
+import { importTestRegion, TEST_PLACES } from '../support/testRegion.js';
+import { createClient, setUpTestServer } from '../support/testServer.js';
+
+const { millbrook, fairview, lakeside, missedTurn, island, outside } = TEST_PLACES;
+
+const server = setUpTestServer();
+let client;
+
+beforeAll(async () => {
+  await importTestRegion(server.context);
+  ({ client } = await server.createUser());
+});
+
+function requestDirections(stops, overrides = {}) {
+  return client.post('/directions').send({ mode: 'balanced', stops, ...overrides });
+}
+
+describe('POST /directions', () => {
+  test('plans through three stops on the imported roads', async () => {
+    const response = await requestDirections([millbrook, fairview, lakeside]);
+
+    expect(response.body.distanceM).toBeCloseTo(16_000, -2);
+    expect(response.body.maneuvers).toMatchObject([
+      { type: 'depart', roadName: 'Valley Road', roadRef: 'VT 12' },
+      { type: 'turn', modifier: 'right', roadName: 'Ridge Road' },
+      { type: 'turn', modifier: 'right', roadName: 'Lake Road' },
+      { type: 'arrive' },
+    ]);
+  });
+
+  test('returns a draft that can be saved unchanged', async () => {
+    const { body: draft } = await requestDirections([millbrook, fairview, lakeside]);
+
+    const response = await client.post('/routes').send({ title: 'Ring', ...draft });
+
+    expect(response.body).toMatchObject(draft);
+  });
+
+  test('names a stop that has no name', async () => {
+    const response = await requestDirections([millbrook, { lat: fairview.lat, lon: fairview.lon }]);
+
+    expect(response.body.stops[1].name).toContain('Fairview');
+  });
+
+  test('passes the details of a stop through', async () => {
+    const details = { id: 'lunch', name: 'Diner', purpose: 'food', dwellS: 3600, notes: 'Booked' };
+
+    const response = await requestDirections([millbrook, { ...fairview, ...details }, lakeside]);
+
+    expect(response.body.stops[1]).toMatchObject(details);
+  });
+
+  test.each([
+    ['stopOutsideRoadData', 1, [millbrook, outside]],
+    ['stopOutsideRoadData', 0, [outside, millbrook]],
+    ['stopOutsideRoadData', 0, [outside, outside]],
+    ['stopUnreachable', 1, [millbrook, island, lakeside]],
+    ['stopUnreachable', 0, [island, millbrook]],
+  ])('answers %s naming the stop at index %i', async (code, stopIndex, stops) => {
+    const stopName = stops[stopIndex].name;
+
+    const response = await requestDirections(stops);
+
+    expect(response.status).toBe(422);
+    expect(response.body.error).toEqual({
+      code,
+      message: expect.stringContaining(stopName),
+      details: { stopIndex, stopName },
+    });
+  });
+
+  test('refuses a kept leg that is not a line', async () => {
+    const leg = {
+      geometry: encodePolyline([millbrook]),
+      maneuvers: [],
+      spans: [{ endIndex: 0, durationS: 0 }],
+    };
+
+    const response = await requestDirections([millbrook, fairview, lakeside], {
+      legs: [leg, null],
+    });
+
+    expect(response.body.error.code).toBe('invalidLegs');
+  });
+
+  test('plans through 500 stops', async () => {
+    const stops = Array.from({ length: 500 }, (_, index) => createPoint(0, index * 8));
+
+    const response = await requestDirections(stops);
+
+    expect(response.body.distanceM).toBeCloseTo(4000, -2);
+  });
+
+  test('refuses 501 stops', async () => {
+    const response = await requestDirections(Array(501).fill(millbrook));
+
+    expect(response.status).toBe(400);
+  });
+
+  test('requires a session', async () => {
+    const response = await server.client.post('/directions').send({});
+
+    expect(response.status).toBe(401);
+  });
+});
+
+describe('POST /directions/rejoin', () => {
+  const request = {
+    location: missedTurn,
+    headingDeg: 0,
+    targetGeometry: encodePolyline([createPoint(0, 4000), createPoint(2000, 4000)]),
+    targetStartM: 4000,
+  };
+
+  async function createGuestClient() {
+    const { body: draft } = await requestDirections([millbrook, fairview]);
+    const { body: route } = await client.post('/routes').send({ title: 'Ridge', ...draft });
+    const { body: drive } = await client.post('/drives').send({
+      routeId: route.id,
+      title: 'Sunday run',
+      meetPlace: millbrook.name,
+      meetLat: millbrook.lat,
+      meetLon: millbrook.lon,
+      startsAt: new Date(Date.now() + 3_600_000).toISOString(),
+    });
+    const { body } = await server.client.post('/auth/guest').send({ shareToken: drive.shareToken });
+    return createClient(server.url, body.token);
+  }
+
+  test('leads a guest back to the route', async () => {
+    const guestClient = await createGuestClient();
+
+    const response = await guestClient.post('/directions/rejoin').send(request);
+
+    expect(response.body.targetProgressM).toBeCloseTo(5000, -1);
+  });
+
+  test('answers rejoinNotFound outside the road data', async () => {
+    const response = await client
+      .post('/directions/rejoin')
+      .send({ ...request, location: outside });
+
+    expect(response.body.error.code).toBe('rejoinNotFound');
+  });
+});

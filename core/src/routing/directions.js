@@ -1,0 +1,82 @@
+import { assembleDraft } from '../route/assembleDraft.js';
+import { createAnchors } from './anchors.js';
+import { createCostModel } from './costModel.js';
+import {
+  locateLegEnd,
+  locateLegStart,
+  pinLegEnd,
+  pinLegStart,
+  replaceOverlapManeuvers,
+} from './keptLegs.js';
+import { buildLegs } from './legs.js';
+import { findScenicPaths } from './scenic.js';
+import { createOutsideRoadDataError, createUnreachableError } from './stopErrors.js';
+import { connectAnchors } from './stopSequence.js';
+
+/** Each run of consecutive null `legs`, as the indexes of its first and last stop. */
+function listMissingRuns(legs) {
+  const runs = [];
+  legs.forEach((leg, index) => {
+    if (leg) return;
+    if (runs.at(-1)?.lastIndex === index) runs.at(-1).lastIndex++;
+    else runs.push({ firstIndex: index, lastIndex: index + 1 });
+  });
+  return runs;
+}
+
+function findRunPaths(graph, request, run) {
+  const anchors = createAnchors(graph, request, run);
+  const costModel = createCostModel(graph, request);
+  const { paths, unreachableIndex } = connectAnchors(graph, anchors, costModel);
+  if (!paths) {
+    // Of the two unconnected stops, the one on the smaller road network is the one to move.
+    const isOriginCutOff =
+      anchors[unreachableIndex - 1].component > anchors[unreachableIndex].component;
+    const stopIndex = run.firstIndex + unreachableIndex - (isOriginCutOff ? 1 : 0);
+    throw createUnreachableError(request.stops, stopIndex);
+  }
+  if (request.mode !== 'scenic' && request.mode !== 'loop') return paths;
+  return findScenicPaths(graph, anchors, costModel, paths, request.ratedRoads);
+}
+
+/** Computes the legs of `run` into `legs`, and corrects the maneuvers of the kept legs beside it. */
+function fillRun(graph, request, legs, { firstIndex, lastIndex }) {
+  const before = legs[firstIndex - 1] && locateLegEnd(graph, legs[firstIndex - 1]);
+  const after = legs[lastIndex] && locateLegStart(graph, legs[lastIndex]);
+  const paths = findRunPaths(graph, request, { firstIndex, lastIndex, before, after });
+  const newLegs = buildLegs(graph, [before?.overlap, ...paths, after?.overlap].filter(Boolean));
+  if (before?.overlap) {
+    const keptLeg = legs[firstIndex - 1];
+    legs[firstIndex - 1] = replaceOverlapManeuvers(keptLeg, newLegs.shift(), { isAtEnd: true });
+  }
+  if (after?.overlap) {
+    legs[lastIndex] = replaceOverlapManeuvers(legs[lastIndex], newLegs.pop(), { isAtEnd: false });
+  }
+  legs.splice(firstIndex, newLegs.length, ...newLegs);
+  if (before) legs[firstIndex] = pinLegStart(legs[firstIndex], before.point);
+  if (after) legs[lastIndex - 1] = pinLegEnd(legs[lastIndex - 1], after.point);
+}
+
+/** A route that starts or ends on a junction makes no turn there. */
+function removeEndManeuvers(legs) {
+  return legs.map((leg, index) => {
+    const isAtRouteEnd = ({ pointIndex }) =>
+      (index === 0 && pointIndex === 0) ||
+      (index === legs.length - 1 && pointIndex === leg.spans.at(-1).endIndex);
+    return { ...leg, maneuvers: leg.maneuvers.filter((maneuver) => !isAtRouteEnd(maneuver)) };
+  });
+}
+
+/**
+ * Plans the draft for `request` (see `directionsRequestSchema`) on `graph`, which is null outside
+ * the road data. Non-null `request.legs` keep their roads. `request.ratedRoads` is optional:
+ * `{ geometry, ratingAvg }` of roads that the scenic mode prefers.
+ */
+export function planDirections(graph, request) {
+  const legs = request.stops.slice(1).map((_, index) => request.legs?.[index] ?? null);
+  for (const run of listMissingRuns(legs)) {
+    if (!graph) throw createOutsideRoadDataError(request.stops, run.firstIndex);
+    fillRun(graph, request, legs, run);
+  }
+  return assembleDraft({ ...request, legs: removeEndManeuvers(legs) });
+}

@@ -1,0 +1,69 @@
+import { encodePolyline } from '../geometry/polyline.js';
+import { getArcCurveDistanceM, getArcPoints } from '../graph/edgeGeometry.js';
+import { findManeuvers } from './maneuvers/findManeuvers.js';
+import { joinPaths, listPathSteps } from './paths.js';
+import { buildSpans } from './spans.js';
+
+const POLYLINE_UNITS_PER_DEGREE = 1e5;
+
+function isEqualWhenEncoded(first, second) {
+  const toUnits = (degrees) => Math.round(degrees * POLYLINE_UNITS_PER_DEGREE);
+  return toUnits(first.lat) === toUnits(second.lat) && toUnits(first.lon) === toUnits(second.lon);
+}
+
+/** The distinct points of `path`, and its steps with the range of points that each covers. */
+function drawPath(graph, path) {
+  const points = [];
+  const steps = listPathSteps(graph, path).map(({ arc, startM, endM, durationS }) => {
+    const startIndex = Math.max(0, points.length - 1);
+    for (const point of getArcPoints(graph, arc, startM, endM)) {
+      if (points.length === 0 || !isEqualWhenEncoded(points.at(-1), point)) points.push(point);
+    }
+    const curveDistanceM = getArcCurveDistanceM(graph, arc, startM, endM);
+    return { arc, durationS, curveDistanceM, startIndex, endIndex: points.length - 1 };
+  });
+  return { points, steps };
+}
+
+function createLeg(graph, { points, steps }) {
+  // Two stops at one point still need a leg of two points.
+  const isEmpty = points.length === 1;
+  const drivenSteps = isEmpty
+    ? [{ ...steps[0], endIndex: 1 }]
+    : steps.filter((step) => step.endIndex > step.startIndex);
+  return {
+    geometry: encodePolyline(isEmpty ? [points[0], points[0]] : points),
+    curveDistanceM: Math.round(steps.reduce((sum, step) => sum + step.curveDistanceM, 0)),
+    isFixed: false,
+    maneuvers: [],
+    spans: buildSpans(graph, drivenSteps),
+  };
+}
+
+/** Where the arc `arcIndex` of the joined paths starts. A point at a stop is in the later leg. */
+function locateArcStart(drawings, firstIndexes, arcIndex) {
+  let legIndex = drawings.findIndex(
+    ({ steps }, index) => arcIndex < firstIndexes[index] + steps.length,
+  );
+  let pointIndex = drawings[legIndex].steps[arcIndex - firstIndexes[legIndex]].startIndex;
+  while (legIndex < drawings.length - 1 && pointIndex === drawings[legIndex].points.length - 1) {
+    legIndex++;
+    pointIndex = 0;
+  }
+  return { legIndex, pointIndex };
+}
+
+/**
+ * A leg for each of `paths`, where each path starts at the end of the one before. Maneuvers are
+ * found along all of them, so a stop on a junction or in a roundabout gets the right one.
+ */
+export function buildLegs(graph, paths) {
+  const drawings = paths.map((path) => drawPath(graph, path));
+  const legs = drawings.map((drawing) => createLeg(graph, drawing));
+  const { arcs, firstIndexes } = joinPaths(paths);
+  for (const { arcIndex, ...maneuver } of findManeuvers(graph, arcs)) {
+    const { legIndex, pointIndex } = locateArcStart(drawings, firstIndexes, arcIndex);
+    legs[legIndex].maneuvers.push({ ...maneuver, pointIndex });
+  }
+  return legs;
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { geometrySchema, pointSchema } from './common.js';
+import {
+  MAX_LOOP_DISTANCE_M,
+  MIN_LOOP_DISTANCE_M,
+  routeOptionsSchema,
+  stopSchema,
+} from './route.js';
+
+// About 5,000 km of road.
+const MAX_TARGET_GEOMETRY_LENGTH = 500_000;
+const LOOP_DISTANCE_MESSAGE = `must be between ${MIN_LOOP_DISTANCE_M} and ${MAX_LOOP_DISTANCE_M}`;
+
+const bearingSchema = z.number().min(0).max(360);
+
+/** Body of `POST /directions/loop`. The same `seed` gives the same loop. */
+export const loopRequestSchema = routeOptionsSchema.extend({
+  start: stopSchema,
+  targetDistanceM: z
+    .number()
+    .min(MIN_LOOP_DISTANCE_M, LOOP_DISTANCE_MESSAGE)
+    .max(MAX_LOOP_DISTANCE_M, LOOP_DISTANCE_MESSAGE),
+  seed: z.int().default(0),
+  bearingDeg: bearingSchema.nullish(),
+});
+
+/** Body of `POST /directions/rejoin`, and the request of `findRejoinPath`. */
+export const rejoinRequestSchema = routeOptionsSchema.extend({
+  location: pointSchema,
+  headingDeg: bearingSchema.nullish(),
+  targetGeometry: geometrySchema.max(MAX_TARGET_GEOMETRY_LENGTH),
+  targetStartM: z.number().min(0),
+});
