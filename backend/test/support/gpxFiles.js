@@ -45,3 +45,8 @@ ${elements.join('\n')}
 </gpx>`,
   );
 }
+
+/** Sends `bytes` to `POST /import/gpx` through the supertest agent `client`. */
+export function postGpx({ client }, bytes) {
+  return client.post('/import/gpx').type('application/gpx+xml').send(bytes);
+}

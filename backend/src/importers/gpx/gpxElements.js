@@ -2,6 +2,8 @@ import { InputError } from '@cavalcade/core/errors';
 import { decodeBuffer } from 'encoding-sniffer';
 import { SaxesParser } from 'saxes';
 
+const CDATA_OR_BARE_AMPERSAND = /<!\[CDATA\[.*?(?:\]\]>|$)|&(?!#?\w+;)/gs;
+
 function createNotGpxError() {
   return new InputError('gpxNotGpx', 'The file is not GPX: its root element must be <gpx>');
 }
@@ -13,6 +15,11 @@ function createTruncatedError() {
 function createMalformedError(cause, line) {
   const message = `The GPX file is not well-formed XML at ${cause.message}`;
   return new InputError('gpxMalformed', message, { line });
+}
+
+// A name such as "Bed & Breakfast", typed into the file by hand, has only one meaning.
+function escapeBareAmpersands(xml) {
+  return xml.replace(CDATA_OR_BARE_AMPERSAND, (match) => (match === '&' ? '&amp;' : match));
 }
 
 // Exporters choose their own prefixes, and some never declare them.
@@ -63,7 +70,7 @@ export function readGpxElements(bytes, { onOpen, onClose }) {
     if (depth > 0) onClose(getLocalName(tag), text);
   });
 
-  parser.write(xml);
+  parser.write(escapeBareAmpersands(xml));
   isAtEnd = true;
   parser.close();
 }
