@@ -51,7 +51,13 @@ export function measureStep(previousFix, fix) {
   const reachM = wasParked ? Math.min(drivableM, PARKING_AREA_M) : drivableM;
   return {
     elapsedS,
+    displacementM,
     travelM: estimateTravelM(speedMps, elapsedS, displacementM),
     reachM: Math.max(reachM, displacementM * REACH_FACTOR),
   };
+}
+
+/** The step to a first fix on a line, which lies an unknown distance of up to `reachM` along it. */
+export function createInitialStep(reachM) {
+  return { elapsedS: 0, displacementM: reachM, travelM: 0, reachM };
 }

@@ -1,5 +1,5 @@
 import { findManeuverIndex } from './course.js';
-import { isStationary } from './fix.js';
+import { GPS_LOSS_S, isStationary } from './fix.js';
 import { emitEffect, emitPrompt } from './transition.js';
 
 const CHIME_LEAD_S = 3;
@@ -28,11 +28,18 @@ export function findThenManeuver(course, index, speedMps) {
   return isClose ? nextManeuver : null;
 }
 
+// With sparse fixes a prompt is started early, because the next fix would be too late for it.
+function getLookAheadS({ filter, fix }) {
+  const previousFix = filter.recentFixes.at(-2) ?? fix;
+  const intervalS = (fix.timestampMs - previousFix.timestampMs) / 1000;
+  return CHIME_LEAD_S + (intervalS < GPS_LOSS_S ? intervalS / 2 : 0);
+}
+
 function findDueStage(state, distanceM) {
   const { speedMps } = state.fix;
   const { spokenStage } = state.maneuverPrompt;
   if (spokenStage === 'imminent' || isStationary(state.fix)) return null;
-  const distanceAfterChimeM = distanceM - CHIME_LEAD_S * speedMps;
+  const distanceAfterChimeM = distanceM - getLookAheadS(state) * speedMps;
   const untilImminentS = (distanceAfterChimeM - getPromptDistanceM(IMMINENT, state)) / speedMps;
   if (untilImminentS <= 0) return 'imminent';
   if (spokenStage === 'advance' || untilImminentS < MIN_STAGE_INTERVAL_S) return null;

@@ -1,35 +1,38 @@
 import { getBearingDeg } from '../geometry/bearing.js';
 import { getDistanceM, getPathLengthM } from '../geometry/distance.js';
+import { isStationary } from './fix.js';
 
-const BASELINE_MS = 3000;
+const SPARSE_INTERVAL_MS = 3000;
 const MAX_JITTER_M = 150;
-const MIN_EXTENT_IN_STEPS = 3;
-const MIN_EXTENT_FRACTION = 0.7;
+const BASELINE_IN_STEPS = 2.9;
+const BASELINE_FRACTION_OF_PATH = 0.7;
 
-// A parked phone's fixes scatter about one point, so they span little more than one step.
-function isJitter(recentFixes, location) {
+/**
+ * The latest of `recentFixes` that is about three mean steps from `location`. Noise lengthens the
+ * steps and so the baseline. A parked phone has none: its fixes scatter about one point.
+ */
+function findBaselineFix(recentFixes, location) {
   const pathLengthM = getPathLengthM([...recentFixes, location]);
-  const meanStepM = pathLengthM / recentFixes.length;
-  const extentM = Math.max(...recentFixes.map((fix) => getDistanceM(fix, location)));
-  const minExtentM = Math.min(meanStepM * MIN_EXTENT_IN_STEPS, pathLengthM * MIN_EXTENT_FRACTION);
-  return meanStepM < MAX_JITTER_M && extentM < minExtentM;
+  const baselineM = Math.min(
+    (pathLengthM / recentFixes.length) * BASELINE_IN_STEPS,
+    pathLengthM * BASELINE_FRACTION_OF_PATH,
+    MAX_JITTER_M,
+  );
+  return recentFixes.findLast((fix) => getDistanceM(fix, location) > baselineM);
 }
 
-function findBaselineFix(recentFixes, timestampMs) {
-  let index = recentFixes.length - 1;
-  while (index > 0 && timestampMs - recentFixes[index].timestampMs < BASELINE_MS) index--;
-  return recentFixes[index];
+function getSpeedMps(from, to) {
+  return (getDistanceM(from, to) * 1000) / (to.timestampMs - from.timestampMs);
 }
 
 /** `{ speedMps, headingDeg }` of `location`, from its displacement since `recentFixes`. */
 export function deriveMotion(recentFixes, location) {
-  if (recentFixes.length === 0 || isJitter(recentFixes, location)) {
-    return { speedMps: 0, headingDeg: null };
-  }
-  const baselineFix = findBaselineFix(recentFixes, location.timestampMs);
-  const elapsedS = (location.timestampMs - baselineFix.timestampMs) / 1000;
-  return {
-    speedMps: getDistanceM(baselineFix, location) / elapsedS,
-    headingDeg: getBearingDeg(baselineFix, location),
-  };
+  const baselineFix = findBaselineFix(recentFixes, location);
+  if (!baselineFix) return { speedMps: 0, headingDeg: null };
+  // The last step alone is used when it is long, or when it shows that the car has just stopped.
+  const lastFix = recentFixes.at(-1);
+  const isSparse = location.timestampMs - lastFix.timestampMs >= SPARSE_INTERVAL_MS;
+  const hasStopped = isStationary({ speedMps: getSpeedMps(lastFix, location) });
+  const origin = isSparse || hasStopped ? lastFix : baselineFix;
+  return { speedMps: getSpeedMps(origin, location), headingDeg: getBearingDeg(origin, location) };
 }

@@ -3,9 +3,9 @@ import { sliceLine } from '../geometry/line.js';
 import { encodePolyline } from '../geometry/polyline.js';
 import { getRouteOptions } from '../route/options.js';
 import { prepareCourse } from './course.js';
-import { isMoving } from './fix.js';
+import { createInitialStep, isMoving } from './fix.js';
 import { findRejoinTarget } from './rejoinTarget.js';
-import { advanceTrack, createTrack, hasLeftLine } from './track.js';
+import { advanceTrack, createTrack, hasLeftLine, SHORTCUT_FACTOR } from './track.js';
 import { emitEffect } from './transition.js';
 
 const REQUEST_INTERVAL_MS = 10_000;
@@ -60,8 +60,9 @@ export function receiveRejoinPath({ state }, { requestId, path }) {
     return;
   }
   const { line } = getPathCourse(path);
-  const travelM = getDistanceM(line.points[0], state.fix);
-  const stepSinceRequest = { elapsedS: 0, travelM, reachM: travelM * 2 };
+  const stepSinceRequest = createInitialStep(
+    getDistanceM(line.points[0], state.fix) * SHORTCUT_FACTOR,
+  );
   const track = advanceTrack(createTrack(0), line, state.fix, stepSinceRequest);
   state.detour = { ...state.detour, status: 'following', path, track };
   state.maneuverPrompt = null;

@@ -7,7 +7,7 @@ const TICK_INTERVAL_MS = 1000;
 const MAX_TICKS_PER_GAP = 1800;
 
 /** The events that a phone in the foreground gives for `locations`: each one, and ticks in gaps. */
-export function* generateEvents(locations) {
+function* generateEvents(locations) {
   let previousMs = Infinity;
   for (const location of locations) {
     const { timestampMs } = location;

@@ -1,5 +1,5 @@
 import { getDistanceM } from '../geometry/distance.js';
-import { getAccuracyM, GPS_LOSS_S, isAccurate, isMoving } from './fix.js';
+import { createInitialStep, getAccuracyM, GPS_LOSS_S, isAccurate, isMoving } from './fix.js';
 import { hasCompatibleHeading } from './matching.js';
 import { enterWaiting, leadToRoute } from './phases.js';
 import { getStopDistanceM, PASSING_RADIUS_M } from './stopDetection.js';
@@ -62,7 +62,7 @@ export function chooseFirstPhase(transition) {
   if (stop.kind === 'start' && isInMeetingArea(route, fix)) {
     enterWaiting(transition);
     emitPrompt(transition, 'depart', { maneuver: route.route.maneuvers[0] });
-    followStartWait(transition, { elapsedS: 0, travelM: 0, reachM: MEETING_AREA_RADIUS_M });
+    followStartWait(transition, createInitialStep(MEETING_AREA_RADIUS_M));
   } else {
     leadToRoute(transition);
     emitPrompt(transition, 'approach', { stop, distanceM });

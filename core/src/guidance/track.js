@@ -1,3 +1,4 @@
+import { clampValue } from '../geometry/clamp.js';
 import { GPS_LOSS_S, isAccurate, isMoving, isStationary } from './fix.js';
 import { hasCompatibleHeading, matchLocationToRoute } from './matching.js';
 
@@ -8,6 +9,8 @@ export const SHORTCUT_FACTOR = 3;
 const OFF_ROUTE_DURATION_S = 5;
 const REVERSE_DISTANCE_M = 100;
 const FORWARD_DISTANCE_M = 25;
+const MAX_SHIFT_IN_TRAVELS = 1.5;
+const MAX_SMOOTHED_INTERVAL_S = 2;
 
 /** A track is the position of the car along one course, here at `progressM`. */
 export function createTrack(progressM) {
@@ -33,13 +36,18 @@ export function hasLeftLine(track) {
   return track.deviationS >= OFF_ROUTE_DURATION_S;
 }
 
+// A match behind the progress is more often noise than a U-turn, so it does not hold the car back.
+function getFrontM(track) {
+  return Math.max(track.progressM, track.matchedM);
+}
+
 function getMatchWindow(track, step) {
   const travelM = track.unmatchedM + step.travelM;
   const reverseM = track.isReversing ? step.travelM : 0;
   return {
     startM: track.matchedM - WINDOW_BEHIND_M - reverseM,
-    endM: track.matchedM + track.unmatchedM * SHORTCUT_FACTOR + step.reachM + WINDOW_MARGIN_M,
-    expectedM: track.matchedM + (track.isReversing ? -travelM : travelM),
+    endM: getFrontM(track) + track.unmatchedM * SHORTCUT_FACTOR + step.reachM + WINDOW_MARGIN_M,
+    expectedM: getFrontM(track) + (track.isReversing ? -travelM : travelM),
     toleranceM: travelM + WINDOW_MARGIN_M,
   };
 }
@@ -52,18 +60,26 @@ function getDeviationS(track, fix, step) {
   return track.deviationS + (isGap ? OFF_ROUTE_DURATION_S / 2 : step.elapsedS);
 }
 
-function detectReversing(track, match, fix) {
+// One noisy fix can fit the next leg of a hairpin best. It takes several to move the track there.
+function limitShiftM(track, match, step) {
+  const isContinuous =
+    step.elapsedS <= MAX_SMOOTHED_INTERVAL_S && track.unmatchedM < WINDOW_MARGIN_M;
+  if (!isContinuous) return match.progressM;
+  const travelM = track.unmatchedM + step.travelM;
+  const maxShiftM = Math.max(travelM * MAX_SHIFT_IN_TRAVELS, step.displacementM);
+  return clampValue(match.progressM, track.matchedM - maxShiftM, getFrontM(track) + maxShiftM);
+}
+
+function detectReversing(track, match, fix, advanceM) {
   if (!isMoving(fix) || !isAccurate(fix)) return track.isReversing;
-  const advanceM = match.progressM - track.progressM;
   if (hasCompatibleHeading(match)) return track.isReversing && advanceM < FORWARD_DISTANCE_M;
   return track.isReversing || advanceM <= -REVERSE_DISTANCE_M;
 }
 
-function getProgressM(track, match, fix, isReversing) {
-  const advanceM = match.progressM - track.progressM;
+function getProgressM({ progressM }, matchedM, fix, isReversing) {
   // Without this, the jitter of a parked phone would carry progress past a nearby turn.
-  if (isStationary(fix) && Math.abs(advanceM) < WINDOW_MARGIN_M) return track.progressM;
-  return track.progressM + (isReversing ? Math.min(0, advanceM) : Math.max(0, advanceM));
+  if (isStationary(fix) && Math.abs(matchedM - progressM) < WINDOW_MARGIN_M) return progressM;
+  return isReversing ? Math.min(progressM, matchedM) : Math.max(progressM, matchedM);
 }
 
 /** Moves `track` along `line` to `fix`. `step` is the result of `measureStep` for that fix. */
@@ -73,13 +89,8 @@ export function advanceTrack(track, line, fix, step) {
     const unmatchedM = track.unmatchedM + step.travelM;
     return { ...track, match, unmatchedM, deviationS: getDeviationS(track, fix, step) };
   }
-  const isReversing = detectReversing(track, match, fix);
-  return {
-    progressM: getProgressM(track, match, fix, isReversing),
-    matchedM: match.progressM,
-    match,
-    unmatchedM: 0,
-    deviationS: null,
-    isReversing,
-  };
+  const matchedM = limitShiftM(track, match, step);
+  const isReversing = detectReversing(track, match, fix, matchedM - track.progressM);
+  const progressM = getProgressM(track, matchedM, fix, isReversing);
+  return { progressM, matchedM, match, unmatchedM: 0, deviationS: null, isReversing };
 }
