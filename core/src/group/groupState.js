@@ -14,6 +14,11 @@ export function createGroupState(route) {
   };
 }
 
+/** Empties the cars of `state` for the events of a new snapshot. Reports stay until they expire. */
+export function clearParticipants(state) {
+  return { ...state, selfId: null, participants: new Map(), positions: new Map() };
+}
+
 /** Applies a `presence` event, which lists new or changed `participants`, to `state`. */
 export function applyPresence(state, { selfId, participants, removedIds }) {
   const participantsById = new Map(state.participants);

@@ -5,6 +5,8 @@ import { sortByProgress } from './roadOrder.js';
 import { detectSplit } from './split.js';
 import { findStoppedCars, isCarAtStop } from './stoppedCars.js';
 
+const SIGHT_DISTANCE_M = 200;
+
 function listCars(state, viewer, nowMs) {
   const cars = [];
   for (const participant of state.participants.values()) {
@@ -12,7 +14,7 @@ function listCars(state, viewer, nowMs) {
     const isSelf = participant.participantId === state.selfId;
     if (isSelf && viewer) {
       const { lat, lon, progressM, isSharing } = viewer;
-      cars.push({ ...participant, lat, lon, progressM, isSelf, isSharing, isFaded: false });
+      cars.push({ ...participant, lat, lon, progressM, isSelf, isSharing, hasLeft: false });
     } else if (position) {
       const location = estimateCarLocation(position, state.route.line, nowMs);
       cars.push({ ...participant, ...location, isSelf, isSharing: true });
@@ -32,13 +34,14 @@ function relateToViewer(sortedCars) {
   }));
 }
 
-function summarizeStop(stop, stops) {
-  return stop ? { id: stop.id, name: stop.name, number: stops.indexOf(stop) + 1 } : null;
-}
-
 function attachParkedStop(car, stops) {
   const stop = car.isStopped ? stops.find((candidate) => isCarAtStop(car, candidate)) : null;
-  return { ...car, parkedStop: summarizeStop(stop, stops) };
+  return { ...car, parkedStop: stop ?? null };
+}
+
+// When roadworks hold up the whole group, the cars around the viewer need no alert.
+function isInSight(car) {
+  return car.gapM !== null && car.gapM <= SIGHT_DISTANCE_M && !car.isOffRoute;
 }
 
 function describeRegroup(state, viewer, cars) {
@@ -47,7 +50,7 @@ function describeRegroup(state, viewer, cars) {
   if (!stop || (viewer && hasDepartedStop(viewer.progressM, stop))) return null;
   const sharingCars = cars.filter((car) => car.isSharing);
   return {
-    stop: summarizeStop(stop, stops),
+    stop,
     arrivedCount: countArrivedCars(sharingCars, stop),
     carCount: sharingCars.length,
   };
@@ -55,8 +58,8 @@ function describeRegroup(state, viewer, cars) {
 
 /**
  * Everything that the app shows of the group `state` at the server time `nowMs`. `viewer` is
- * `{ lat, lon, progressM, isSharing }`, or null without a fix. `previousView` is the last result,
- * if any, and steadies the order and the split. `cars` is in road order and includes the viewer.
+ * `{ lat, lon, progressM, speedMps, isSharing }`, or null without a fix. `previousView`, the last
+ * result, steadies the order and the split. `cars` is in road order and includes the viewer.
  */
 export function buildGroupView(state, { viewer, nowMs, previousView }) {
   const { stops } = state.route;
@@ -66,11 +69,13 @@ export function buildGroupView(state, { viewer, nowMs, previousView }) {
   return {
     self: state.participants.get(state.selfId) ?? null,
     cars,
-    leftParticipants: [...state.participants.values()].filter(({ hasLeft }) => hasLeft),
-    reports: viewer ? getVisibleReports([...state.reports.values()], viewer.progressM, nowMs) : [],
+    leftParticipants: [...state.participants.values()].filter(
+      ({ participantId, hasLeft }) => hasLeft && participantId !== state.selfId,
+    ),
+    reports: viewer ? getVisibleReports([...state.reports.values()], viewer, nowMs) : [],
     split: detectSplit(cars, Boolean(previousView?.split)),
-    stoppedCars: findStoppedCars(cars, stops),
+    stoppedCars: findStoppedCars(cars, stops).filter((car) => !isInSight(car)),
     regroup: describeRegroup(state, viewer, cars),
-    nextRegroupStop: summarizeStop(findRegroupStop(stops, cars[0]?.progressM ?? 0), stops),
+    nextRegroupStop: findRegroupStop(stops, cars[0]?.progressM ?? 0),
   };
 }

@@ -2,6 +2,7 @@ import { projectFromOtherVersion } from './routeVersions.js';
 
 const APPROACH_TIME_S = 25;
 const MIN_APPROACH_DISTANCE_M = 400;
+const INCIDENT_RADIUS_M = 200;
 
 /**
  * The server's rule: whether `report` goes to a participant whose shared position is `position`.
@@ -21,18 +22,23 @@ export function matchReport(report, route) {
 }
 
 /**
- * The matched `reports` that lie ahead of `progressM` and are unexpired at the server time
- * `nowMs`, nearest first, each with its `distanceM`.
+ * The matched `reports` that lie ahead of `viewer` (`{ progressM, speedMps }`) and are unexpired
+ * at the server time `nowMs`, nearest first. `isApproaching` marks those that are due to be spoken.
  */
-export function getVisibleReports(reports, progressM, nowMs) {
+export function getVisibleReports(reports, viewer, nowMs) {
+  const approachDistanceM = Math.max(MIN_APPROACH_DISTANCE_M, viewer.speedMps * APPROACH_TIME_S);
   return reports
     .filter((report) => !report.isOffRoute && Date.parse(report.expiresAt) > nowMs)
-    .filter((report) => progressM < report.progressM)
-    .map((report) => ({ ...report, distanceM: report.progressM - progressM }))
+    .filter((report) => viewer.progressM < report.progressM)
+    .map((report) => {
+      const distanceM = report.progressM - viewer.progressM;
+      return { ...report, distanceM, isApproaching: distanceM <= approachDistanceM };
+    })
     .sort((left, right) => left.distanceM - right.distanceM);
 }
 
-/** Whether a driver at `speedMps` is close enough to the visible `report` to hear of it. */
-export function isApproachingReport(report, speedMps) {
-  return report.distanceM <= Math.max(MIN_APPROACH_DISTANCE_M, speedMps * APPROACH_TIME_S);
+/** Whether the reports `left` and `right` are two drivers' reports of the same thing. */
+export function isSameIncident(left, right) {
+  const distanceM = Math.abs(left.progressM - right.progressM);
+  return left.id === right.id || (left.kind === right.kind && distanceM <= INCIDENT_RADIUS_M);
 }

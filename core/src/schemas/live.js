@@ -33,13 +33,8 @@ const reportFields = {
   routeVersion: routeVersionSchema,
 };
 
-/** The `report` that a client emits. `ageS` is the time that it waited in the client's queue. */
+/** A report as its sender submits it. `ageS` is the time that it waited in the client's queue. */
 export const reportInputSchema = z.object({ ...reportFields, ageS: z.number().min(0).default(0) });
-
-/** Body of `POST /routes/:id/reports`. Without `driveId` the report is for solo drivers. */
-export const routeReportInputSchema = reportInputSchema.extend({
-  driveId: idSchema.toLowerCase().nullish(),
-});
 
 /** A report as other drivers receive it. It never identifies its sender. */
 export const reportSchema = z.strictObject({

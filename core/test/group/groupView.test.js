@@ -45,8 +45,12 @@ function createReportState(progressM) {
   ]);
 }
 
-function buildView(state, progressM, { nowMs = 0, previousView, isSharing = true } = {}) {
-  const viewer = { ...getPointAt(state.route.line, progressM), progressM, isSharing };
+function buildView(
+  state,
+  progressM,
+  { nowMs = 0, previousView, isSharing = true, speedMps = 20 } = {},
+) {
+  const viewer = { ...getPointAt(state.route.line, progressM), progressM, speedMps, isSharing };
   return buildGroupView(state, { viewer, nowMs, previousView });
 }
 
@@ -144,6 +148,7 @@ describe('stopped cars', () => {
   test.each([
     ['away from a stop', 1000, 0, 1],
     ['at a stop', 1950, 0, 0],
+    ['in the same queue as the viewer', 1400, 0, 0],
     ['without signal', 1000, 61_000, 0],
   ])('a stationary car %s', (_name, progressM, nowMs, expectedCount) => {
     const state = addCar(createState(), 'car', progressM, { isStopped: true });
@@ -179,6 +184,15 @@ describe('reports', () => {
     const view = buildView(createReportState(1000), progressM, { nowMs });
 
     expect(view.reports).toHaveLength(expectedCount);
+  });
+
+  test.each([
+    [10, false],
+    [30, true],
+  ])('whether a report 600 m ahead is approaching at %d m/s', (speedMps, expected) => {
+    const view = buildView(createReportState(1000), 400, { speedMps });
+
+    expect(view.reports[0].isApproaching).toBe(expected);
   });
 });
 

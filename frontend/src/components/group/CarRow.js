@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { useUnits } from '../../hooks/useUnits';
+import { formatCarGap, formatCarStatus, joinParts } from '../../services/live/carText';
+import { radii } from '../../theme/tokens';
+import Divider from '../ui/Divider';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import CarAvatar from './CarAvatar';
+
+// On a narrow phone the gap wraps, which leaves the width to the name.
+const MAX_GAP_WIDTH_FRACTION = 0.28;
+
+/** One row of the virtualized list. Together the rows look like one card. */
+export default function CarRow({ car, isFirst, isLast, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const units = useUnits();
+  const title = car.isSelf ? t('group.you') : car.label;
+  const gap = car.isSelf || car.hasLeft ? null : formatCarGap(car, units);
+  return (
+    <View
+      style={[
+        styles.slice,
+        isFirst && styles.first,
+        isLast && styles.last,
+        { backgroundColor: colors.card, borderColor: colors.divider },
+      ]}
+    >
+      {!isFirst && <Divider />}
+      <Row
+        leading={<CarAvatar car={car} />}
+        title={title}
+        subtitle={formatCarStatus(car)}
+        label={joinParts([title, gap])}
+        onPress={onPress}
+        trailing={
+          gap && (
+            <Text
+              variant="strong"
+              color={car.isFaded ? 'textSecondary' : 'text'}
+              align="right"
+              style={[styles.gap, { maxWidth: width * MAX_GAP_WIDTH_FRACTION }]}
+            >
+              {gap}
+            </Text>
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slice: { borderLeftWidth: 1, borderRightWidth: 1 },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radii.md, borderTopRightRadius: radii.md },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.md,
+    borderBottomRightRadius: radii.md,
+  },
+  gap: { fontSize: 14 },
+});

@@ -1,0 +1,96 @@
+import { formatDistance } from '@cavalcade/core/text/format';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useTheme } from '../../context/ThemeContext';
+import { useUnits } from '../../hooks/useUnits';
+import {
+  selectCars,
+  selectConnectionStatus,
+  selectDriveStatus,
+  selectGroupCounts,
+  selectIsInGroup,
+  selectLiveDriveId,
+} from '../../store/live';
+import { radii, shadows, sizes, spacing } from '../../theme/tokens';
+import Icon from '../ui/Icon';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+function selectSummaryKey(state) {
+  const connectionStatus = selectConnectionStatus(state);
+  const cars = selectCars(state);
+  if (connectionStatus !== 'connected') return `group.bar.${connectionStatus}`;
+  if (selectDriveStatus(state) === 'planned') return 'group.bar.planned';
+  if (cars.length === 0) return 'group.bar.nobody';
+  return cars[0].gapM === null ? 'group.sharingCount' : 'group.bar.counts';
+}
+
+// Everyone wants to know where the sweep is, except the sweep, who wants the lead.
+function findRoleCar(cars) {
+  const recentCars = cars.filter((car) => !car.isFaded && car.gapM !== null);
+  return (
+    recentCars.find(({ role }) => role === 'sweep') ??
+    recentCars.find(({ role }) => role === 'lead')
+  );
+}
+
+export default function GroupBar({ style }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const units = useUnits();
+  const isInGroup = useSelector(selectIsInGroup);
+  const driveId = useSelector(selectLiveDriveId);
+  const summaryKey = useSelector(selectSummaryKey);
+  const counts = useSelector(selectGroupCounts);
+  const roleCar = findRoleCar(useSelector(selectCars));
+  if (!isInGroup) return null;
+
+  const summary = t(summaryKey, { ...counts, count: counts.aheadCount + counts.behindCount });
+  return (
+    <Touchable
+      label={summary}
+      accessibilityHint={t('group.bar.hint')}
+      onPress={() => navigation.navigate('Group', { driveId })}
+      style={[styles.bar, { backgroundColor: colors.card }, style]}
+    >
+      <Icon name="car-multiple" />
+      <View style={styles.texts}>
+        <Text variant="strong">{summary}</Text>
+        {roleCar && (
+          <Text variant="caption" color="textSecondary">
+            {t('group.bar.roleGap', {
+              role: t(`group.roles.${roleCar.role}`),
+              distance: formatDistance(roleCar.gapM, units),
+            })}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-up" color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.lg,
+    ...shadows.raised,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});
