@@ -1,0 +1,15 @@
+export const PLACE_ICONS = {
+  town: 'home-city-outline',
+  street: 'road-variant',
+  address: 'home-outline',
+  fuel: 'gas-station-outline',
+  food: 'silverware-fork-knife',
+  coffee: 'coffee-outline',
+  viewpoint: 'binoculars',
+  pass: 'terrain',
+  peak: 'image-filter-hdr',
+  park: 'pine-tree',
+  lake: 'waves',
+  landmark: 'map-marker-outline',
+  coordinates: 'crosshairs-gps',
+};

@@ -1,0 +1,65 @@
+import { Map as MapLibreMap } from 'maplibre-gl';
+import { useEffect, useRef, useState } from 'react';
+import { useServices } from '../../../context/ServicesContext';
+import { useMapPalette } from '../useMapPalette';
+import { createMapLibreStyle, createStyleLayers } from './mapLibreStyle';
+
+const MAP_OPTIONS = {
+  attributionControl: false,
+  dragRotate: false,
+  touchPitch: false,
+  maxZoom: 18,
+  maxPitch: 75,
+};
+
+/** Returns null where the browser gives no WebGL context. */
+function createMap(container, style) {
+  try {
+    return new MapLibreMap({ ...MAP_OPTIONS, container, style });
+  } catch {
+    return null;
+  }
+}
+
+function reportBusyState(map, container) {
+  const setBusy = (isBusy) => container.setAttribute('aria-busy', isBusy);
+  setBusy(true);
+  map.on('render', () => setBusy(!map.loaded()));
+  map.on('idle', () => setBusy(false));
+}
+
+function applyPalette(map, palette) {
+  for (const { id, paint } of createStyleLayers(palette)) {
+    for (const [name, value] of Object.entries(paint)) map.setPaintProperty(id, name, value);
+  }
+}
+
+/** Runs a MapLibre map in the element of `containerRef`. `map` is null until its style has loaded. */
+export function useMapLibre() {
+  const { api } = useServices();
+  const palette = useMapPalette();
+  const [initialPalette] = useState(palette);
+  const containerRef = useRef(null);
+  const [map, setMap] = useState(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    const style = createMapLibreStyle(api.getUrl('/tiles/{z}/{x}/{y}.pbf'), initialPalette);
+    const newMap = createMap(containerRef.current, style);
+    setHasFailed(!newMap);
+    if (!newMap) return undefined;
+    reportBusyState(newMap, containerRef.current);
+    newMap.once('style.load', () => setMap(newMap));
+    return () => {
+      setMap(null);
+      // React cleans up a parent first, and the lines and markers still need the map to detach.
+      queueMicrotask(() => newMap.remove());
+    };
+  }, [api, initialPalette]);
+
+  useEffect(() => {
+    if (map) applyPalette(map, palette);
+  }, [map, palette]);
+
+  return { containerRef, map, hasFailed };
+}

@@ -1,0 +1,43 @@
+import { MAX_PLACE_QUERY_LENGTH } from '@cavalcade/core/schemas/place';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { SLOW_CALL_MS } from '../services/apiClient';
+
+const MIN_QUERY_LENGTH = 2;
+const STALE_TIME_MS = 5 * 60_000;
+// About one kilometer: enough for ranking, and a moving user does not repeat the search.
+const NEAR_DECIMAL_COUNT = 2;
+
+/** Places that match `text` as it is typed, preferring those around the optional point `near`. */
+export function usePlaceSearch(text, near) {
+  const { api } = useServices();
+  const q = useDebouncedValue(text.trim().slice(0, MAX_PLACE_QUERY_LENGTH));
+  const query = {
+    q,
+    lat: near?.lat.toFixed(NEAR_DECIMAL_COUNT),
+    lon: near?.lon.toFixed(NEAR_DECIMAL_COUNT),
+  };
+  const isEnabled = q.length >= MIN_QUERY_LENGTH;
+  return useQuery({
+    queryKey: ['places', query],
+    queryFn: async ({ signal }) => (await api.get('/places', { query, signal })).items,
+    enabled: isEnabled,
+    placeholderData: isEnabled ? keepPreviousData : undefined,
+    staleTime: STALE_TIME_MS,
+  });
+}
+
+/** Returns `nameLocation(point)`. A name is optional, so a failed request resolves to null. */
+export function useLocationNamer() {
+  const { api } = useServices();
+  return useCallback(
+    async ({ lat, lon }) => {
+      const options = { query: { lat, lon }, timeoutMs: SLOW_CALL_MS };
+      const reply = await api.get('/places/reverse', options).catch(() => null);
+      return reply?.name ?? null;
+    },
+    [api],
+  );
+}
