@@ -10,8 +10,9 @@ CREATE TABLE identities (
   provider text NOT NULL CHECK (provider IN ('apple', 'google')),
   subject text NOT NULL,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  -- Kept only so that it can be revoked when the account is deleted.
+  -- Apple's token and the client that holds it, kept only to revoke it on account deletion.
   refresh_token text,
+  client_id text,
   PRIMARY KEY (provider, subject)
 );
 CREATE INDEX ON identities (user_id);

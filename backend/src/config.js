@@ -35,6 +35,7 @@ const serverSettings = {
   SUPPORT_EMAIL: z.email().optional(),
   IOS_BUNDLE_ID: z.string().default(DEFAULT_APP_ID),
   APPLE_TEAM_ID: z.string().optional(),
+  APPLE_SERVICES_ID: z.string().optional(),
   APPLE_SIGN_IN_KEY_ID: z.string().optional(),
   APPLE_SIGN_IN_KEY_FILE: z.string().optional(),
   APP_STORE_URL: httpUrlSchema.optional(),
@@ -45,7 +46,8 @@ const serverSettings = {
   APP_STORE_ROOT_CERTIFICATE_FILE: z.string().optional(),
   ANDROID_PACKAGE: z.string().default(DEFAULT_APP_ID),
   ANDROID_CERT_FINGERPRINTS: listSchema.default([]),
-  GOOGLE_CLIENT_IDS: listSchema.default([]),
+  GOOGLE_WEB_CLIENT_ID: z.string().optional(),
+  GOOGLE_IOS_CLIENT_ID: z.string().optional(),
   PLAY_STORE_URL: httpUrlSchema.optional(),
   PLAY_SERVICE_ACCOUNT_FILE: z.string().optional(),
 };

@@ -16,11 +16,12 @@ export function selectUserForUpdate(database, userId) {
 }
 
 /** The id of the user with `email`, who is created if necessary. A null `email` always creates. */
-export async function upsertUser(database, { email, authProvider, timeZone }) {
+export async function upsertUser(database, { email, authProvider, displayName, timeZone }) {
   const { id } = await database.queryRow(
-    `INSERT INTO users (email, auth_provider, time_zone) VALUES ($1, $2, coalesce($3, 'UTC'))
+    `INSERT INTO users (email, auth_provider, display_name, time_zone)
+     VALUES ($1, $2, coalesce($3, ''), coalesce($4, 'UTC'))
      ON CONFLICT (email) DO UPDATE SET email = excluded.email RETURNING id`,
-    [email, authProvider, timeZone],
+    [email, authProvider, displayName, timeZone],
   );
   return id;
 }

@@ -17,12 +17,14 @@ export function selectOwnedVehicle(database, userId, vehicleId) {
   );
 }
 
-/** Returns null if `id` is taken. */
-export function insertVehicle(database, userId, { id, kind, make, model, year }) {
+/** Returns null if `id` belongs to another user's vehicle. */
+export function upsertVehicle(database, userId, { id, kind, make, model, year }) {
   return database.queryRow(
     `INSERT INTO vehicles (id, user_id, kind, make, model, year)
      VALUES (coalesce($1, gen_random_uuid()), $2, $3, $4, $5, $6)
-     ON CONFLICT DO NOTHING RETURNING id`,
+     ON CONFLICT (id) DO UPDATE SET kind = $3, make = $4, model = $5, year = $6
+       WHERE vehicles.user_id = $2
+     RETURNING id`,
     [id, userId, kind, make, model, year],
   );
 }
@@ -38,11 +40,13 @@ export async function deleteVehicleRow(database, vehicleId) {
   await database.queryRows('DELETE FROM vehicles WHERE id = $1', [vehicleId]);
 }
 
-export async function insertPhoto(database, vehicleId, jpeg) {
+export async function insertPhoto(database, vehicleId, { id, jpeg }) {
   await database.queryRows(
-    `INSERT INTO vehicle_photos (vehicle_id, jpeg, sort_order)
-     SELECT $1, $2, coalesce(max(sort_order), 0) + 1 FROM vehicle_photos WHERE vehicle_id = $1`,
-    [vehicleId, jpeg],
+    `INSERT INTO vehicle_photos (vehicle_id, jpeg, id, sort_order)
+     SELECT $1, $2, coalesce($3, gen_random_uuid()), coalesce(max(sort_order), 0) + 1
+     FROM vehicle_photos WHERE vehicle_id = $1
+     ON CONFLICT DO NOTHING`,
+    [vehicleId, jpeg, id],
   );
 }
 

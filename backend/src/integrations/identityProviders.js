@@ -6,9 +6,8 @@ import { createGoogleIdentity } from './identity/googleIdentity.js';
  * `verifyIdentity(identityToken, now)`, which resolves to `{ claims, verifiedEmail }`.
  */
 export function createIdentityProviders(config, fetchImplementation = fetch) {
-  const hasGoogle = config.googleClientIds.length > 0;
   return {
     apple: config.appleSignInKeyFile ? createAppleIdentity(config, fetchImplementation) : null,
-    google: hasGoogle ? createGoogleIdentity(config, fetchImplementation) : null,
+    google: config.googleWebClientId ? createGoogleIdentity(config, fetchImplementation) : null,
   };
 }

@@ -37,14 +37,16 @@ export async function signInWithPlatform(context, input) {
   const { claims, verifiedEmail } = await verifyIdentity(context, input);
   await consumeNonce(context, input.nonce, claims);
 
+  const clientId = claims.aud;
   const hasAppleCode = provider === 'apple' && Boolean(authorizationCode);
   const refreshToken = hasAppleCode
-    ? await fetchAppleRefreshToken(context, authorizationCode)
+    ? await fetchAppleRefreshToken(context, { authorizationCode, clientId })
     : null;
-  const identity = { provider, subject: claims.sub, refreshToken };
+  const identity = { provider, subject: claims.sub, refreshToken, clientId };
   const newUser = {
     email: verifiedEmail?.toLowerCase(),
     authProvider: provider,
+    displayName: input.displayName,
     timeZone: input.timeZone,
   };
   return context.database.runTransaction(async () => {

@@ -29,14 +29,14 @@ export async function convertPhoto(imageBytes) {
     .catch(throwUnreadablePhoto);
 }
 
-export function addPhoto(context, { userId }, vehicleId, jpeg) {
+export function addPhoto(context, { userId }, vehicleId, photo) {
   return runWithUserLock(context, userId, async () => {
     const { photoIds } = await requireOwnedVehicle(context, userId, vehicleId);
     if (photoIds.length >= MAX_PHOTO_COUNT) {
       const message = `A vehicle is limited to ${MAX_PHOTO_COUNT} photos`;
       throw new InputError('tooManyPhotos', message, { limit: MAX_PHOTO_COUNT });
     }
-    await insertPhoto(context.database, vehicleId, jpeg);
+    await insertPhoto(context.database, vehicleId, photo);
     return requireOwnedVehicle(context, userId, vehicleId);
   });
 }

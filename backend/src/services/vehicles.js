@@ -2,10 +2,10 @@ import { InputError } from '@cavalcade/core/errors';
 import { MAX_VEHICLE_COUNT } from '@cavalcade/core/schemas/vehicle';
 import {
   deleteVehicleRow,
-  insertVehicle,
   selectOwnedVehicle,
   selectVehicles,
   updateVehicleRow,
+  upsertVehicle,
 } from '../db/vehicles.js';
 import { createNotFoundError, HttpError } from '../errors.js';
 import { runWithUserLock } from './userLock.js';
@@ -28,14 +28,15 @@ export async function listVehicles(context, actor) {
   return { items: vehicles.map((vehicle) => addPhotoUrls(context, vehicle)), nextCursor: null };
 }
 
+/** Repeating it with the same `input.id`, as after a failed photo upload, adds no second vehicle. */
 export function createVehicle(context, { userId }, input) {
   return runWithUserLock(context, userId, async () => {
     const vehicles = await selectVehicles(context.database, userId);
-    if (vehicles.length >= MAX_VEHICLE_COUNT) {
+    if (vehicles.filter(({ id }) => id !== input.id).length >= MAX_VEHICLE_COUNT) {
       const message = `A garage is limited to ${MAX_VEHICLE_COUNT} vehicles`;
       throw new InputError('tooManyVehicles', message, { limit: MAX_VEHICLE_COUNT });
     }
-    const vehicle = await insertVehicle(context.database, userId, input);
+    const vehicle = await upsertVehicle(context.database, userId, input);
     if (!vehicle) throw new HttpError(400, 'invalidRequest', `id ${input.id} is already in use`);
     return requireOwnedVehicle(context, userId, vehicle.id);
   });

@@ -5,7 +5,7 @@ import { createGoogleIdentity } from '../../src/integrations/identity/googleIden
 import { createEmailAddress } from '../support/signIn.js';
 import { createClient, setUpTestServer } from '../support/testServer.js';
 import { generateRsaKeys } from '../support/vendors/keys.js';
-import { setUpVendorServer } from '../support/vendors/vendorServer.js';
+import { APPLE_SERVICES_ID, setUpVendorServer } from '../support/vendors/vendorServer.js';
 
 const vendors = setUpVendorServer();
 const server = setUpTestServer({ integrations: vendors.integrations });
@@ -88,7 +88,7 @@ test('accepts the Google issuer without a scheme', async () => {
 
 test('reports unavailable provider keys instead of blaming the token', async () => {
   const google = createGoogleIdentity(
-    { googleClientIds: ['client'] },
+    { googleWebClientId: 'client' },
     async () => new Response(null, { status: 503 }),
   );
   const { identityToken } = await createCredential('google');
@@ -120,19 +120,25 @@ test.each([
 );
 
 describe('deleting an account that used Apple', () => {
-  async function signInWithApple(authorizationCode) {
-    const credential = { ...(await createCredential('apple')), authorizationCode };
+  async function signInWithApple(authorizationCode, claims) {
+    const credential = { ...(await createCredential('apple', claims)), authorizationCode };
     const response = await submitCredential(credential).expect(200);
     return createClient(server.url, response.body.token);
   }
 
-  test('revokes its refresh token', async () => {
-    const client = await signInWithApple('code-1');
+  test.each(['app.cavalcade.mobile', APPLE_SERVICES_ID])(
+    'revokes the token of %s',
+    async (clientId) => {
+      const client = await signInWithApple('code-1', { aud: clientId });
 
-    await client.delete('/me').expect(204);
+      await client.delete('/me').expect(204);
 
-    expect(vendors.identity.revokedTokens).toEqual(['refresh-for-code-1']);
-  });
+      expect(vendors.identity.revokedTokens.at(-1)).toEqual({
+        token: 'refresh-for-code-1',
+        clientId,
+      });
+    },
+  );
 
   test('succeeds while Apple is unavailable', async () => {
     const client = await signInWithApple('code-2');

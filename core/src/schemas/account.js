@@ -10,6 +10,8 @@ export const FREE_PREVIEW_COUNT = 1;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_GUEST_TOKEN_COUNT = 200;
 
+// zod's default pattern refuses valid addresses such as r&d@example.com.
+const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/;
 // Spaces, hyphens and invisible format characters come along when a code is copied from a mail.
 const CODE_SEPARATORS = /[\s\u200b-\u200f\u2060-]/g;
 
@@ -23,8 +25,7 @@ const emailSchema = z
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH)
-  .regex(z.regexes.html5Email, 'must be an email address')
-  .regex(/@.+\./, 'must be an email address');
+  .pipe(z.email({ pattern: EMAIL_PATTERN }));
 
 const emailCodeSchema = z
   .string()
@@ -53,6 +54,8 @@ export const platformSignInSchema = z.object({
   identityToken: z.string().min(1).max(10_000),
   nonce: z.string().min(16).max(200),
   authorizationCode: z.string().max(1000).nullish(),
+  // Apple's sheet has already asked for a name, and App Review rejects asking again.
+  displayName: displayNameSchema.optional().catch(undefined),
   ...signInFields,
 });
 

@@ -18,6 +18,17 @@ export const vehicleInputSchema = z.object({
   year: z.int().min(MIN_VEHICLE_YEAR).max(MAX_VEHICLE_YEAR).nullable().default(null),
 });
 
+function parseYearText(text) {
+  return text.trim() === '' ? null : Number(text.normalize('NFKC'));
+}
+
+/** The same rules for a form, where the year is typed text. */
+export const vehicleFormSchema = vehicleInputSchema.extend({
+  year: z.preprocess(parseYearText, vehicleInputSchema.shape.year),
+});
+
+export const photoQuerySchema = z.object({ id: idSchema.optional() });
+
 export const vehicleSchema = vehicleInputSchema.extend({
   id: idSchema,
   userId: idSchema,

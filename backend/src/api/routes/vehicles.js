@@ -1,4 +1,8 @@
-import { MAX_PHOTO_BYTES, vehicleInputSchema } from '@cavalcade/core/schemas/vehicle';
+import {
+  MAX_PHOTO_BYTES,
+  photoQuerySchema,
+  vehicleInputSchema,
+} from '@cavalcade/core/schemas/vehicle';
 import express, { Router } from 'express';
 import {
   addPhoto,
@@ -69,7 +73,10 @@ export function createVehiclesRouter(context) {
     convertPhotoBody,
     createWriteHandler(
       context,
-      (request) => addPhoto(context, request.actor, getIdParameter(request), request.body),
+      (request) => {
+        const photo = { ...photoQuerySchema.parse(request.query), jpeg: request.body };
+        return addPhoto(context, request.actor, getIdParameter(request), photo);
+      },
       { status: 201 },
     ),
   );

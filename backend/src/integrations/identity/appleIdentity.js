@@ -11,20 +11,20 @@ export function createAppleIdentity(config, fetchImplementation) {
   const verifyToken = createTokenVerifier({
     keysUrl: `${APPLE_ID_URL}/auth/keys`,
     issuer: APPLE_ID_URL,
-    audience: config.iosBundleId,
+    audience: [config.iosBundleId, config.appleServicesId].filter(Boolean),
     fetchImplementation,
   });
 
-  function createClientSecret() {
-    return new SignJWT({ iss: config.appleTeamId, sub: config.iosBundleId, aud: APPLE_ID_URL })
+  function createClientSecret(clientId) {
+    return new SignJWT({ iss: config.appleTeamId, sub: clientId, aud: APPLE_ID_URL })
       .setProtectedHeader({ alg: 'ES256', kid: config.appleSignInKeyId })
       .setIssuedAt()
       .setExpirationTime('5m')
       .sign(privateKey);
   }
 
-  async function postForm(path, fields) {
-    const client = { client_id: config.iosBundleId, client_secret: await createClientSecret() };
+  async function postForm(path, clientId, fields) {
+    const client = { client_id: clientId, client_secret: await createClientSecret(clientId) };
     const response = await fetchImplementation(`${APPLE_ID_URL}${path}`, {
       method: 'POST',
       body: new URLSearchParams({ ...client, ...fields }),
@@ -41,13 +41,18 @@ export function createAppleIdentity(config, fetchImplementation) {
     return { claims, verifiedEmail: isEmailVerified ? claims.email : null };
   }
 
-  async function fetchRefreshToken(code) {
-    const response = await postForm('/auth/token', { grant_type: 'authorization_code', code });
+  async function fetchRefreshToken({ authorizationCode, clientId }) {
+    const fields = { grant_type: 'authorization_code', code: authorizationCode };
+    if (clientId === config.appleServicesId) fields.redirect_uri = `${config.publicUrl}/app/`;
+    const response = await postForm('/auth/token', clientId, fields);
     return (await response.json()).refresh_token;
   }
 
-  async function revokeRefreshToken(token) {
-    await postForm('/auth/revoke', { token, token_type_hint: 'refresh_token' });
+  async function revokeRefreshToken({ refreshToken, clientId }) {
+    await postForm('/auth/revoke', clientId, {
+      token: refreshToken,
+      token_type_hint: 'refresh_token',
+    });
   }
 
   return { verifyIdentity, fetchRefreshToken, revokeRefreshToken };

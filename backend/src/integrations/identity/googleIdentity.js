@@ -9,7 +9,7 @@ export function createGoogleIdentity(config, fetchImplementation) {
   const verifyToken = createTokenVerifier({
     keysUrl: 'https://www.googleapis.com/oauth2/v3/certs',
     issuer: ['https://accounts.google.com', 'accounts.google.com'],
-    audience: config.googleClientIds,
+    audience: [config.googleWebClientId, config.googleIosClientId].filter(Boolean),
     fetchImplementation,
   });
 

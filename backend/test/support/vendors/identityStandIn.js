@@ -15,7 +15,11 @@ export function createIdentityStandIn({ appId, teamId, googleClientId, developer
   };
 
   async function verifyClientSecret(request, _response, next) {
-    const expectedClaims = { issuer: teamId, subject: appId, audience: APPLE_ISSUER };
+    const expectedClaims = {
+      issuer: teamId,
+      subject: request.body.client_id,
+      audience: APPLE_ISSUER,
+    };
     await jwtVerify(request.body.client_secret, developerKeys.publicKey, expectedClaims);
     next();
   }
@@ -33,7 +37,7 @@ export function createIdentityStandIn({ appId, teamId, googleClientId, developer
     response.json({ refresh_token: `refresh-for-${request.body.code}` });
   });
   router.post('/appleid.apple.com/auth/revoke', verifyClientSecret, (request, response) => {
-    revokedTokens.push(request.body.token);
+    revokedTokens.push({ token: request.body.token, clientId: request.body.client_id });
     response.end();
   });
 

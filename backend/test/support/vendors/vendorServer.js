@@ -10,10 +10,13 @@ import { createIdentityStandIn } from './identityStandIn.js';
 import { exportPrivateKey, generateEcKeys, generateRsaKeys } from './keys.js';
 import { createPlayStoreStandIn } from './playStoreStandIn.js';
 
+export const APPLE_SERVICES_ID = 'app.cavalcade.web';
+
 function createDeveloperAccount() {
   return {
     appId: 'app.cavalcade.mobile',
     appAppleId: 1234567890,
+    servicesId: APPLE_SERVICES_ID,
     teamId: 'TEAM123456',
     googleClientId: 'cavalcade.apps.googleusercontent.com',
     developerKeys: generateEcKeys(),
@@ -35,6 +38,7 @@ function writeConfig(keyDirectory, account, rootCertificate) {
   return {
     iosBundleId: account.appId,
     appleTeamId: account.teamId,
+    appleServicesId: account.servicesId,
     appleSignInKeyId: 'SIGNINKEY1',
     appleSignInKeyFile: appleKeyFile,
     appStoreAppId: account.appAppleId,
@@ -43,7 +47,7 @@ function writeConfig(keyDirectory, account, rootCertificate) {
     appStoreKeyFile: appleKeyFile,
     appStoreRootCertificateFile: writeKeyFile('root.cer', rootCertificate),
     androidPackage: account.appId,
-    googleClientIds: [account.googleClientId],
+    googleWebClientId: account.googleClientId,
     playServiceAccountFile: writeKeyFile('play.json', JSON.stringify(serviceAccount)),
   };
 }
