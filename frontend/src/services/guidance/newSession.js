@@ -1,0 +1,52 @@
+import { isDriveActive } from '@cavalcade/core/drive/lifecycle';
+import { randomUUID } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
+import i18n from '../../i18n/i18n';
+import { selectIsSignedIn } from '../../store/session';
+import { isSubscriptionActive, ME_KEY } from '../currentUser';
+
+function getDayPart(hour) {
+  if (hour < 4 || hour >= 22) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 17 ? 'afternoon' : 'evening';
+}
+
+export function createRecordingSession({ queryClient }) {
+  return {
+    id: randomUUID(),
+    kind: 'recording',
+    title: i18n.t(`recording.defaultTitle.${getDayPart(new Date().getHours())}`),
+    routeId: null,
+    routeVersion: null,
+    driveId: null,
+    entry: null,
+    isOrganizer: false,
+    isSharing: false,
+    isRecording: true,
+    isMuted: false,
+    // Checked once, so that a subscription which expires on the road holds until End.
+    isSubscriber: isSubscriptionActive(queryClient.getQueryData(ME_KEY)),
+    startedAtMs: Date.now(),
+    timeZone: getCalendars()[0].timeZone ?? undefined,
+  };
+}
+
+/** The route of a drive that has ended or was cancelled is driven as a solo run. */
+export function createNavigationSession(
+  services,
+  { route, drive, entry = null, isSharing, isRecording },
+) {
+  const isGroupDrive = Boolean(drive) && isDriveActive(drive);
+  return {
+    ...createRecordingSession(services),
+    kind: 'navigation',
+    title: drive?.title ?? route.title,
+    routeId: route.id,
+    routeVersion: route.version,
+    driveId: isGroupDrive ? drive.id : null,
+    entry,
+    isOrganizer: isGroupDrive && drive.isOrganizer,
+    isSharing: isGroupDrive && Boolean(isSharing),
+    isRecording: Boolean(isRecording) && selectIsSignedIn(services.store.getState()),
+  };
+}
