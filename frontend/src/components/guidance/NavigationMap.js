@@ -1,0 +1,46 @@
+import { getBounds } from '@cavalcade/core/geometry/bounds';
+import { decodePolyline } from '@cavalcade/core/geometry/polyline';
+import { createStopMarkers } from '@cavalcade/core/map/stopMarkers';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useGroupMarkers } from '../../hooks/useGroupMarkers';
+import RouteMap from '../map/RouteMap';
+import { useRouteLines } from '../map/useRouteLines';
+import { createFollowCamera, createPuckMarker } from './followCamera';
+
+// Extra top padding, as a fraction of the open map's height, puts the car low in the picture.
+const LOOK_AHEAD_FRACTION = 0.35;
+
+/** `cameraMode` is 'follow', 'overview' or 'free'. `insets` is the part that other views cover. */
+export default function NavigationMap({ route, summary, cameraMode, insets, onUserPan }) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { position, progressM, currentLeg, rejoinGeometry } = summary;
+  const routeLines = useRouteLines(route, { progressM, legEndM: currentLeg.endM });
+  const groupMarkers = useGroupMarkers();
+  const stopMarkers = useMemo(() => createStopMarkers(route.stops), [route]);
+  const rejoinPoints = useMemo(() => decodePolyline(rejoinGeometry ?? ''), [rejoinGeometry]);
+  const bounds = useMemo(
+    () => getBounds([...decodePolyline(route.geometry), ...rejoinPoints]),
+    [route, rejoinPoints],
+  );
+
+  const isFollowing = cameraMode === 'follow' && position !== null;
+  const camera = isFollowing ? createFollowCamera(position) : { bounds };
+  const lookAhead = isFollowing ? (height - insets.top - insets.bottom) * LOOK_AHEAD_FRACTION : 0;
+  const rejoinLines = rejoinGeometry
+    ? [{ id: 'rejoin', kind: 'rejoin', points: rejoinPoints }]
+    : [];
+  return (
+    <RouteMap
+      accessibilityLabel={t('guidance.mapLabel')}
+      lines={[...routeLines, ...rejoinLines]}
+      markers={[...stopMarkers, ...groupMarkers, ...(position ? [createPuckMarker(position)] : [])]}
+      camera={cameraMode === 'free' ? null : camera}
+      padding={{ ...insets, top: insets.top + Math.round(lookAhead) }}
+      onUserPan={onUserPan}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEndGuidance } from '../../hooks/useEndGuidance';
+import { spacing } from '../../theme/tokens';
+import GroupAlerts from '../group/GroupAlerts';
+import GroupBar from '../group/GroupBar';
+import DriverDecision from './DriverDecision';
+import GuidanceStatus from './GuidanceStatus';
+import ManeuverBanner from './ManeuverBanner';
+import MapControls from './MapControls';
+import NavigationLayout from './NavigationLayout';
+import NavigationMap from './NavigationMap';
+import SpeedLimitSign from './SpeedLimitSign';
+import TripPanel from './TripPanel';
+
+// Below this window height a column of map buttons would leave no room for alerts.
+const SHORT_WINDOW_HEIGHT = 720;
+
+export default function NavigationView({ session, route, summary }) {
+  const safeArea = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [cameraMode, setCameraMode] = useState('follow');
+  const requestEnd = useEndGuidance(session, { hasArrived: summary.phase === 'arrived' });
+  const isGroupDrive = session.driveId !== null;
+  usePreventRemove(true, requestEnd);
+
+  const renderMap = (insets) => (
+    <NavigationMap
+      route={route}
+      summary={summary}
+      cameraMode={cameraMode}
+      insets={insets}
+      onUserPan={() => setCameraMode('free')}
+    />
+  );
+  const bannerStyle = { paddingTop: safeArea.top + spacing.md };
+  return (
+    <NavigationLayout
+      renderMap={renderMap}
+      banner={<ManeuverBanner summary={summary} isGroupDrive={isGroupDrive} style={bannerStyle} />}
+      panel={<TripPanel summary={summary} onEnd={requestEnd} />}
+    >
+      <View style={styles.alerts}>
+        <GuidanceStatus summary={summary} isGroupDrive={isGroupDrive} />
+        <GroupAlerts />
+      </View>
+      <View style={styles.controls}>
+        {summary.speedLimitKph !== null && <SpeedLimitSign speedLimitKph={summary.speedLimitKph} />}
+        <MapControls
+          isMuted={session.isMuted}
+          isHorizontal={height < SHORT_WINDOW_HEIGHT}
+          cameraMode={cameraMode}
+          onCameraModeChange={setCameraMode}
+        />
+      </View>
+      <DriverDecision summary={summary} />
+      <GroupBar />
+    </NavigationLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  alerts: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  controls: { flexDirection: 'row', alignItems: 'flex-end', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,35 @@
+import { formatDistance } from '@cavalcade/core/text/format';
+import { formatInstruction } from '@cavalcade/core/text/instructions';
+import { useTranslation } from 'react-i18next';
+import { useUnits } from '../../hooks/useUnits';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Row from '../ui/Row';
+import ManeuverIcon from './ManeuverIcon';
+import StopRow from './StopRow';
+
+/** `item` is one maneuver or one stop. `action` holds the props of the stop's button. */
+export default function TurnListItem({ item, action }) {
+  const { maneuver, stop, number, distanceM } = item;
+  const { t } = useTranslation();
+  const units = useUnits();
+  const isAhead = !stop || stop.status === 'pending';
+  const status = isAhead
+    ? t('guidance.turnList.distanceAhead', { distance: formatDistance(distanceM, units) })
+    : t(`guidance.stopStatus.${stop.status}`);
+
+  if (maneuver) {
+    const icon = <ManeuverIcon maneuver={maneuver} size={32} color="accent" />;
+    return <Row leading={icon} title={formatInstruction(maneuver)} subtitle={status} />;
+  }
+  return (
+    <Card isPadded={false}>
+      <StopRow
+        stop={stop}
+        number={number}
+        subtitle={[status, stop.notes].filter(Boolean).join(' · ')}
+        trailing={action && <Button variant="secondary" isCompact {...action} />}
+      />
+    </Card>
+  );
+}

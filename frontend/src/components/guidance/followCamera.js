@@ -1,0 +1,24 @@
+import { clampValue } from '@cavalcade/core/geometry/clamp';
+
+const STANDING_ZOOM = 16.2;
+const FAST_ZOOM = 14.8;
+const FAST_SPEED_MPS = 30;
+const PITCH_DEG = 45;
+// One animation lasts until the next fix, so the map glides instead of stepping.
+const FIX_INTERVAL_MS = 1000;
+
+/** A heading-up camera on `position` that shows more road ahead at higher speed. */
+export function createFollowCamera({ lat, lon, headingDeg, speedMps }) {
+  const speedFraction = clampValue(speedMps / FAST_SPEED_MPS, 0, 1);
+  return {
+    center: { lat, lon },
+    zoom: STANDING_ZOOM + (FAST_ZOOM - STANDING_ZOOM) * speedFraction,
+    headingDeg: headingDeg ?? 0,
+    pitchDeg: PITCH_DEG,
+    durationMs: FIX_INTERVAL_MS,
+  };
+}
+
+export function createPuckMarker({ lat, lon, headingDeg, isEstimated }) {
+  return { id: 'puck', kind: 'puck', lat, lon, headingDeg, opacity: isEstimated ? 0.6 : 1 };
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOverlays } from '../context/OverlayContext';
+import { useServices } from '../context/ServicesContext';
+import { describeJoinOffer, getStopName } from '../services/guidance/stopText';
+import { useStopMenu } from './useStopMenu';
+import { useUnits } from './useUnits';
+
+/** Returns the function that opens the driver's actions for the guidance `summary`. */
+export function useTripMenu({ phase, canSkipStop, nextStop, joinOffer }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { guidance } = useServices();
+  const { showMenu } = useOverlays();
+  const showStopMenu = useStopMenu();
+  const units = useUnits();
+
+  function chooseStop() {
+    const pendingStops = guidance.listStops().filter((stop) => stop.status === 'pending');
+    showStopMenu(pendingStops, (stop) => guidance.joinAtStop(stop.id));
+  }
+
+  return () =>
+    showMenu({
+      title: t('guidance.panel.options'),
+      items: [
+        canSkipStop && {
+          icon: 'skip-next',
+          label: t('guidance.actions.skipStop'),
+          subtitle: getStopName(nextStop),
+          onPress: guidance.skipStop,
+        },
+        joinOffer && {
+          icon: 'call-merge',
+          label: t('guidance.actions.joinHere'),
+          subtitle: describeJoinOffer(joinOffer, units),
+          onPress: guidance.joinHere,
+        },
+        (phase === 'approaching' || phase === 'offRoute') && {
+          icon: 'map-marker-right-outline',
+          label: t('guidance.actions.meetAtStop'),
+          subtitle: t('guidance.actions.meetAtStopDetail'),
+          onPress: chooseStop,
+        },
+        {
+          icon: 'format-list-bulleted',
+          label: t('guidance.turnList.title'),
+          onPress: () => navigation.navigate('TurnList'),
+        },
+        {
+          icon: 'tune-variant',
+          label: t('guidance.settings.title'),
+          onPress: () => navigation.navigate('DrivingSettings'),
+        },
+      ],
+    });
+}
