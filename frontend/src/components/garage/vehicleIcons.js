@@ -1,0 +1,1 @@
+export const VEHICLE_ICONS = { car: 'car-sports', motorcycle: 'motorbike' };
