@@ -1,4 +1,4 @@
-import { getLocalDate } from '@cavalcade/core/recording/localDate';
+import { getLocalDate } from '@cavalcade/core/text/dateTime';
 import { computeStreak, MIN_STREAK_DISTANCE_M } from '@cavalcade/core/recording/streak';
 import { selectRecordingTotals, selectUserTimeZone } from '../db/recordings.js';
 

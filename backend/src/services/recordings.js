@@ -1,9 +1,6 @@
-import { InputError } from '@cavalcade/core/errors';
-import { getPathLengthM } from '@cavalcade/core/geometry/distance';
-import { decodePolyline } from '@cavalcade/core/geometry/polyline';
-import { getLocalDate } from '@cavalcade/core/recording/localDate';
-import { createCoverGeometry } from '@cavalcade/core/route/cover';
+import { measureTrack } from '@cavalcade/core/recording/measureTrack';
 import { getElapsedDurationS, recordingSummarySchema } from '@cavalcade/core/schemas/recording';
+import { getLocalDate } from '@cavalcade/core/text/dateTime';
 import {
   deleteRecordingRow,
   insertRecording,
@@ -15,34 +12,11 @@ import {
 import { createNotFoundError } from '../errors.js';
 import { createPage, decodeCursor } from './pagination.js';
 
-const MAX_TRACK_POINT_COUNT = 200_000;
-const MAX_TRACK_DISTANCE_M = 40_000_000;
-const MAX_COVER_SAMPLE_COUNT = 2000;
 const sortKeySchema = recordingSummarySchema.pick({ startedAt: true, id: true });
 
 function requireRecording(recording) {
   if (!recording) throw createNotFoundError('The recording');
   return recording;
-}
-
-function measureTrack(track) {
-  const points = decodePolyline(track);
-  if (points.length < 2 || points.length > MAX_TRACK_POINT_COUNT) {
-    const message = `track must have 2 to ${MAX_TRACK_POINT_COUNT} points, received ${points.length}`;
-    throw new InputError('invalidTrack', message);
-  }
-  if (points.some((point) => Math.abs(point.lat) > 90 || Math.abs(point.lon) > 180)) {
-    throw new InputError('invalidTrack', 'track has a coordinate outside the valid range');
-  }
-  const distanceM = Math.round(getPathLengthM(points));
-  if (distanceM > MAX_TRACK_DISTANCE_M) {
-    const message = `track is limited to ${MAX_TRACK_DISTANCE_M} m, received ${distanceM} m`;
-    throw new InputError('invalidTrack', message);
-  }
-  // Simplification is quadratic in the worst case, so its input is bounded.
-  const stride = Math.ceil(points.length / MAX_COVER_SAMPLE_COUNT);
-  const samples = points.filter((_point, index) => index % stride === 0);
-  return { distanceM, coverGeometry: createCoverGeometry(samples) };
 }
 
 export async function getRecording(context, actor, recordingId) {
