@@ -32,7 +32,13 @@ export function createSnapshot(session, preparedRoute) {
 function applyPendingJoin({ state, effects }, timestampMs, preparedRoute) {
   const joined = updateGuidance(state, { type: 'joinHere', timestampMs }, preparedRoute);
   if (joined.effects.length === 0) return { state, effects };
-  const locationEffects = effects.filter((effect) => effect.type === 'location');
+  const locationEffects = effects
+    .filter((effect) => effect.type === 'location')
+    .map((effect) => ({
+      ...effect,
+      progressM: joined.state.progressM,
+      isOffRoute: joined.state.phase !== 'onRoute',
+    }));
   return { state: joined.state, effects: [...locationEffects, ...joined.effects] };
 }
 
