@@ -104,10 +104,3 @@ export async function deleteGuestSessions(database, { guestId, driveId }) {
     driveId,
   ]);
 }
-
-export function selectOwnedVehicleId(database, vehicleId, userId) {
-  return database.queryRow('SELECT id FROM vehicles WHERE id = $1 AND user_id = $2', [
-    vehicleId,
-    userId,
-  ]);
-}

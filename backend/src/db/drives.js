@@ -103,7 +103,7 @@ export function selectPastDrives(database, actor, { now, after, limit }) {
 
 export function selectRouteDrives(database, routeId) {
   return database.queryRows(
-    'SELECT id, title, status, starts_at FROM drives WHERE route_id = $1 ORDER BY starts_at',
+    'SELECT id, title, status, starts_at, time_zone FROM drives WHERE route_id = $1 ORDER BY starts_at',
     [routeId],
   );
 }

@@ -3,11 +3,10 @@ import {
   deleteAttendance,
   insertAttendance,
   selectActiveDriveIds,
-  selectOwnedVehicleId,
   updateAttendanceRow,
 } from '../db/attendances.js';
 import { lockDrive } from '../db/drives.js';
-import { createNotFoundError, HttpError } from '../errors.js';
+import { HttpError } from '../errors.js';
 import { publishEvent } from './domainEvents.js';
 import {
   assertDriveActive,
@@ -17,6 +16,7 @@ import {
   lockAttendedDrive,
 } from './driveAccess.js';
 import { toAttendanceReply } from './driveReplies.js';
+import { requireOwnedVehicle } from './vehicles.js';
 
 export const NO_ROLE = { role: null, offeredRole: null };
 
@@ -52,10 +52,7 @@ function getRoleChanges(attendee, { role, rsvp }) {
 }
 
 async function applyChanges(context, attendee, changes) {
-  const { vehicleId } = changes;
-  if (vehicleId && !(await selectOwnedVehicleId(context.database, vehicleId, attendee.userId))) {
-    throw createNotFoundError('The vehicle');
-  }
+  if (changes.vehicleId) await requireOwnedVehicle(context, attendee.userId, changes.vehicleId);
   const updatedAttendee = { ...attendee, ...changes, ...getRoleChanges(attendee, changes) };
   await saveAttendee(context, updatedAttendee);
   return toAttendanceReply(updatedAttendee);

@@ -1,3 +1,4 @@
+import { RSVP_STATES } from '@cavalcade/core/schemas/drive';
 import { clearRoleOffer, selectAttendee, selectAttendees } from '../db/attendances.js';
 import { updateDriveRow } from '../db/drives.js';
 import { createNotFoundError, HttpError } from '../errors.js';
@@ -23,6 +24,9 @@ function toListItem(viewer, subject) {
 function compareListItems(first, second) {
   return (
     second.isOrganizer - first.isOrganizer ||
+    first.isRemoved - second.isRemoved ||
+    RSVP_STATES.indexOf(first.rsvp) - RSVP_STATES.indexOf(second.rsvp) ||
+    Boolean(second.role) - Boolean(first.role) ||
     first.anonymous - second.anonymous ||
     first.label.localeCompare(second.label) ||
     first.id.localeCompare(second.id)

@@ -1,5 +1,6 @@
+import { getMeetingPoint } from '@cavalcade/core/drive/meetingPlace';
+import { getTimeZone } from '@cavalcade/core/drive/schedule';
 import { driveSchema } from '@cavalcade/core/schemas/drive';
-import lookUpTimeZone from '@photostructure/tz-lookup';
 import { insertAttendance } from '../db/attendances.js';
 import {
   insertDrive,
@@ -17,8 +18,8 @@ import { createShareToken } from './shareLinks.js';
 
 const sortKeySchema = driveSchema.pick({ startsAt: true, id: true });
 
-function getSchedule({ startsAt, meetLat, meetLon }) {
-  return { startsAt: new Date(startsAt), timeZone: lookUpTimeZone(meetLat, meetLon) };
+function getSchedule(drive) {
+  return { startsAt: new Date(drive.startsAt), timeZone: getTimeZone(getMeetingPoint(drive)) };
 }
 
 export async function getDrive(context, actor, driveId) {

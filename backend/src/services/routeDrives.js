@@ -8,7 +8,7 @@ export async function isAttendingRoute(context, actor, routeId, version) {
   return (await selectAttendedRouteDrive(context.database, actor, routeId, version)) !== null;
 }
 
-/** `{ id, title, status, startsAt }` of every drive on the route `routeId`. */
+/** `{ id, title, status, startsAt, timeZone }` of every drive on the route `routeId`. */
 export function listRouteDrives(context, routeId) {
   return selectRouteDrives(context.database, routeId);
 }

@@ -65,3 +65,11 @@ export async function assignRole(drive, { organizer, attendee, role }) {
     .expect(204);
   await attendee.client.patch(`/drives/${drive.id}/attendance`).send({ role }).expect(200);
 }
+
+/** Saves a new version of the drive's route in which the second stop is called `name`. */
+export async function renameStop(organizer, drive, name) {
+  const path = `/routes/${drive.routeId}`;
+  const { body: route } = await organizer.client.get(path).expect(200);
+  route.stops[1].name = name;
+  await organizer.client.put(path).send(route).expect(200);
+}

@@ -43,6 +43,11 @@ export const driveInputSchema = driveFieldsSchema.extend({
   notes: driveFieldsSchema.shape.notes.default(''),
 });
 
+/** The values of the app's form. `localStart` is the time on the clocks of the meeting place. */
+export const driveFormSchema = driveFieldsSchema
+  .omit({ routeId: true, startsAt: true })
+  .extend({ localStart: z.iso.datetime({ local: true, precision: -1 }) });
+
 export const driveUpdateSchema = driveFieldsSchema.extend({ isClosed: z.boolean() }).partial();
 
 export const driveListQuerySchema = pageQuerySchema.extend({

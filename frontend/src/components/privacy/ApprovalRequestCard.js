@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { useAnswerApprovalRequest } from '../../queries/approvals';
+import DecisionCard from '../drive/DecisionCard';
+import PersonAvatar from '../ui/PersonAvatar';
+
+export default function ApprovalRequestCard({ request }) {
+  const { t } = useTranslation();
+  const answerRequest = useAnswerApprovalRequest();
+
+  function createAction(answer, label) {
+    return {
+      label,
+      isDisabled: answerRequest.isPending || answerRequest.isSuccess,
+      onPress: () => answerRequest.mutate({ request, answer }),
+    };
+  }
+
+  return (
+    <DecisionCard
+      leading={<PersonAvatar name={request.name} />}
+      title={t('drives.privacy.requestTitle', { name: request.name })}
+      subtitle={t('drives.privacy.requestMessage', { driveTitle: request.driveTitle })}
+      acceptAction={createAction('accept', t('drives.privacy.approve'))}
+      declineAction={createAction('decline', t('drives.privacy.decline'))}
+    />
+  );
+}

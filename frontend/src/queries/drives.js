@@ -1,0 +1,93 @@
+import { isDriveActive } from '@cavalcade/core/drive/lifecycle';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useServices } from '../context/ServicesContext';
+import { driveKeys, fetchDrivePage, getDriveQueryOptions } from '../services/driveCache';
+import { selectUnsentWrites } from '../store/writes';
+import { useSavedRoute } from './routes';
+import { usePagedQuery } from './usePagedQuery';
+import { useWrite } from './useWrite';
+
+/** The drives that the user or guest organizes or attends. `period` is 'upcoming' or 'past'. */
+export function useDrives(period) {
+  const services = useServices();
+  return usePagedQuery({
+    queryKey: driveKeys.getList(period),
+    queryFn: ({ pageParam, signal }) =>
+      fetchDrivePage(services, { period, cursor: pageParam, signal }),
+  });
+}
+
+/** The fields of each drive that was created without signal and is still waiting to be sent. */
+export function useUnsentDrives() {
+  return useSelector(selectUnsentWrites)
+    .filter((write) => write.path === '/drives' && !write.failure)
+    .map((write) => write.body);
+}
+
+export function useDrive(driveId) {
+  const services = useServices();
+  return useQuery({ ...getDriveQueryOptions(services, driveId), enabled: Boolean(driveId) });
+}
+
+/** The whole route of `drive`. Without signal it is the version that was last downloaded. */
+export function useDriveRoute(drive) {
+  const version = drive && !isDriveActive(drive) ? drive.routeVersion : undefined;
+  return useSavedRoute(drive?.routeId, { version, driveId: drive?.id });
+}
+
+/** The fields that every write to `driveId` shares: its guest token and the queries it changes. */
+export function getDriveWriteScope(driveId) {
+  return { driveId, invalidates: [driveKeys.lists, driveKeys.getDetail(driveId)] };
+}
+
+function useDriveWrite(buildWrite) {
+  const queryClient = useQueryClient();
+  return useWrite(buildWrite, {
+    onSuccess({ reply }) {
+      if (reply) queryClient.setQueryData(driveKeys.getDetail(reply.id), reply);
+    },
+  });
+}
+
+export function useCreateDrive() {
+  const { t } = useTranslation();
+  return useDriveWrite((fields) => ({
+    method: 'POST',
+    path: '/drives',
+    body: { id: randomUUID(), ...fields },
+    label: t('drives.writes.create', { title: fields.title }),
+    invalidates: [driveKeys.lists],
+  }));
+}
+
+export function useUpdateDrive(drive) {
+  const { t } = useTranslation();
+  return useDriveWrite((changes) => ({
+    method: 'PATCH',
+    path: `/drives/${drive.id}`,
+    body: changes,
+    label: t('drives.writes.update', { title: drive.title }),
+    ...getDriveWriteScope(drive.id),
+  }));
+}
+
+function useStatusChange(action) {
+  const { t } = useTranslation();
+  return useDriveWrite((drive) => ({
+    method: 'POST',
+    path: `/drives/${drive.id}/${action}`,
+    label: t(`drives.writes.${action}`, { title: drive.title }),
+    ...getDriveWriteScope(drive.id),
+  }));
+}
+
+export function useEndDrive() {
+  return useStatusChange('end');
+}
+
+export function useCancelDrive() {
+  return useStatusChange('cancel');
+}
