@@ -1,0 +1,82 @@
+import { getDirectionsUrl, getMeetingPoint } from '@cavalcade/core/drive/meetingPlace';
+import { buildTimetable } from '@cavalcade/core/route/timing';
+import { formatDate, formatDateTime, formatTime } from '@cavalcade/core/text/dateTime';
+import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
+import { tzName } from '@date-fns/tz';
+import { LRUCache } from 'lru-cache';
+import { renderTemplate } from '../templates/renderTemplate.js';
+import { renderCoverPng, renderCoverSvg } from './covers.js';
+import { getSharedDrive } from './drives.js';
+import { getLocalUnits } from './localUnits.js';
+import { loadRoute } from './routes.js';
+
+const COVER_SIZE = { width: 480, height: 340 };
+const COVER_CACHE_OPTIONS = { max: 100, ttl: 10 * 60_000 };
+
+// A whole club opens one link at once, so each route version's cover is drawn only once.
+function createCoverCache(renderCover, size) {
+  async function renderDriveCover({ context, drive }) {
+    const route = await loadRoute(context, drive.routeId, drive.routeVersion);
+    return renderCover(context, { geometry: route.coverGeometry, stops: route.stops, ...size });
+  }
+  return new LRUCache({
+    ...COVER_CACHE_OPTIONS,
+    fetchMethod: (_key, _staleCover, options) => renderDriveCover(options.context),
+  });
+}
+
+const svgCovers = createCoverCache(renderCoverSvg, COVER_SIZE);
+const pngCovers = createCoverCache(renderCoverPng);
+
+function fetchCover(cache, context, drive) {
+  return cache.fetch(`${drive.routeId}/${drive.routeVersion}`, { context: { context, drive } });
+}
+
+function describeTimetable({ startsAt, timeZone }, route, units) {
+  const startDate = formatDate(startsAt, timeZone);
+  return buildTimetable(route, startsAt.getTime()).map(({ stop, arrivalMs, departureMs }) => {
+    const arrivalDate = formatDate(arrivalMs, timeZone);
+    return {
+      stop,
+      distance: formatDistance(stop.progressM, units),
+      laterDate: arrivalDate === startDate ? null : arrivalDate,
+      arrivalTime: formatTime(arrivalMs, timeZone),
+      departureTime: formatTime(departureMs, timeZone),
+    };
+  });
+}
+
+function describeInvitation(config, { drive, route }) {
+  const { startsAt, timeZone } = drive;
+  const units = getLocalUnits(getMeetingPoint(drive));
+  return {
+    drive,
+    units,
+    shortStart: formatDateTime(startsAt, timeZone),
+    startDate: startsAt.toLocaleDateString('en-US', { dateStyle: 'full', timeZone }),
+    startTime: `${formatTime(startsAt, timeZone)} ${tzName(timeZone, startsAt)}`,
+    distance: formatDistance(route.distanceM, units),
+    duration: formatDuration(route.durationS, { isCompact: true }),
+    timetable: describeTimetable(drive, route, units),
+    directionsUrl: getDirectionsUrl(drive),
+    // Chat apps cache a preview picture by its address, so the address changes with the route.
+    coverUrl: `${config.publicUrl}/share/${drive.shareToken}/cover.png?route=${route.id}.${route.version}`,
+    appStoreUrl: config.appStoreUrl,
+    playStoreUrl: config.playStoreUrl,
+  };
+}
+
+/** The HTML page behind the share link of `drive`. Like every preview it holds no names. */
+export async function renderInvitationPage(context, drive) {
+  const invitation = await getSharedDrive(context, null, drive);
+  const coverSvg = await fetchCover(svgCovers, context, drive);
+  return renderTemplate('invitation.njk', {
+    ...describeInvitation(context.config, invitation),
+    coverSvg,
+  });
+}
+
+/** The PNG picture that chat apps show with the share link of `drive`. */
+export function renderInvitationPicture(context, drive) {
+  return fetchCover(pngCovers, context, drive);
+}
