@@ -1,13 +1,8 @@
 import { SYNC_INTERVAL_MS } from '../../src/realtime/roomTicks.js';
 import { fetchDrive, renameStop } from '../support/drives.js';
 import { startProductionServer } from '../support/productionServer.js';
-import {
-  closeClients,
-  connectClient,
-  createLiveDrive,
-  createPosition,
-  createReport,
-} from '../support/sockets.js';
+import { createLiveDrive } from '../support/liveDrive.js';
+import { closeClients, connectClient, createPosition, createReport } from '../support/sockets.js';
 import { runAdminStatement } from '../support/testDatabase.js';
 import { setUpTestServer } from '../support/testServer.js';
 

@@ -1,12 +1,8 @@
 import { sortByProgress } from '@cavalcade/core/group/roadOrder';
 import { createDraft } from '@cavalcade/core/test/support/drafts';
 import { assignRole, createDrive, joinAsGuest, renameStop } from '../support/drives.js';
-import {
-  closeClients,
-  connectClient,
-  createLiveDrive,
-  createPosition,
-} from '../support/sockets.js';
+import { createLiveDrive } from '../support/liveDrive.js';
+import { closeClients, connectClient, createPosition } from '../support/sockets.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

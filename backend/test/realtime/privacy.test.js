@@ -1,11 +1,6 @@
 import { approveViewer, createDrive, fetchDrive, joinAsGuest } from '../support/drives.js';
-import {
-  closeClients,
-  connectClient,
-  createLiveDrive,
-  createPosition,
-  createReport,
-} from '../support/sockets.js';
+import { createLiveDrive } from '../support/liveDrive.js';
+import { closeClients, connectClient, createPosition, createReport } from '../support/sockets.js';
 import { createClient, setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

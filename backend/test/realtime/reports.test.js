@@ -1,12 +1,7 @@
 import { reportSchema } from '@cavalcade/core/schemas/live';
 import { deleteExpiredReports } from '../../src/services/reports.js';
-import {
-  closeClients,
-  connectClient,
-  createLiveDrive,
-  createPosition,
-  createReport,
-} from '../support/sockets.js';
+import { createLiveDrive } from '../support/liveDrive.js';
+import { closeClients, connectClient, createPosition, createReport } from '../support/sockets.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const MINUTE_MS = 60_000;

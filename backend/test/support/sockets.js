@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { decodePositionRow } from '@cavalcade/core/group/positionRows';
 import { createPoint } from '@cavalcade/core/test/support/drafts';
 import { io } from 'socket.io-client';
-import { createDrive, joinDrive } from './drives.js';
 
 const EVENT_TIMEOUT_MS = 15_000;
 const openSockets = new Set();
@@ -94,16 +93,4 @@ export function connectClient(server, { token }, drive) {
 export function closeClients() {
   for (const socket of openSockets) socket.close();
   openSockets.clear();
-}
-
-/** A live drive of the organizer Mara, with the attendees Jo (`first`) and Ari (`second`). */
-export async function createLiveDrive(server) {
-  const organizer = await server.createUser({ displayName: 'Mara Quinn' });
-  const first = await server.createUser({ displayName: 'Jo Lindqvist' });
-  const second = await server.createUser({ displayName: 'Ari Okafor' });
-  const drive = await createDrive(organizer);
-  await joinDrive(first, drive);
-  await joinDrive(second, drive);
-  await organizer.client.post(`/drives/${drive.id}/start`).expect(200);
-  return { drive, organizer, first, second };
 }

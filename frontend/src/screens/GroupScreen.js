@@ -1,41 +1,10 @@
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import GroupPlaceholder, { GROUP_SKELETON_HEIGHTS } from '../components/group/GroupPlaceholder';
-import LiveGroup from '../components/group/LiveGroup';
-import AppHeader from '../components/layout/AppHeader';
-import Screen from '../components/layout/Screen';
-import QueryState from '../components/ui/QueryState';
-import { useServices } from '../context/ServicesContext';
-import { useDrive, useDriveRoute } from '../queries/drives';
-import { selectHasLiveGroup, selectLiveDriveId } from '../store/live';
+import GroupContent from '../components/group/GroupContent';
+import DrivingMode from '../components/guidance/DrivingMode';
 
-export default function GroupScreen({ route: { params } }) {
-  const { driveId } = params;
-  const { t } = useTranslation();
-  const { live } = useServices();
-  const driveQuery = useDrive(driveId);
-  const routeQuery = useDriveRoute(driveQuery.data);
-  const isFollowed = useSelector(selectLiveDriveId) === driveId;
-  const hasLiveGroup = useSelector(selectHasLiveGroup);
-  const route = routeQuery.data;
-
-  useEffect(() => (route ? live.watchDrive(driveId, route) : undefined), [live, driveId, route]);
-
-  if (isFollowed && hasLiveGroup) return <LiveGroup driveId={driveId} />;
-  const placeholder = <GroupPlaceholder driveId={driveId} />;
+export default function GroupScreen({ route }) {
   return (
-    <Screen header={<AppHeader title={t('group.title')} subtitle={driveQuery.data?.title} />}>
-      {isFollowed ? (
-        placeholder
-      ) : (
-        <QueryState
-          query={driveQuery.data ? routeQuery : driveQuery}
-          skeletonHeights={GROUP_SKELETON_HEIGHTS}
-        >
-          {() => placeholder}
-        </QueryState>
-      )}
-    </Screen>
+    <DrivingMode>
+      <GroupContent driveId={route.params.driveId} />
+    </DrivingMode>
   );
 }

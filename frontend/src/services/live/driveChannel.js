@@ -30,7 +30,8 @@ function applyEvent(group, { eventName, payload }) {
  * The channel of a group drive. It passes the room's events to `updateGroup(transform)`, and sends
  * this car's position while `getIsSharing()` and the drive is live.
  */
-export function createDriveChannel(services, { driveId, isGuided, getIsSharing, updateGroup }) {
+export function createDriveChannel(services, options) {
+  const { driveId, isGuided, getIsSharing, updateGroup, onStatusChange } = options;
   const status = { connectionStatus: 'connecting', driveStatus: null, refusalCode: null };
   let clockOffsetMs = 0;
   let snapshotEvents = [];
@@ -90,6 +91,7 @@ export function createDriveChannel(services, { driveId, isGuided, getIsSharing, 
   function handleLoss() {
     status.connectionStatus = 'reconnecting';
     snapshotEvents = [];
+    onStatusChange();
   }
 
   function handleRefusal({ code }) {

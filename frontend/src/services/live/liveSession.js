@@ -24,7 +24,14 @@ export function createLiveSession(services, { driveId, route, isGuided }) {
   let isClosed = false;
 
   const driveChannel =
-    driveId && createDriveChannel(services, { driveId, isGuided, getIsSharing, updateGroup });
+    driveId &&
+    createDriveChannel(services, {
+      driveId,
+      isGuided,
+      getIsSharing,
+      updateGroup,
+      onStatusChange: publishGroup,
+    });
   const channel = driveChannel ?? createSoloChannel(services, { routeId: route.id, updateGroup });
   const announceChanges = createGroupAnnouncer(services);
   const reportQueue = createReportQueue({

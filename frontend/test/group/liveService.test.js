@@ -1,0 +1,358 @@
+import { randomUUID } from 'node:crypto';
+import { createDraft } from '@cavalcade/core/test/support/drafts';
+import { screen, waitFor } from '@testing-library/react-native';
+import { loadReportQueue } from '../../src/database/queuedReports';
+import { selectGuidanceSession } from '../../src/store/guidance';
+import {
+  selectCars,
+  selectGroupView,
+  selectQueuedReportCount,
+  selectVisibleReports,
+} from '../../src/store/live';
+import { startFakeSocketServer } from '../support/fakeSocketServer';
+import {
+  emitFix,
+  listSpeech,
+  setUpDeviceClock,
+  startDriving,
+  waitForConnectionStatus,
+  waitForState,
+} from '../support/groupDriving';
+import {
+  createParticipant,
+  createPositionEvent,
+  createPresenceEvent,
+  createReportEvent,
+  createSnapshotScript,
+} from '../support/liveEvents';
+import { getMapMarkers, getNativeProps } from '../support/mapsMock';
+import { killServices, openScreen, renderApp, startServices } from '../support/renderApp';
+
+const MINUTE_MS = 60_000;
+const clock = setUpDeviceClock();
+const user = { id: randomUUID(), token: 'session-token' };
+const drive = { id: randomUUID(), title: 'Lake Run', status: 'live', isOrganizer: false };
+const route = { ...createDraft(), id: randomUUID(), title: 'Lake Road', version: 1 };
+let server;
+let services;
+
+beforeEach(async () => {
+  server = await startFakeSocketServer(createSnapshotScript());
+  ({ services } = await startServices({ server, user }));
+});
+afterEach(() => server.close());
+
+function startDrive(options) {
+  return startDriving(services, { route, drive, northM: 500, ...options });
+}
+
+/** Resolves after a round trip, by which time every earlier event has arrived on both sides. */
+function flushEvents() {
+  return services.live.endRegroup();
+}
+
+async function listSentProgress() {
+  await flushEvents();
+  return server.getPayloads('position').map((position) => Math.round(position.routeProgressM));
+}
+
+async function loseSignal() {
+  server.isReachable = false;
+  server.dropConnections();
+  await waitForConnectionStatus(services, 'reconnecting');
+}
+
+async function regainSignal(northM) {
+  server.isReachable = true;
+  emitFix(services, northM);
+  await waitForConnectionStatus(services, 'connected');
+}
+
+describe('sharing', () => {
+  test('is off by default', async () => {
+    await startDrive();
+
+    expect(await listSentProgress()).toEqual([]);
+  });
+
+  test('sends nothing while the drive is planned', async () => {
+    server.script = createSnapshotScript({ status: 'planned' });
+
+    await startDrive({ isSharing: true });
+
+    expect(await listSentProgress()).toEqual([]);
+  });
+
+  test('sends one of every three fixes at 1 Hz', async () => {
+    await startDrive({ isSharing: true });
+
+    for (let elapsedS = 1; elapsedS <= 6; elapsedS++) {
+      await flushEvents();
+      clock.advanceBy(1000);
+      emitFix(services, 500 + elapsedS * 20);
+    }
+
+    expect(await listSentProgress()).toHaveLength(3);
+  });
+
+  test.each([
+    ['a parked car keeps sending', 0, 2],
+    ['a car in a tunnel sends nothing more', 20, 1],
+  ])('without fixes, %s', async (_name, speedMps, expectedCount) => {
+    await startDrive({ isSharing: true, speedMps });
+    await flushEvents();
+
+    clock.advanceBy(20_000);
+    services.location.emitLocations([]);
+
+    expect(await listSentProgress()).toHaveLength(expectedCount);
+  });
+
+  test.each([
+    ['switching it off', () => services.guidance.setSharing(false)],
+    ['End', () => services.guidance.end()],
+  ])('%s withdraws the marker', async (_name, stopSharing) => {
+    await startDrive({ isSharing: true });
+
+    await stopSharing();
+
+    await waitFor(() => expect(server.getPayloads('sharing:stop')).toHaveLength(1));
+  });
+
+  test('switching it off without signal withdraws the marker on reconnection', async () => {
+    await startDrive({ isSharing: true });
+    await loseSignal();
+
+    services.guidance.setSharing(false);
+    clock.advanceBy(MINUTE_MS);
+    await regainSignal(1500);
+
+    await waitFor(() => expect(server.getPayloads('sharing:stop')).toHaveLength(1));
+  });
+
+  test('a cancelled drive leaves guidance running without sharing', async () => {
+    await startDrive({ isSharing: true });
+    server.refusal = { status: 410, code: 'driveCancelled' };
+
+    server.dropConnections();
+
+    await waitForConnectionStatus(services, 'refused');
+    expect(selectGuidanceSession(services.store.getState())).toMatchObject({ isSharing: false });
+  });
+});
+
+describe('after a 5 minute outage', () => {
+  test('a connection that died silently is replaced on the next fix', async () => {
+    await startDrive();
+    server.script = createSnapshotScript({ events: [createReportEvent('police', 1900)] });
+
+    clock.advanceBy(5 * MINUTE_MS);
+    emitFix(services, 1000);
+
+    await waitFor(() => expect(selectVisibleReports(services.store.getState())).toHaveLength(1));
+  });
+
+  test('only the latest position is sent', async () => {
+    await startDrive({ isSharing: true });
+    await flushEvents();
+    await loseSignal();
+    for (const northM of [700, 900, 1100, 1300]) {
+      clock.advanceBy(MINUTE_MS);
+      emitFix(services, northM);
+    }
+    clock.advanceBy(MINUTE_MS);
+
+    await regainSignal(1500);
+    services.location.emitLocations([]);
+
+    expect(await listSentProgress()).toEqual([500, 1500]);
+  });
+});
+
+test('a failed connection is not retried before its backoff delay', async () => {
+  await startDrive();
+  await loseSignal();
+
+  for (let index = 0; index < 10; index++) services.location.emitLocations([]);
+  clock.advanceBy(1000);
+  await regainSignal(520);
+
+  expect(server.handshakes).toHaveLength(2);
+});
+
+test('ages are measured on the clock of the server', async () => {
+  const ts = Date.now() - 10 * MINUTE_MS;
+  server.script = createSnapshotScript({ ts, events: [createPositionEvent('jo', 900, { ts })] });
+
+  await startDrive();
+
+  expect(selectCars(services.store.getState())).toMatchObject([{ isFaded: false }]);
+});
+
+describe('the report queue', () => {
+  beforeEach(() => startDrive());
+
+  function waitForQueueLength(length) {
+    return waitForState(services, (state) => selectQueuedReportCount(state) === length);
+  }
+
+  test('refuses a second tap within 30 s', () => {
+    services.live.sendReport('police');
+
+    expect(services.live.sendReport('animal')).toBe(false);
+  });
+
+  test('sends only the newest of two queued reports at first', async () => {
+    await loseSignal();
+    services.live.sendReport('police');
+    clock.advanceBy(MINUTE_MS);
+    emitFix(services, 1000);
+    services.live.sendReport('animal');
+    clock.advanceBy(MINUTE_MS);
+
+    await regainSignal(1500);
+
+    await waitForQueueLength(1);
+    expect(server.getPayloads('report')).toMatchObject([{ kind: 'animal' }]);
+  });
+
+  test('discards a report after 60 minutes', async () => {
+    await loseSignal();
+    services.live.sendReport('police');
+    clock.advanceBy(60 * MINUTE_MS);
+
+    await regainSignal(1500);
+
+    await waitForQueueLength(0);
+    expect(server.getPayloads('report')).toEqual([]);
+  });
+
+  test('repeats a report with the same id after a server failure', async () => {
+    server.acknowledgement = { ok: false, error: { status: 503, code: 'unavailable' } };
+    services.live.sendReport('police');
+    await expect(flushEvents()).rejects.toMatchObject({ status: 503 });
+
+    server.acknowledgement = { ok: true };
+    clock.advanceBy(5000);
+    emitFix(services, 600);
+
+    await waitForQueueLength(0);
+    const [first, second] = server.getPayloads('report');
+    expect(second.id).toBe(first.id);
+  });
+
+  test('survives a kill with the location of the tap', async () => {
+    await loseSignal();
+    services.live.sendReport('hazard');
+    await waitFor(async () => expect(await loadReportQueue(user.id, drive.id)).not.toBeNull());
+    killServices(services);
+    clock.advanceBy(10 * MINUTE_MS);
+    server.isReachable = true;
+
+    ({ services } = await startServices({ server }));
+    await services.guidance.resume();
+
+    const expected = { progressM: expect.closeTo(500, -1), ageS: expect.closeTo(600, -2) };
+    await waitFor(() => expect(server.getPayloads('report')).toMatchObject([expected]));
+  });
+});
+
+describe('speech', () => {
+  test('a report is silent until the car approaches it', async () => {
+    server.script = createSnapshotScript({ events: [createReportEvent('police', 1500)] });
+
+    await startDrive();
+
+    expect(listSpeech(services, 'hazard')).toEqual([]);
+  });
+
+  test('two reports of one incident are spoken once on approach', async () => {
+    const events = [createReportEvent('police', 1500), createReportEvent('police', 1540)];
+    server.script = createSnapshotScript({ events });
+    await startDrive({ northM: 900 });
+
+    for (const northM of [1100, 1300]) {
+      clock.advanceBy(10_000);
+      emitFix(services, northM);
+    }
+
+    expect(listSpeech(services, 'hazard')).toEqual([expect.stringMatching(/^Police reported in/)]);
+  });
+
+  const splitEvent = () => createPositionEvent('jo', 300);
+  const stoppedEvent = () => createPositionEvent('jo', 900, { isStopped: true });
+  const fadedEvent = () => createPositionEvent('jo', 900, { isStopped: true, ageS: 240 });
+  const leftEvent = () => createPresenceEvent([createParticipant('unknown', { hasLeft: true })]);
+
+  test.each([
+    ['lead', 'a split', splitEvent, ['The group has split. 1 car is falling behind.']],
+    [null, 'a split', splitEvent, []],
+    ['sweep', 'a stopped car', stoppedEvent, ['Jo has stopped, half a mile behind.']],
+    ['sweep', 'a car without signal', fadedEvent, []],
+    ['sweep', 'a car that leaves', leftEvent, ['A car has left the drive.']],
+  ])('what the role %s hears of %s', async (role, _name, createEvent, expected) => {
+    server.script = createSnapshotScript({ self: { role } });
+    await startDrive({ northM: 1700 });
+
+    server.replayEvents([createEvent(), createEvent()]);
+
+    await flushEvents();
+    expect(listSpeech(services, 'group')).toEqual(expected);
+  });
+
+  test('a regroup is announced to everyone', async () => {
+    await startDrive();
+
+    server.replayEvents([['drive:updated', { status: 'live', regroupStopId: route.stops[1].id }]]);
+
+    await waitForState(services, (state) => selectGroupView(state).regroup);
+    expect(listSpeech(services, 'group')).toEqual(['Regroup at Overlook.']);
+  });
+});
+
+describe('on screen', () => {
+  beforeEach(async () => {
+    killServices(services);
+    ({ services } = await renderApp({ server, user }));
+    const events = [
+      createPositionEvent('unknown', 300, { ageS: 240 }),
+      createPositionEvent('jo', 1500),
+    ];
+    server.script = createSnapshotScript({ events });
+    await startDrive({ northM: 1000 });
+    await screen.findByText('1 ahead · 0 behind');
+  });
+
+  test('a car without signal is dimmed on the map', () => {
+    expect(getMapMarkers().find(({ id }) => id === 'car:unknown').opacity).toBeLessThan(1);
+  });
+
+  test('a position does not render the route line again', async () => {
+    const linePropsBefore = getNativeProps('polyline');
+
+    server.replayEvents([createPositionEvent('unknown', 900)]);
+
+    await screen.findByText('1 ahead · 1 behind');
+    const renderedLines = getNativeProps('polyline').filter(
+      (props) => !linePropsBefore.includes(props),
+    );
+    expect(linePropsBefore).not.toEqual([]);
+    expect(renderedLines).toEqual([]);
+  });
+
+  test('the Group screen lists the cars in road order', async () => {
+    await openScreen('Group', { driveId: drive.id });
+
+    const names = await screen.findAllByText(/^(Jo|You|Driver)$/);
+
+    expect(names.map((name) => name.props.children)).toEqual(['Jo', 'You', 'Driver']);
+  });
+
+  test('the Group screen keeps "last seen" while this phone has no signal', async () => {
+    await loseSignal();
+
+    await openScreen('Group', { driveId: drive.id });
+
+    expect(await screen.findByText('Last seen 4 min ago')).toBeOnTheScreen();
+  });
+});
