@@ -47,7 +47,8 @@ export function measureStep(previousFix, fix) {
   const displacementM = getDistanceM(previousFix, fix);
   const speedMps = (previousFix.speedMps + fix.speedMps) / 2;
   const drivableM = Math.max(HIGHWAY_SPEED_MPS, speedMps * REACH_FACTOR) * elapsedS;
-  const wasParked = !isMoving(previousFix) && displacementM < PARKING_AREA_M;
+  const couldBeParked = !isMoving(previousFix) || elapsedS > MAX_SHORT_GAP_S;
+  const wasParked = couldBeParked && displacementM < PARKING_AREA_M;
   const reachM = wasParked ? Math.min(drivableM, PARKING_AREA_M) : drivableM;
   return {
     elapsedS,

@@ -3,6 +3,8 @@ import { isStationary } from './fix.js';
 import { deriveMotion } from './motion.js';
 
 const MAX_SPEED_MPS = 100;
+// Coarser locations come from cell towers, as in a tunnel, and count as no GPS.
+const MAX_USABLE_ACCURACY_M = 150;
 const JUMP_CONFIRMATION_COUNT = 3;
 const RECENT_FIX_COUNT = 10;
 
@@ -11,7 +13,8 @@ export function createLocationFilter() {
   return { recentFixes: [], outliers: [] };
 }
 
-function isValidLocation({ lat, lon, timestampMs }) {
+function isUsableLocation({ lat, lon, timestampMs, accuracyM }) {
+  if (accuracyM > MAX_USABLE_ACCURACY_M) return false;
   const isNumeric = Number.isFinite(lat) && Number.isFinite(lon) && Number.isFinite(timestampMs);
   return isNumeric && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }
@@ -72,7 +75,7 @@ function filterLocation(filter, location) {
  */
 export function filterLocations(filter, locations) {
   const sortedLocations = locations
-    .filter(isValidLocation)
+    .filter(isUsableLocation)
     .sort((left, right) => left.timestampMs - right.timestampMs);
   const fixes = [];
   let nextFilter = filter;

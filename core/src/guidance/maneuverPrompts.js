@@ -1,5 +1,5 @@
 import { findManeuverIndex } from './course.js';
-import { GPS_LOSS_S, isStationary } from './fix.js';
+import { isStationary } from './fix.js';
 import { emitEffect, emitPrompt } from './transition.js';
 
 const CHIME_LEAD_S = 3;
@@ -28,18 +28,13 @@ export function findThenManeuver(course, index, speedMps) {
   return isClose ? nextManeuver : null;
 }
 
-// With sparse fixes a prompt is started early, because the next fix would be too late for it.
-function getLookAheadS({ filter, fix }) {
-  const previousFix = filter.recentFixes.at(-2) ?? fix;
-  const intervalS = (fix.timestampMs - previousFix.timestampMs) / 1000;
-  return CHIME_LEAD_S + (intervalS < GPS_LOSS_S ? intervalS / 2 : 0);
-}
-
-function findDueStage(state, distanceM) {
+function findDueStage(state, distanceM, eventIntervalS) {
   const { speedMps } = state.fix;
   const { spokenStage } = state.maneuverPrompt;
   if (spokenStage === 'imminent' || isStationary(state.fix)) return null;
-  const distanceAfterChimeM = distanceM - getLookAheadS(state) * speedMps;
+  // With sparse events a prompt starts early, because the next event would be too late for it.
+  const lookAheadS = CHIME_LEAD_S + Math.max(0, eventIntervalS - 1);
+  const distanceAfterChimeM = distanceM - lookAheadS * speedMps;
   const untilImminentS = (distanceAfterChimeM - getPromptDistanceM(IMMINENT, state)) / speedMps;
   if (untilImminentS <= 0) return 'imminent';
   if (spokenStage === 'advance' || untilImminentS < MIN_STAGE_INTERVAL_S) return null;
@@ -90,7 +85,7 @@ export function promptManeuver(transition, activeCourse, eventIntervalS) {
   }
 
   const distanceM = course.maneuvers[index].progressM - progressM;
-  const stage = findDueStage(state, distanceM);
+  const stage = findDueStage(state, distanceM, eventIntervalS);
   const { chime } = state.maneuverPrompt;
   if (chime) {
     const isDue = state.timestampMs >= chime.timestampMs + CHIME_LEAD_S * 1000 - CHIME_TOLERANCE_MS;

@@ -1,5 +1,5 @@
 import { getDistanceM } from '../geometry/distance.js';
-import { createInitialStep, getAccuracyM, GPS_LOSS_S, isAccurate, isMoving } from './fix.js';
+import { createInitialStep, GPS_LOSS_S, isAccurate, isMoving } from './fix.js';
 import { hasCompatibleHeading } from './matching.js';
 import { enterWaiting, leadToRoute } from './phases.js';
 import { getStopDistanceM, PASSING_RADIUS_M } from './stopDetection.js';
@@ -50,21 +50,17 @@ export function followStartWait(transition, step) {
   }
 }
 
-/** Handles the first fixes: waits at the start, or leads there from further away. */
+/** Handles the first fix: waits at the start, or leads there from further away. */
 export function chooseFirstPhase(transition) {
   const { state, route } = transition;
   const { fix } = state;
   const stop = getNextStop(state, route);
-  const distanceM = getStopDistanceM(stop, fix);
-  const isAmbiguous = Math.abs(distanceM - MEETING_AREA_RADIUS_M) < getAccuracyM(fix);
-  if (isAmbiguous && !isAccurate(fix)) return;
-
   if (stop.kind === 'start' && isInMeetingArea(route, fix)) {
     enterWaiting(transition);
     emitPrompt(transition, 'depart', { maneuver: route.route.maneuvers[0] });
     followStartWait(transition, createInitialStep(MEETING_AREA_RADIUS_M));
   } else {
     leadToRoute(transition);
-    emitPrompt(transition, 'approach', { stop, distanceM });
+    emitPrompt(transition, 'approach', { stop, distanceM: getStopDistanceM(stop, fix) });
   }
 }

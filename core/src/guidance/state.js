@@ -16,6 +16,7 @@ export function createGuidanceState(route, settings = {}) {
     fixReceivedAtMs: null,
     lastHeadingDeg: null,
     isGpsLost: false,
+    isGpsLossAnnounced: false,
 
     // `track` is set in the phases `waiting` and `onRoute`, `detour` in `approaching` and `offRoute`.
     track: null,

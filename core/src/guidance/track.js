@@ -86,7 +86,9 @@ function getProgressM({ progressM }, matchedM, fix, isReversing) {
 export function advanceTrack(track, line, fix, step) {
   const match = matchLocationToRoute(line, fix, getMatchWindow(track, step));
   if (!match) {
-    const unmatchedM = track.unmatchedM + step.travelM;
+    // A walk around a car park does not widen the window.
+    const hasDriven = isMoving(fix) || step.elapsedS > GPS_LOSS_S;
+    const unmatchedM = track.unmatchedM + (hasDriven ? step.travelM : 0);
     return { ...track, match, unmatchedM, deviationS: getDeviationS(track, fix, step) };
   }
   const matchedM = limitShiftM(track, match, step);

@@ -2,6 +2,7 @@ import { announceRoadAhead } from './announcements.js';
 import { followDetour } from './detour.js';
 import { answerQuestion, joinAtStop, joinHere, skipNextStop, undoSkip } from './driverActions.js';
 import { GPS_LOSS_S, isMoving, measureStep } from './fix.js';
+import { clearGpsLoss, detectGpsLoss } from './gpsLoss.js';
 import { filterLocations } from './locationFilter.js';
 import { followRoute, updateMissedStopQuestion } from './onRoute.js';
 import { isRequestDue, receiveRejoinPath, requestRejoinPath } from './rejoinPath.js';
@@ -9,6 +10,8 @@ import { switchRoute } from './routeChange.js';
 import { chooseFirstPhase, followStartWait } from './startWait.js';
 import { detectParking, detectStops } from './stopDetection.js';
 import { createTransition, emitEffect } from './transition.js';
+
+const TICK_INTERVAL_S = 1;
 
 function applyFix(transition, fix) {
   const { state } = transition;
@@ -32,35 +35,42 @@ function applyFix(transition, fix) {
   });
 }
 
-function applyLocations(transition, { locations, timestampMs }) {
+/** The time that `fixes` cover, as the estimate of when the next ones come. A gap does not count. */
+function getDeliveryIntervalS(previousFix, fixes) {
+  const isContinuous =
+    previousFix && fixes[0].timestampMs - previousFix.timestampMs < GPS_LOSS_S * 1000;
+  const startMs = (isContinuous ? previousFix : fixes[0]).timestampMs;
+  return Math.min(GPS_LOSS_S, (fixes.at(-1).timestampMs - startMs) / 1000);
+}
+
+// It follows the whole batch, so that a departure which is already over plays no chime.
+function emitOffRouteChime(transition) {
   const { state, effects } = transition;
+  const hasDeparted = state.phase === 'offRoute' && effects.some(({ type }) => type === 'offRoute');
+  if (hasDeparted && state.settings.chimesOn) emitEffect(transition, 'chime', { kind: 'offRoute' });
+}
+
+function applyLocations(transition, { locations, timestampMs }) {
+  const { state } = transition;
   const { filter, fixes } = filterLocations(state.filter, locations);
   state.filter = filter;
   if (fixes.length === 0) return;
 
-  const wasLossReported = state.isGpsLost && isMoving(state.fix);
-  for (const fix of fixes) applyFix(transition, fix);
+  const deliveryIntervalS = getDeliveryIntervalS(state.fix, fixes);
   state.fixReceivedAtMs = timestampMs;
-  state.isGpsLost = false;
-  if (wasLossReported) emitEffect(transition, 'gpsRestored');
-
-  const hasDeparted = state.phase === 'offRoute' && effects.some(({ type }) => type === 'offRoute');
-  if (hasDeparted && state.settings.chimesOn) emitEffect(transition, 'chime', { kind: 'offRoute' });
-  const batchDurationS = (fixes.at(-1).timestampMs - fixes[0].timestampMs) / 1000;
-  announceRoadAhead(transition, batchDurationS);
+  for (const fix of fixes) applyFix(transition, fix);
+  clearGpsLoss(transition);
+  emitOffRouteChime(transition);
+  announceRoadAhead(transition, deliveryIntervalS);
   if (isRequestDue(state)) requestRejoinPath(transition);
 }
 
 function applyTick(transition) {
   const { state } = transition;
   if (!state.fix || state.phase === 'arrived') return;
-  if (!state.isGpsLost && state.timestampMs - state.fix.timestampMs >= GPS_LOSS_S * 1000) {
-    state.isGpsLost = true;
-    // A parked phone often stops delivering fixes, which is no reason to speak.
-    if (isMoving(state.fix)) emitEffect(transition, 'gpsLost');
-  }
+  detectGpsLoss(transition);
   detectParking(transition);
-  announceRoadAhead(transition, 0);
+  announceRoadAhead(transition, TICK_INTERVAL_S);
   const isFixOutdated = state.isGpsLost && isMoving(state.fix);
   if (!isFixOutdated && isRequestDue(state)) requestRejoinPath(transition);
 }

@@ -85,6 +85,15 @@ test('a parked phone that delivers no fixes gives no spoken notice', () => {
   expect(session.getEffects('gpsLost')).toEqual([]);
 });
 
+test('a relaunched app gives no spoken notice before its first fix', () => {
+  const session = createSessionAt(createTurnRoute(), 500);
+  session.advanceClock(600);
+
+  session.sendTicks(3);
+
+  expect(session.getEffects('gpsLost')).toEqual([]);
+});
+
 test("a phone clock that runs ahead of the fixes' time is no GPS loss", () => {
   const route = createTurnRoute();
   const session = createSessionAt(route, 500);

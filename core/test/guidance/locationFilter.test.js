@@ -41,6 +41,7 @@ test('derives no speed from the jitter of a parked phone', () => {
 test.each([
   ['a repeated timestamp', {}],
   ['an older timestamp', { timestampMs: 1000 }],
+  ['the accuracy of a cell tower', { accuracyM: 900, timestampMs: Number.MAX_SAFE_INTEGER }],
   ['no timestamp', { timestampMs: undefined }],
   ['no latitude', { lat: NaN, timestampMs: Number.MAX_SAFE_INTEGER }],
   ['a longitude out of range', { lon: 181, timestampMs: Number.MAX_SAFE_INTEGER }],

@@ -48,6 +48,15 @@ describe('a loop', () => {
     expect(session.getEffects(type)).toEqual([]);
   });
 
+  test('does not end when fixes resume at its start after an hour', () => {
+    const session = createSessionAt(route, 20);
+    session.advanceClock(3600);
+
+    session.driveThrough([100, 0], [20, 0]);
+
+    expect(session.state.phase).toBe('waiting');
+  });
+
   test('ends after one lap', () => {
     const loop = createLoop(8000);
 

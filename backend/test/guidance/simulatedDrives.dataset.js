@@ -1,0 +1,57 @@
+import { loadGraph, VERMONT } from '../support/realRegions.js';
+import { DriveSimulation } from './driveSimulation.js';
+
+// Noise moves progress by a few tens of metres; another leg of the route is further away.
+const MAX_PROGRESS_ERROR_M = 100;
+
+describe.each([
+  [VERMONT, 334],
+  ['andorra', 333],
+  ['malta', 333],
+])('in %s, %i drives with 10 m of noise and dropouts', (regionName, driveCount) => {
+  let results;
+
+  async function simulateDrives(hasWrongTurn) {
+    const graph = await loadGraph(regionName);
+    results = Array.from({ length: driveCount }, (_, index) =>
+      new DriveSimulation(graph, { seed: index + 1, hasWrongTurn }).runDrive(),
+    );
+  }
+
+  describe('on the planned roads', () => {
+    beforeAll(() => simulateDrives(false));
+
+    test('all arrive', () => {
+      expect(results.filter((result) => !result.hasArrived)).toEqual([]);
+    });
+
+    test('are never off-route', () => {
+      expect(results.filter((result) => result.offRouteCount > 0)).toEqual([]);
+    });
+
+    test('are never told to turn around', () => {
+      expect(results.filter((result) => result.wrongDirectionCount > 0)).toEqual([]);
+    });
+
+    test('never jump to another leg', () => {
+      expect(results.filter((result) => result.maxProgressErrorM > MAX_PROGRESS_ERROR_M)).toEqual(
+        [],
+      );
+    });
+  });
+
+  describe('with a wrong turn', () => {
+    beforeAll(() => simulateDrives(true));
+
+    test('have every departure detected', () => {
+      const departures = results.filter((result) => result.hasDeparted);
+
+      expect(departures.length).toBeGreaterThan(driveCount / 3);
+      expect(departures.filter((result) => result.hasMissedDeparture)).toEqual([]);
+    });
+
+    test('are all led back to the destination', () => {
+      expect(results.filter((result) => !result.hasArrived)).toEqual([]);
+    });
+  });
+});
