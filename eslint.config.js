@@ -25,7 +25,7 @@ function restrictImports(files, group) {
 const TOOLING_MODULES = ['**/dev/**', '**/test/**'];
 
 export default [
-  { ignores: ['**/dist/', '**/dist-phones/', '**/.expo/', '.data/', 'frontend/{ios,android}/'] },
+  { ignores: ['**/dist/', '**/.expo/', '.data/', 'frontend/{ios,android}/'] },
   js.configs.recommended,
   {
     plugins: { 'import-x': importX },
@@ -59,6 +59,7 @@ export default [
         ...globals['shared-node-browser'],
         cancelAnimationFrame: 'readonly',
         requestAnimationFrame: 'readonly',
+        process: 'readonly',
       },
     },
   },

@@ -1,6 +1,7 @@
 import { deleteExpiredCredentials } from './services/credentialCleanup.js';
 import { endInactiveDrives } from './services/driveLifecycle.js';
 import { deleteExpiredIdempotencyKeys } from './services/idempotency.js';
+import { deleteObsoletePositions } from './services/liveDrives.js';
 import { deleteExpiredRateLimits } from './services/rateLimits.js';
 import { deleteExpiredReports } from './services/reports.js';
 
@@ -12,6 +13,7 @@ const JOBS = [
   deleteExpiredIdempotencyKeys,
   deleteExpiredRateLimits,
   deleteExpiredReports,
+  deleteObsoletePositions,
   endInactiveDrives,
 ];
 

@@ -13,6 +13,7 @@ import { createImportsRouter } from './routes/imports.js';
 import { createInvitationRouter } from './routes/invitation.js';
 import { createLegalRouter } from './routes/legal.js';
 import { createPacksRouter } from './routes/packs.js';
+import { createPageAssetsRouter } from './routes/pageAssets.js';
 import { createPlacesRouter } from './routes/places.js';
 import { createPreviewsRouter } from './routes/previews.js';
 import { createRecordingsRouter } from './routes/recordings.js';
@@ -41,6 +42,7 @@ export function createApiRouter(context) {
   router.use(createInvitationRouter(context));
   router.use(createLegalRouter(context));
   router.use(createPacksRouter(context));
+  router.use(createPageAssetsRouter());
   router.use(createPlacesRouter(context));
   router.use(createPreviewsRouter(context));
   router.use(createRecordingsRouter(context));

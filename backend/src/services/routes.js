@@ -1,3 +1,4 @@
+import { isDriveActive } from '@cavalcade/core/drive/lifecycle';
 import { InputError } from '@cavalcade/core/errors';
 import { decodePolyline } from '@cavalcade/core/geometry/polyline';
 import { assembleDraft } from '@cavalcade/core/route/assembleDraft';
@@ -48,10 +49,6 @@ function buildVersionContent(input) {
   };
 }
 
-function isDriveActive(drive) {
-  return drive.status === 'planned' || drive.status === 'live';
-}
-
 /** `{ id, version }` of the route, or a 404 unless `userId` owns it. */
 export async function requireOwnedRoute(context, userId, routeId) {
   const route = await selectOwnedRoute(context.database, routeId, userId);
@@ -74,7 +71,8 @@ export async function getRoute(context, actor, routeId, version) {
     const drives = await listRouteDrives(context, routeId);
     return { ...route, ownerId: actor.userId, activeDrives: drives.filter(isDriveActive) };
   }
-  if (await isAttendingRoute(context, actor, routeId)) return loadRoute(context, routeId, version);
+  if (await isAttendingRoute(context, actor, routeId, version))
+    return loadRoute(context, routeId, version);
   throw createNotFoundError('The route');
 }
 

@@ -9,11 +9,11 @@ export function getStopMarker(stop) {
 }
 
 // An id derived from the marker stays the same in every version that contains the stop.
-function createStopId(stop, usedIds) {
+function createStopId(stop, reservedIds) {
   const { lat, lon } = getStopMarker(stop);
   const baseId = `stop_${Math.round(lat * 1e5)}_${Math.round(lon * 1e5)}`;
   let id = baseId;
-  for (let suffix = 2; usedIds.has(id); suffix++) id = `${baseId}_${suffix}`;
+  for (let suffix = 2; reservedIds.has(id); suffix++) id = `${baseId}_${suffix}`;
   return id;
 }
 
@@ -22,9 +22,11 @@ function createStopId(stop, usedIds) {
  * the line, `{ lat, lon, pointIndex, progressM }`; stops that have no line yet take no `locations`.
  */
 export function completeStops(stops, locations = []) {
+  const reservedIds = new Set(stops.map((stop) => stop.id));
   const usedIds = new Set();
   return stops.map((stop, index) => {
-    const id = stop.id && !usedIds.has(stop.id) ? stop.id : createStopId(stop, usedIds);
+    const id = stop.id && !usedIds.has(stop.id) ? stop.id : createStopId(stop, reservedIds);
+    reservedIds.add(id);
     usedIds.add(id);
     const kind = getStopKind(index, stops.length);
     const marker = getStopMarker(stop);
@@ -33,6 +35,7 @@ export function completeStops(stops, locations = []) {
       order: index,
       kind,
       name: stop.name ?? '',
+      isAutoNamed: Boolean(stop.isAutoNamed),
       lat: stop.lat,
       lon: stop.lon,
       markerLat: marker.lat,

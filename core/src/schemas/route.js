@@ -78,6 +78,7 @@ export const stopSchema = stopDetailsSchema.extend({
   markerLat: latSchema.optional(),
   markerLon: lonSchema.optional(),
   isShapingPoint: z.boolean().optional(),
+  isAutoNamed: z.boolean().optional(),
 });
 
 /** An instruction at point `pointIndex`. The road fields describe the road that it leads onto. */
