@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import IconButton from '../ui/IconButton';
+
+export default function BackButton({ isClose, variant = 'onBrand', ...buttonProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={isClose ? 'close' : 'arrow-left'}
+      label={t(isClose ? 'close' : 'back')}
+      variant={variant}
+      onPress={() => navigation.goBack()}
+      {...buttonProps}
+    />
+  );
+}

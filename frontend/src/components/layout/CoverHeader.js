@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import Text from '../ui/Text';
+import BackButton from './BackButton';
+import HeaderSurface from './HeaderSurface';
+
+const LONG_TITLE_LENGTH = 28;
+
+/** A tall header over the picture `cover`. The titles leave its right side free. */
+export default function CoverHeader({
+  cover,
+  badge,
+  title,
+  subtitle,
+  actions,
+  isClose,
+  height = 260,
+}) {
+  const titleVariant = title.length > LONG_TITLE_LENGTH ? 'title' : 'display';
+  return (
+    <HeaderSurface minHeight={height}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        {cover}
+      </View>
+      <View style={styles.buttons}>
+        <BackButton isClose={isClose} style={styles.backButton} />
+        {actions}
+      </View>
+      <View style={styles.titles}>
+        {badge}
+        <Text role="heading" variant={titleVariant} color="onBrand" style={styles.title}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="onBrandSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </HeaderSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  backButton: { marginRight: 'auto' },
+  titles: { gap: spacing.xs },
+  title: { width: '62%', minWidth: 200 },
+});

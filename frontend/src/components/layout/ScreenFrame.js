@@ -1,0 +1,60 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { usePagePadding } from '../../hooks/usePagePadding';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { spacing } from '../../theme/tokens';
+import IconButton from '../ui/IconButton';
+import ScreenStatusBar from './ScreenStatusBar';
+
+const FLOATING_BUTTON_SIZE = 60;
+
+/** Bottom padding that keeps scrolling content clear of whatever floats above it. */
+export function useScrollEndPadding({ footer, floatingAction }) {
+  const bottomInset = useBottomInset();
+  if (footer) return spacing.lg;
+  return bottomInset + spacing.lg + (floatingAction ? FLOATING_BUTTON_SIZE + spacing.md : 0);
+}
+
+/** The page behind `Screen` and `ListScreen`: fixed header, fixed footer and floating action. */
+export default function ScreenFrame({ header, hasCover, footer, floatingAction, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const pagePadding = usePagePadding();
+  const bottomInset = useBottomInset();
+  const isOnBrand = Boolean(header) || hasCover;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.page,
+        { backgroundColor: colors.page, paddingTop: isOnBrand ? 0 : insets.top },
+      ]}
+    >
+      <ScreenStatusBar isOnBrand={isOnBrand} />
+      {header}
+      {children}
+      {footer && (
+        <View style={[styles.footer, pagePadding, { paddingBottom: bottomInset }]}>{footer}</View>
+      )}
+      {floatingAction && (
+        <IconButton
+          icon="plus"
+          variant="highlight"
+          size={FLOATING_BUTTON_SIZE}
+          style={[
+            styles.floating,
+            { right: pagePadding.paddingRight, bottom: bottomInset + spacing.md },
+          ]}
+          {...floatingAction}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  footer: { gap: spacing.sm, paddingTop: spacing.md },
+  floating: { position: 'absolute' },
+});

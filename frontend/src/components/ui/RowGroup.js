@@ -1,0 +1,17 @@
+import { Children, Fragment } from 'react';
+import Card from './Card';
+import Divider from './Divider';
+
+/** A card of rows with dividers between them. */
+export default function RowGroup({ style, children }) {
+  return (
+    <Card isPadded={false} style={style}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { useIsWideWindow } from '../../hooks/useIsWideWindow';
+import { radii, spacing } from '../../theme/tokens';
+import IconButton from './IconButton';
+import RisingView from './RisingView';
+import Scrim from './Scrim';
+import Text from './Text';
+
+/** A titled sheet at the bottom of a phone, or in the middle of a wide window. */
+export default function SheetFrame({ title, footer, onClose, children }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideWindow();
+  const surface = {
+    backgroundColor: colors.page,
+    marginTop: insets.top + spacing.lg,
+    paddingBottom: Math.max(insets.bottom, spacing.md),
+  };
+  return (
+    <Scrim onDismiss={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.position, isWide && styles.widePosition]}
+      >
+        <RisingView style={[styles.sheet, isWide && styles.wideSheet, surface]}>
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" variant="plain" label={t('close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.content}>{footer}</View>}
+        </RisingView>
+      </KeyboardAvoidingView>
+    </Scrim>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  widePosition: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 480,
+    flexShrink: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  wideSheet: { borderRadius: radii.lg, marginBottom: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.md,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+});
