@@ -38,6 +38,11 @@ export function getArcLengthM(graph, arc) {
   return graph.edgeLengthsM[getArcEdge(arc)];
 }
 
+/** Total length of `arcs`. */
+export function getArcsLengthM(graph, arcs) {
+  return arcs.reduce((sum, arc) => sum + getArcLengthM(graph, arc), 0);
+}
+
 /** Whether a car may drive in the direction of `arc`. */
 export function isArcDrivable(graph, arc) {
   return graph.arcDurationsS[arc] !== Infinity;

@@ -34,6 +34,7 @@ export const SECTION_TYPES = {
   arcHeads: Uint32Array,
   arcDurationsS: Float32Array,
   arcBearingsDeg: Uint16Array,
+  arcDeadEndFlags: Uint8Array,
   arcSpeedLimitsKph: Uint8Array,
   arcDestinationIds: Uint32Array,
   restrictionOffsets: Uint32Array,

@@ -3,6 +3,7 @@ import { buildAdjacency } from './adjacency.js';
 import { EDGE_FLAG, hasEdgeFlag } from './attributes.js';
 import { Column } from './column.js';
 import { findComponents } from './components.js';
+import { findDeadEndArcs } from './deadEnds.js';
 import { getEdgePoints } from './edgeGeometry.js';
 import { writeEdgeRecord } from './edgeRecords.js';
 import { SECTION_TYPES, writeSections } from './format.js';
@@ -66,6 +67,7 @@ export function completeGraph(topology, { restrictions, hasLandmarks }) {
     ...compileRestrictions(restrictions, topology.arcHeads.length),
     boundsDegrees: [south, west, north, east],
     nodeComponents: findComponents(topology, topology.nodeDegrees.length),
+    arcDeadEndFlags: findDeadEndArcs(topology),
     spatialIndexBytes: buildSpatialIndex(topology),
   };
   const landmarks = hasLandmarks ? buildLandmarks(sections) : {};

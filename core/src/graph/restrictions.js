@@ -89,6 +89,11 @@ export function getNextState(graph, state, arc) {
   return arc;
 }
 
+/** Whether any turn restriction applies to a car in `state`. */
+export function hasRestrictions(graph, state) {
+  return graph.stateTransitionOffsets[state + 1] > graph.stateTransitionOffsets[state];
+}
+
 /** Whether driving `arcs` in order breaks no turn restriction. */
 export function isSequenceAllowed(graph, arcs) {
   let state = arcs[0];

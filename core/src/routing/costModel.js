@@ -1,5 +1,5 @@
 import { getArcEdge, getArcHead, getTurnAngleDeg, reverseArc } from '../graph/arcs.js';
-import { EDGE_FLAG, hasArcFlag, ROAD_CLASS } from '../graph/attributes.js';
+import { EDGE_FLAG, getArcClass, hasArcFlag, ROAD_CLASS } from '../graph/attributes.js';
 
 // Every cost is in seconds. The shortest mode converts distance at this speed.
 const REFERENCE_SPEED_MPS = 15;
@@ -39,8 +39,7 @@ export function getAvoidedFlags(options) {
   return flags;
 }
 
-/** Cost of driving onto the kinds of avoided road in `enteredFlags`. */
-export function getEntryCost(enteredFlags) {
+function sumEntryPenalties(enteredFlags) {
   let cost = 0;
   if (enteredFlags & EDGE_FLAG.restricted) cost += DEFAULT_AVOIDANCE_COST_S;
   if (enteredFlags & EDGE_FLAG.unpaved) cost += DEFAULT_AVOIDANCE_COST_S;
@@ -87,18 +86,38 @@ export function createCostModel(graph, options) {
     return getBaseCost(arc, edge) * (edgeFlags[edge] & avoidedFlags ? AVOIDED_ROAD_FACTOR : 1);
   }
 
-  function getTurnCost(fromArc, toArc) {
-    if (toArc === reverseArc(fromArc)) return uTurnCostS;
-    const newFlags = edgeFlags[getArcEdge(toArc)] & ~edgeFlags[getArcEdge(fromArc)];
-    const turnCost = turnFactor * getTurnDurationS(graph, fromArc, toArc);
-    return turnCost + getEntryCost(newFlags & avoidedFlags);
+  function getArcPenalty(arc) {
+    return getArcCost(arc) - getBaseCost(arc, getArcEdge(arc));
   }
 
-  return { getArcCost, getTurnCost, avoidedFlags, landmarkCosts, landmarkScale };
+  function getEntryPenalty(fromArc, toArc) {
+    const newFlags = edgeFlags[getArcEdge(toArc)] & ~edgeFlags[getArcEdge(fromArc)];
+    return sumEntryPenalties(newFlags & avoidedFlags);
+  }
+
+  function getTurnCost(fromArc, toArc) {
+    if (toArc === reverseArc(fromArc)) return uTurnCostS;
+    return turnFactor * getTurnDurationS(graph, fromArc, toArc) + getEntryPenalty(fromArc, toArc);
+  }
+
+  return { getArcCost, getTurnCost, getArcPenalty, getEntryPenalty, landmarkCosts, landmarkScale };
 }
 
-/** `costModel` with the cost of each edge multiplied by `getEdgeFactor(edge)`, which is at least 1. */
-export function weightCostModel(costModel, getEdgeFactor) {
-  const { getArcCost } = costModel;
-  return { ...costModel, getArcCost: (arc) => getArcCost(arc) * getEdgeFactor(getArcEdge(arc)) };
+/** Whether `arc` is on the main road network and `costModel` does not avoid it. */
+export function isOpenMainRoad(graph, costModel, arc) {
+  return getArcClass(graph, arc) <= ROAD_CLASS.secondary && costModel.getArcPenalty(arc) === 0;
+}
+
+/**
+ * `costModel` with each arc's cost, apart from its penalty, multiplied by `getArcFactor(arc)`.
+ * No factor may be below `minFactor`.
+ */
+export function weightCostModel(costModel, getArcFactor, minFactor = 1) {
+  function getArcCost(arc) {
+    const cost = costModel.getArcCost(arc);
+    if (cost === Infinity) return cost;
+    const penalty = costModel.getArcPenalty(arc);
+    return (cost - penalty) * getArcFactor(arc) + penalty;
+  }
+  return { ...costModel, getArcCost, landmarkScale: costModel.landmarkScale * minFactor };
 }

@@ -8,8 +8,8 @@ import {
   pinLegStart,
   replaceOverlapManeuvers,
 } from './keptLegs.js';
-import { buildLegs } from './legs.js';
-import { findScenicPaths } from './scenic.js';
+import { buildLegs, removeEndManeuvers } from './legs.js';
+import { findScenicPaths } from './scenic/scenicPaths.js';
 import { createOutsideRoadDataError, createUnreachableError } from './stopErrors.js';
 import { connectAnchors } from './stopSequence.js';
 
@@ -55,16 +55,6 @@ function fillRun(graph, request, legs, { firstIndex, lastIndex }) {
   legs.splice(firstIndex, newLegs.length, ...newLegs);
   if (before) legs[firstIndex] = pinLegStart(legs[firstIndex], before.point);
   if (after) legs[lastIndex - 1] = pinLegEnd(legs[lastIndex - 1], after.point);
-}
-
-/** A route that starts or ends on a junction makes no turn there. */
-function removeEndManeuvers(legs) {
-  return legs.map((leg, index) => {
-    const isAtRouteEnd = ({ pointIndex }) =>
-      (index === 0 && pointIndex === 0) ||
-      (index === legs.length - 1 && pointIndex === leg.spans.at(-1).endIndex);
-    return { ...leg, maneuvers: leg.maneuvers.filter((maneuver) => !isAtRouteEnd(maneuver)) };
-  });
 }
 
 /**

@@ -1,9 +1,19 @@
-import { getArcEdge, getArcTail } from '../graph/arcs.js';
+import FlatQueue from 'flatqueue';
+import {
+  getArcLengthM,
+  getArcTail,
+  getNodeArcs,
+  isArcDrivable,
+  reverseArc,
+} from '../graph/arcs.js';
 import { LANDMARK_COUNT } from '../graph/landmarks.js';
-import { getEntryCost } from './costModel.js';
+import { isOpenMainRoad } from './costModel.js';
 
-/** For each landmark, the range of its costs to the nodes from which `targets` are entered. */
-function measureTargetRanges(graph, landmarkCosts, targets) {
+const MAX_PENALTY_ARC_COUNT = 2000;
+
+/** A lower bound of the cost without penalties, by the triangle inequality with the landmarks. */
+function createLandmarkBound(graph, { landmarkCosts, landmarkScale }, targets) {
+  const { arcHeads } = graph;
   const lowCosts = new Float64Array(LANDMARK_COUNT).fill(Infinity);
   const highCosts = new Float64Array(LANDMARK_COUNT);
   for (const target of targets) {
@@ -13,24 +23,8 @@ function measureTargetRanges(graph, landmarkCosts, targets) {
       highCosts[landmark] = Math.max(highCosts[landmark], landmarkCosts[startIndex + landmark]);
     }
   }
-  return { lowCosts, highCosts };
-}
 
-/**
- * Returns `estimateCost(arc)`, a lower bound of the cost from the end of `arc` onto the arc of any
- * of `targets`, by the triangle inequality with the landmarks. It is Infinity across unconnected
- * road networks, and 0 on a graph without landmarks.
- */
-export function createHeuristic(graph, costModel, targets) {
-  const { landmarkCosts, landmarkScale, avoidedFlags } = costModel;
-  if (!landmarkCosts?.length) return () => 0;
-
-  const { arcHeads, edgeFlags } = graph;
-  const { lowCosts, highCosts } = measureTargetRanges(graph, landmarkCosts, targets);
-  let requiredFlags = avoidedFlags;
-  for (const target of targets) requiredFlags &= edgeFlags[getArcEdge(target.arc)];
-
-  return function estimateCost(arc) {
+  return function getLandmarkBound(arc) {
     const startIndex = arcHeads[arc] * LANDMARK_COUNT;
     let bound = 0;
     for (let landmark = 0; landmark < LANDMARK_COUNT; landmark++) {
@@ -39,6 +33,48 @@ export function createHeuristic(graph, costModel, targets) {
       if (lowCosts[landmark] - cost > bound) bound = lowCosts[landmark] - cost;
       if (cost - highCosts[landmark] > bound) bound = cost - highCosts[landmark];
     }
-    return bound * landmarkScale + getEntryCost(requiredFlags & ~edgeFlags[getArcEdge(arc)]);
+    return bound * landmarkScale;
   };
+}
+
+/**
+ * A lower bound of the penalties for avoided roads, from a backward search as far as the first main
+ * road. Without it, a search for a stop behind gravel would first try every paved detour.
+ */
+function createPenaltyBound(graph, costModel, targets) {
+  const { getArcPenalty, getEntryPenalty } = costModel;
+  const penaltiesByArc = new Map();
+  const queue = new FlatQueue();
+  function addPredecessors(arc, penalty) {
+    for (const outgoingArc of getNodeArcs(graph, getArcTail(graph, arc))) {
+      const predecessor = reverseArc(outgoingArc);
+      if (penaltiesByArc.has(predecessor) || !isArcDrivable(graph, predecessor)) continue;
+      queue.push(predecessor, penalty + getEntryPenalty(predecessor, arc));
+    }
+  }
+
+  for (const { arc, offsetM } of targets) {
+    addPredecessors(arc, (getArcPenalty(arc) * offsetM) / getArcLengthM(graph, arc));
+  }
+  let outerPenalty = 0;
+  while (queue.length > 0 && penaltiesByArc.size < MAX_PENALTY_ARC_COUNT) {
+    outerPenalty = queue.peekValue();
+    const arc = queue.pop();
+    if (penaltiesByArc.has(arc)) continue;
+    if (isOpenMainRoad(graph, costModel, arc)) break;
+    penaltiesByArc.set(arc, outerPenalty);
+    addPredecessors(arc, outerPenalty + getArcPenalty(arc));
+  }
+  return (arc) => (outerPenalty === 0 ? 0 : (penaltiesByArc.get(arc) ?? outerPenalty));
+}
+
+/**
+ * Returns `estimateCost(arc)`, a lower bound of the cost from the end of `arc` onto the arc of any
+ * of `targets`. It is Infinity across unconnected road networks, and 0 without landmarks.
+ */
+export function createHeuristic(graph, costModel, targets) {
+  if (!costModel.landmarkCosts?.length) return () => 0;
+  const getLandmarkBound = createLandmarkBound(graph, costModel, targets);
+  const getPenaltyBound = createPenaltyBound(graph, costModel, targets);
+  return (arc) => getLandmarkBound(arc) + getPenaltyBound(arc);
 }

@@ -67,3 +67,13 @@ export function buildLegs(graph, paths) {
   }
   return legs;
 }
+
+/** `legs` without a turn at the first or last point, where a route may lie on a junction. */
+export function removeEndManeuvers(legs) {
+  return legs.map((leg, index) => {
+    const isAtRouteEnd = ({ pointIndex }) =>
+      (index === 0 && pointIndex === 0) ||
+      (index === legs.length - 1 && pointIndex === leg.spans.at(-1).endIndex);
+    return { ...leg, maneuvers: leg.maneuvers.filter((maneuver) => !isAtRouteEnd(maneuver)) };
+  });
+}

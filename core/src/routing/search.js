@@ -1,5 +1,11 @@
 import { getArcLengthM } from '../graph/arcs.js';
-import { FORBIDDEN_STATE, getNextState, getStateArc } from '../graph/restrictions.js';
+import { findDeadEndApproaches } from '../graph/deadEnds.js';
+import {
+  FORBIDDEN_STATE,
+  getNextState,
+  getStateArc,
+  hasRestrictions,
+} from '../graph/restrictions.js';
 import { createHeuristic } from './heuristic.js';
 import { NO_PARENT, startSearchTree } from './searchTree.js';
 
@@ -23,6 +29,7 @@ class PathSearch {
     this.tree = startSearchTree(graph);
     this.estimateCost = createHeuristic(graph, costModel, targets);
     this.targetIndexesByArc = groupIndexesByArc(targets);
+    this.deadEndApproaches = findDeadEndApproaches(graph, this.targetIndexesByArc.keys());
     this.sourceIndexesByState = new Map();
     this.arrivals = targets.map(() => null);
   }
@@ -62,13 +69,20 @@ class PathSearch {
     const { graph, costModel, tree } = this;
     const fromArc = getStateArc(graph, parent);
     const node = graph.arcHeads[fromArc];
+    // After a restricted turn, a dead end can be the only place to turn round.
+    const isPruning = !hasRestrictions(graph, parent);
     for (let index = graph.nodeArcOffsets[node]; index < graph.nodeArcOffsets[node + 1]; index++) {
       const arc = graph.outgoingArcs[index];
-      const arcCost = costModel.getArcCost(arc);
+      const isTarget = this.targetIndexesByArc.has(arc);
+      const isDeadEnd = isPruning && graph.arcDeadEndFlags[arc] === 1;
+      if (isDeadEnd && !isTarget && !this.deadEndApproaches.has(arc)) continue;
       const state = getNextState(graph, parent, arc);
-      if (arcCost === Infinity || state === FORBIDDEN_STATE) continue;
+      if (state === FORBIDDEN_STATE) continue;
+      if (!isTarget && !tree.isImprovement(state, tree.costs[parent])) continue;
+      const arcCost = costModel.getArcCost(arc);
+      if (arcCost === Infinity) continue;
       const startCost = tree.costs[parent] + costModel.getTurnCost(fromArc, arc);
-      if (this.targetIndexesByArc.has(arc)) this.reachTargets(arc, 0, startCost, { state, parent });
+      if (isTarget) this.reachTargets(arc, 0, startCost, { state, parent });
       if (tree.isImprovement(state, startCost + arcCost)) {
         tree.addState(state, parent, startCost + arcCost, this.estimateCost(arc));
       }

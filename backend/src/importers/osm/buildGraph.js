@@ -7,6 +7,20 @@ import { createEdgeFactory } from './edges.js';
 import { isCarRoad, readRoadTags } from './roadTags.js';
 import { readTurnRestrictions } from './turnRestrictions.js';
 
+const SORT_ROWS_PER_DEGREE = 20;
+
+/** The car roads of `extract`, row by row, so that a search finds neighbors close in memory. */
+function listCarRoads(extract) {
+  return extract.ways
+    .filter((way) => isCarRoad(way.tags))
+    .map((way) => {
+      const { lat = 0, lon = 0 } = extract.getNode(way.refs[0]) ?? {};
+      return { way, row: Math.floor(lat * SORT_ROWS_PER_DEGREE), lon };
+    })
+    .sort((left, right) => left.row - right.row || left.lon - right.lon)
+    .map(({ way }) => way);
+}
+
 /** Returns `isShared(nodeId)`: whether `ways` pass the node more than once. */
 function createSharedNodeIndex(ways) {
   const column = new Column(Float64Array);
@@ -36,7 +50,7 @@ function indexRoadNodeTags(extract) {
 }
 
 function buildNetwork(extract) {
-  const ways = extract.ways.filter((way) => isCarRoad(way.tags));
+  const ways = listCarRoads(extract);
   const tagsByNodeId = indexRoadNodeTags(extract);
   const isShared = createSharedNodeIndex(ways);
   const isBlocked = (id) => tagsByNodeId.has(id) && isBlockingBarrier(tagsByNodeId.get(id));

@@ -1,4 +1,4 @@
-import { getArcEdge, getArcLengthM, getTurnAngleDeg, isOneWayEdge } from '../../graph/arcs.js';
+import { getArcEdge, getArcsLengthM, getTurnAngleDeg, isOneWayEdge } from '../../graph/arcs.js';
 import { isSameRoad } from './junction.js';
 import { getTurnModifier } from './modifiers.js';
 
@@ -8,14 +8,10 @@ const MAX_JUNCTION_WIDTH_M = 12;
 const U_TURN_MIN_DEG = 150;
 const MERGEABLE_TYPES = ['turn', 'continue', 'fork'];
 
-function measureArcsM(graph, arcs) {
-  return arcs.reduce((sum, arc) => sum + getArcLengthM(graph, arc), 0);
-}
-
 /** The one instruction that replaces `first` and `second`, or null if a driver needs both. */
 function mergeInstructions(graph, arcs, first, second) {
   if (!MERGEABLE_TYPES.includes(first.type) || !MERGEABLE_TYPES.includes(second.type)) return null;
-  const gapM = measureArcsM(graph, arcs.slice(first.arcIndex, second.arcIndex));
+  const gapM = getArcsLengthM(graph, arcs.slice(first.arcIndex, second.arcIndex));
   const fromArc = arcs[first.arcIndex - 1];
   const toArc = arcs[second.arcIndex];
   const angleDeg = getTurnAngleDeg(graph, fromArc, toArc);

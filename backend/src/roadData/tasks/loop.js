@@ -1,0 +1,1 @@
+export { generateLoop as default } from '@cavalcade/core/routing/loops';

@@ -1,0 +1,90 @@
+import { getArcEdge } from '../../graph/arcs.js';
+import { listPathSteps, sumPathSteps } from '../paths.js';
+import { connectAnchors } from '../stopSequence.js';
+import { growPathTree } from './pathTree.js';
+import {
+  createFollowingCostModel,
+  createScenicCostModel,
+  createScenicScorer,
+  isSideStreet,
+} from './scenicCosts.js';
+import { listViaArcs, listViaPaths, measureShortestCycleM } from './viaPaths.js';
+
+const MAX_DURATION_RATIO = 1.49;
+// Trees leave out the time lost at turns, so their limit is lower.
+const MAX_TREE_DURATION_RATIO = 1.45;
+// A long leg is improved a section at a time, which bounds the size of the trees.
+const MAX_SECTION_DURATION_S = 3 * 3600;
+const MIN_SCENIC_FACTORS = [0.15, 0.5];
+const MIN_PLATEAU_FRACTION = 0.05;
+// A road below this score takes away from a route, so that length alone earns nothing.
+const BREAK_EVEN_SCORE = 0.05;
+const SIDE_STREET_VALUE = -0.5;
+
+/** `path` divided into sections of equal duration, each a list of steps. */
+function divideIntoSections(graph, path) {
+  const totalS = sumPathSteps(graph, [path], (step) => step.durationS);
+  const sectionS = totalS / Math.ceil(totalS / MAX_SECTION_DURATION_S);
+  const sections = [[]];
+  let elapsedS = 0;
+  for (const step of listPathSteps(graph, path)) {
+    if (elapsedS > sections.length * sectionS + 1) sections.push([]);
+    sections.at(-1).push(step);
+    elapsedS += step.durationS;
+  }
+  return sections;
+}
+
+/** The arcs of the most valuable way from `sources` to `targets`, which `steps` join quickest. */
+function chooseSectionArcs(graph, { steps, sources, targets }, costModels, getEdgeValue) {
+  let maxDurationS = 0;
+  let directValue = 0;
+  for (const { arc, startM, endM, durationS } of steps) {
+    maxDurationS += durationS * MAX_TREE_DURATION_RATIO;
+    directValue += getEdgeValue(getArcEdge(arc)) * (endM - startM);
+  }
+  const isInRange = ({ durationS }) => durationS <= maxDurationS;
+  const best = costModels
+    .flatMap((costModel) => {
+      const options = { costModel, getEdgeValue, isInRange };
+      return listViaPaths(
+        growPathTree(graph, sources, options),
+        growPathTree(graph, targets, { ...options, isBackward: true }),
+      );
+    })
+    .filter((viaPath) => isInRange(viaPath) && viaPath.value > directValue)
+    .filter((viaPath) => viaPath.plateauM >= viaPath.lengthM * MIN_PLATEAU_FRACTION)
+    .sort((left, right) => right.value - left.value)
+    .find((viaPath) => measureShortestCycleM(graph, listViaArcs(viaPath)) === Infinity);
+  return best ? listViaArcs(best) : steps.map((step) => step.arc);
+}
+
+/**
+ * The most scenic paths through `anchors` that take at most one and a half times as long as
+ * `balancedPaths`, which `costModel` gave. `ratedRoads` are `{ geometry, ratingAvg }`.
+ */
+export function findScenicPaths(graph, anchors, costModel, balancedPaths, ratedRoads) {
+  const getScore = createScenicScorer(graph, ratedRoads);
+  const getEdgeValue = (edge) =>
+    isSideStreet(graph, edge) ? SIDE_STREET_VALUE : getScore(edge) - BREAK_EVEN_SCORE;
+  const costModels = MIN_SCENIC_FACTORS.map((minFactor) =>
+    createScenicCostModel(graph, costModel, getScore, minFactor),
+  );
+  const sections = balancedPaths
+    .flatMap((path) => divideIntoSections(graph, path))
+    .map((steps) => ({
+      steps,
+      sources: [{ arc: steps[0].arc, offsetM: steps[0].startM }],
+      targets: [{ arc: steps.at(-1).arc, offsetM: steps.at(-1).endM }],
+    }));
+  sections[0].sources = anchors[0].positions;
+  sections.at(-1).targets = anchors.at(-1).positions;
+
+  const arcs = sections.flatMap((section) =>
+    chooseSectionArcs(graph, section, costModels, getEdgeValue),
+  );
+  const { paths } = connectAnchors(graph, anchors, createFollowingCostModel(costModel, arcs));
+  const getDurationS = (candidate) => sumPathSteps(graph, candidate, (step) => step.durationS);
+  const maxDurationS = getDurationS(balancedPaths) * MAX_DURATION_RATIO;
+  return paths && getDurationS(paths) <= maxDurationS ? paths : balancedPaths;
+}
