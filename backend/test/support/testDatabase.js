@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import pg from 'pg';
 import { connectDatabase } from '../../src/db/database.js';
 import { migrateDatabase } from '../../src/db/migrations.js';
 
@@ -20,10 +21,16 @@ export async function runAdminStatement(statement, values) {
   }
 }
 
+export function createDatabase(name) {
+  return runAdminStatement(
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`,
+  );
+}
+
 /** Creates a migrated database with a random name. `drop()` removes it. */
 export async function createTestDatabase() {
   const name = `cavalcade_test_${randomBytes(6).toString('hex')}`;
-  await runAdminStatement(`CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`);
+  await createDatabase(name);
   const url = getDatabaseUrl(name);
   const database = await connectDatabase(url);
   await migrateDatabase(database);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,13 +5,12 @@ import supertest from 'supertest';
 import { createApp } from '../../src/app.js';
 import { loadServerConfig } from '../../src/config.js';
 import { createIntegrations } from '../../src/integrations/integrations.js';
-import { createSession } from '../../src/services/sessions.js';
 import { startSmtpInbox } from './smtpInbox.js';
 import { createTestClock } from './testClock.js';
 import { createTestDatabase } from './testDatabase.js';
+import { insertTestUser } from './testUsers.js';
 
 export const PUBLIC_URL = 'https://cavalcade.test';
-const SUBSCRIPTION_EXPIRY = '2099-01-01T00:00:00Z';
 
 /** A supertest agent for the server at `url` that sends `token` as its bearer token. */
 export function createClient(url, token) {
@@ -20,15 +18,9 @@ export function createClient(url, token) {
   return token ? agent.auth(token, { type: 'bearer' }) : agent;
 }
 
-async function createUser(context, url, options = {}) {
-  const { displayName = 'Alex', email = `${randomUUID()}@example.test`, isSubscriber } = options;
-  const { id } = await context.database.queryRow(
-    `INSERT INTO users (email, display_name, auth_provider, subscription_expires_at)
-     VALUES ($1, $2, 'email', $3) RETURNING id`,
-    [email, displayName, isSubscriber ? SUBSCRIPTION_EXPIRY : null],
-  );
-  const token = await createSession(context, { userId: id });
-  return { id, email, displayName, token, client: createClient(url, token) };
+async function createUser(context, url, options) {
+  const user = await insertTestUser(context, options);
+  return { ...user, client: createClient(url, user.token) };
 }
 
 /**

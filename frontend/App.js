@@ -1,0 +1,25 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from './src/components/layout/ErrorBoundary';
+import { OverlayProvider } from './src/context/OverlayContext';
+import { ServicesProvider } from './src/context/ServicesContext';
+import { ThemeProvider } from './src/context/ThemeContext';
+import NavigationRoot from './src/navigation/NavigationRoot';
+
+export default function App({ services }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesProvider services={services}>
+          <ThemeProvider>
+            <ErrorBoundary>
+              <OverlayProvider>
+                <NavigationRoot />
+              </OverlayProvider>
+            </ErrorBoundary>
+          </ThemeProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

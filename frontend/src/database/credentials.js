@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
+
+const KEY = 'credentials';
+// Guidance and the car display need the token while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export async function loadCredentials() {
+  return JSON.parse(await SecureStore.getItemAsync(KEY, OPTIONS));
+}
+
+export function saveCredentials(credentials) {
+  return SecureStore.setItemAsync(KEY, JSON.stringify(credentials), OPTIONS);
+}

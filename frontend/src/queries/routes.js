@@ -1,0 +1,103 @@
+import { decodePolyline } from '@cavalcade/core/geometry/polyline';
+import { assembleDraft } from '@cavalcade/core/route/assembleDraft';
+import { createCoverGeometry } from '@cavalcade/core/route/cover';
+import { getAnnouncedStops } from '@cavalcade/core/route/stops';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useServices } from '../context/ServicesContext';
+import { PERSISTED } from '../database/queryCache';
+import { getRouteQueryOptions, routeKeys } from '../services/routeCache';
+import { selectUnsentWrites } from '../store/writes';
+import { usePagedQuery } from './usePagedQuery';
+import { useWrite } from './useWrite';
+
+/** Summaries of the user's saved routes, newest first. */
+export function useRoutes(searchText = '') {
+  return usePagedQuery({
+    queryKey: searchText ? [...routeKeys.searches, searchText] : routeKeys.list,
+    path: '/routes',
+    query: { q: searchText },
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** A whole route: the latest unless `version` is given. A guest passes the `driveId`. */
+export function useSavedRoute(routeId, { version, driveId } = {}) {
+  const { api } = useServices();
+  return useQuery({
+    ...getRouteQueryOptions(api, { routeId, version, driveId }),
+    enabled: Boolean(routeId),
+  });
+}
+
+/** The route that the server will make of the request `body`. */
+function createPendingRoute(body) {
+  const draft = assembleDraft(body);
+  return {
+    ...body,
+    ...draft,
+    version: (body.version ?? 0) + 1,
+    stopCount: getAnnouncedStops(draft.stops).length,
+    coverGeometry: createCoverGeometry(decodePolyline(draft.geometry)),
+    coverageGaps: null,
+    isPending: true,
+  };
+}
+
+/** `routes` as they will be once the waiting writes have been sent. */
+export function useRoutesWithPendingChanges(routes) {
+  const writes = useSelector(selectUnsentWrites);
+  return useMemo(() => {
+    let result = routes ?? [];
+    for (const { method, path, body, failure } of writes) {
+      if (failure || !/^\/routes(\/[^/]+)?$/.test(path)) continue;
+      const routeId = body?.id ?? path.split('/').at(-1);
+      result = result.filter((route) => route.id !== routeId);
+      if (method !== 'DELETE') result.unshift(createPendingRoute(body));
+    }
+    return result;
+  }, [routes, writes]);
+}
+
+/** Saves a plan with its `id`: as a new route or, with the `version` that it edits, as the next one. */
+export function useSaveRoute() {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return useWrite(
+    (body) => ({
+      method: body.version ? 'PUT' : 'POST',
+      path: body.version ? `/routes/${body.id}` : '/routes',
+      body,
+      label: t('planner.writes.save', { title: body.title }),
+      invalidates: [
+        routeKeys.list,
+        routeKeys.searches,
+        routeKeys.getDetail(body.id),
+        [PERSISTED, 'drives'],
+      ],
+    }),
+    {
+      onSuccess: ({ reply }, body) =>
+        queryClient.setQueryData(routeKeys.getDetail(body.id), reply ?? createPendingRoute(body)),
+    },
+  );
+}
+
+export function useDeleteRoute() {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return useWrite(
+    (route) => ({
+      method: 'DELETE',
+      path: `/routes/${route.id}`,
+      label: t('planner.writes.delete', { title: route.title }),
+      invalidates: [routeKeys.list, routeKeys.searches],
+    }),
+    {
+      onSuccess: (_result, route) =>
+        queryClient.removeQueries({ queryKey: routeKeys.getDetail(route.id) }),
+    },
+  );
+}

@@ -1,0 +1,135 @@
+import { deleteAccountFiles } from '../database/accountFiles';
+import { loadCredentials, saveCredentials } from '../database/credentials';
+import { deletePreferences } from '../database/preferences';
+import { startQueryPersistence } from '../database/queryCache';
+import { deleteWriteList } from '../database/queuedWrites';
+import { selectGuidanceSession } from '../store/guidance';
+import { GUEST_ACCOUNT_ID, setSession } from '../store/session';
+
+const NO_CREDENTIALS = { token: null, userId: null, guestDrives: [] };
+// Keeps the stored value under the 2 kB that every version of the iOS keychain accepts.
+const MAX_GUEST_DRIVE_COUNT = 10;
+
+function getAccountId(credentials) {
+  return credentials.userId ?? GUEST_ACCOUNT_ID;
+}
+
+/** Owns the tokens, and switches the data on this device from one account to another. */
+export function createSession(services) {
+  const { store, queryClient } = services;
+  let credentials = NO_CREDENTIALS;
+  let stopQueryPersistence = null;
+  let refusedToken = null;
+
+  function publishSession({ isExpired = false } = {}) {
+    const guestDrives = credentials.guestDrives.map(({ driveId, shareToken }) => ({
+      driveId,
+      shareToken,
+    }));
+    store.dispatch(setSession({ userId: credentials.userId, guestDrives, isExpired }));
+  }
+
+  async function openAccount(nextCredentials) {
+    closeSession();
+    credentials = nextCredentials;
+    const accountId = getAccountId(credentials);
+    stopQueryPersistence = await startQueryPersistence(queryClient, accountId);
+    const { preferences, writeQueue, planner, packs } = services;
+    for (const service of [preferences, writeQueue, planner, packs]) {
+      await service.openAccount(accountId);
+    }
+  }
+
+  async function restoreSession() {
+    await openAccount((await loadCredentials()) ?? NO_CREDENTIALS);
+    publishSession();
+  }
+
+  /** Takes the `{ token, user }` reply of a sign-in request. */
+  async function signIn({ token, user }) {
+    const nextCredentials = { token, userId: user.id, guestDrives: [] };
+    await saveCredentials(nextCredentials);
+    await openAccount(nextCredentials);
+    services.preferences.adoptUser(user);
+    publishSession();
+  }
+
+  /** Removes the account and all of its data from this device. */
+  async function signOut() {
+    const accountId = getAccountId(credentials);
+    await services.guidance.end();
+    await saveCredentials(NO_CREDENTIALS);
+    await deletePreferences();
+    await openAccount(NO_CREDENTIALS);
+    publishSession();
+    await deleteWriteList(accountId);
+    await deleteAccountFiles(accountId);
+  }
+
+  async function setGuestDrives(guestDrives) {
+    credentials = { ...credentials, guestDrives: guestDrives.slice(-MAX_GUEST_DRIVE_COUNT) };
+    await saveCredentials(credentials);
+    publishSession();
+  }
+
+  /** Takes `{ driveId, shareToken, token }`. */
+  function addGuestDrive(guestDrive) {
+    const otherDrives = credentials.guestDrives.filter(
+      ({ driveId }) => driveId !== guestDrive.driveId,
+    );
+    return setGuestDrives([...otherDrives, guestDrive]);
+  }
+
+  function waitForGuidanceEnd() {
+    return new Promise((resolve) => {
+      const unsubscribe = store.subscribe(() => {
+        if (selectGuidanceSession(store.getState())) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  /** Drops a token that the server refused. The account's unsent changes wait for its next sign-in. */
+  async function expireToken(token) {
+    if (token === refusedToken) return;
+    refusedToken = token;
+    if (selectGuidanceSession(store.getState())) await waitForGuidanceEnd();
+    if (token !== credentials.token) {
+      await setGuestDrives(credentials.guestDrives.filter((drive) => drive.token !== token));
+      return;
+    }
+    await saveCredentials(NO_CREDENTIALS);
+    await openAccount(NO_CREDENTIALS);
+    publishSession({ isExpired: true });
+  }
+
+  /** The account's token or, without an account, the guest token for `driveId`. */
+  function getToken(driveId) {
+    const guestDrive = credentials.guestDrives.findLast(
+      (drive) => !driveId || drive.driveId === driveId,
+    );
+    return credentials.token ?? guestDrive?.token ?? null;
+  }
+
+  function getGuestTokens() {
+    return credentials.guestDrives.map((drive) => drive.token);
+  }
+
+  function closeSession() {
+    stopQueryPersistence?.();
+    queryClient.clear();
+    services.writeQueue.closeAccount();
+  }
+
+  return {
+    restoreSession,
+    closeSession,
+    signIn,
+    signOut,
+    addGuestDrive,
+    expireToken,
+    getToken,
+    getGuestTokens,
+  };
+}
