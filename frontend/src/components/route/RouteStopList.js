@@ -1,0 +1,25 @@
+import { getAnnouncedStops } from '@cavalcade/core/route/stops';
+import { useUnits } from '../../hooks/useUnits';
+import { formatStopFacts, formatStopName } from '../../utils/stopDisplay';
+import NumberDisc from '../ui/NumberDisc';
+import Row from '../ui/Row';
+import RowGroup from '../ui/RowGroup';
+import { useVisibleStops } from './useVisibleStops';
+
+export default function RouteStopList({ route }) {
+  const units = useUnits();
+  const { visibleStops, showMoreRow } = useVisibleStops(getAnnouncedStops(route.stops));
+  return (
+    <RowGroup>
+      {visibleStops.map((stop, index) => (
+        <Row
+          key={stop.id}
+          leading={<NumberDisc number={index + 1} />}
+          title={formatStopName(stop, index + 1)}
+          subtitle={`${formatStopFacts(stop, units)}\n${stop.notes}`.trim()}
+        />
+      ))}
+      {showMoreRow}
+    </RowGroup>
+  );
+}

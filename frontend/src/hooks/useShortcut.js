@@ -1,0 +1,2 @@
+/** Keyboard shortcuts exist only in the web planner. */
+export function useShortcut() {}
