@@ -1,0 +1,34 @@
+import App from '@cavalcade/frontend/App';
+import { navigationRef } from '@cavalcade/frontend/src/navigation/navigationRef';
+import { createServices } from '@cavalcade/frontend/src/services/createServices';
+import { createDeviceServices } from '@cavalcade/frontend/src/services/deviceServices';
+import '@cavalcade/frontend/src/services/location/locationTask';
+import { createFakeBilling } from '@cavalcade/frontend/test/support/fakeBilling';
+import { createFakePlatformSignIn } from '@cavalcade/frontend/test/support/fakePlatformSignIn';
+import { registerRootComponent } from 'expo';
+import { DEV_API_URL } from './app/apiUrl';
+import { createDriveSimulator } from './app/simulator/driveSimulator';
+import SimulatorPanel from './app/simulator/SimulatorPanel';
+import { createFakeNotifier } from './fakeNotifier';
+
+const deviceServices = createDeviceServices();
+const simulator = createDriveSimulator(deviceServices.location);
+const services = createServices({
+  ...deviceServices,
+  apiUrl: DEV_API_URL,
+  billing: createFakeBilling(),
+  location: simulator.location,
+  notifier: createFakeNotifier(),
+  platformSignIn: createFakePlatformSignIn({ email: 'platform@cavalcade.test' }),
+});
+simulator.attach(services);
+
+// For the debugger console and the screenshot runner.
+globalThis.cavalcade = { services, navigationRef, simulator };
+
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    <SimulatorPanel simulator={simulator} />
+  </>
+));

@@ -1,0 +1,1 @@
+export default { testTimeout: 20 * 60_000, transform: {} };
