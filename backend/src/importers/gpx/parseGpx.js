@@ -2,7 +2,7 @@ import { InputError } from '@cavalcade/core/errors';
 import { readGpxElements } from './gpxElements.js';
 
 const MAX_QUOTED_VALUE_LENGTH = 30;
-const TIME_ZONE_SUFFIX = /(Z|[+-]\d\d:?\d\d)$/i;
+const UTC_OFFSET_SUFFIX = /[+-]\d\d:?\d\d$/;
 const DURATION_PATTERN = /^P(?:0D)?T(?:(\d+)H)?(?:(\d+)M)?(?:(\d+)S)?$/;
 
 function parseCoordinate(attributes, name, limit, line) {
@@ -23,7 +23,7 @@ function parsePoint(attributes, line) {
 
 // GPX times are UTC, also where the suffix is missing.
 function parseTimestampMs(text) {
-  return Date.parse(TIME_ZONE_SUFFIX.test(text) ? text : `${text}Z`);
+  return Date.parse(text.endsWith('Z') || UTC_OFFSET_SUFFIX.test(text) ? text : `${text}Z`);
 }
 
 function parseDurationS(text) {

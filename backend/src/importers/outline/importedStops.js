@@ -1,3 +1,4 @@
+import { selectEvenly } from '@cavalcade/core/geometry/sampling';
 import { createTextSchema } from '@cavalcade/core/schemas/common';
 import {
   MAX_DWELL_S,
@@ -41,13 +42,6 @@ export function createImportedStop(point) {
     dwellS: Math.min(point.dwellS ?? 0, MAX_DWELL_S),
     isShapingPoint: Boolean(point.isShapingPoint),
   };
-}
-
-/** At most `count` of `items`, evenly spread and in order. */
-export function selectEvenly(items, count) {
-  if (items.length <= count) return items;
-  const step = items.length / count;
-  return Array.from({ length: count }, (_, index) => items[Math.floor((index + 0.5) * step)]);
 }
 
 /** At most `maxCount` of `stops`: both ends, then announced stops, then shaping points. */

@@ -1,0 +1,34 @@
+import { InputError } from '@cavalcade/core/errors';
+import { encodePolyline } from '@cavalcade/core/geometry/polyline';
+import { selectEvenly } from '@cavalcade/core/geometry/sampling';
+
+const MATCH_TASK = new URL('../roadData/tasks/matchGeometry.js', import.meta.url);
+const REGION_SAMPLE_COUNT = 50;
+const TASK_TIMEOUT_MS = 30_000;
+
+/** Runs a worker task on a user's line, whose cost the size limits alone do not bound. */
+export async function runLineTask(context, taskUrl, input, { near, signal }) {
+  const timeoutSignal = AbortSignal.timeout(TASK_TIMEOUT_MS);
+  const taskSignal = AbortSignal.any([timeoutSignal, signal].filter(Boolean));
+  try {
+    return await context.roadData.runTask(taskUrl, input, { near, signal: taskSignal });
+  } catch (error) {
+    if (!timeoutSignal.aborted) throw error;
+    throw new InputError('importTimedOut', `The line was not processed in ${TASK_TIMEOUT_MS} ms`);
+  }
+}
+
+/** Matches the encoded line `request.geometry` in the region that holds most of the points `near`. */
+export function matchGeometry(context, request, { near, signal }) {
+  return runLineTask(context, MATCH_TASK, request, { near, signal });
+}
+
+/**
+ * A draft whose fixed legs follow the roads under `points`, with `isUnmatched` spans where there
+ * are none. `stops` and `isCoarse` are those of `matchLineToRoads`.
+ */
+export async function matchLine(context, { points, stops, title, isCoarse }, { signal } = {}) {
+  const request = { geometry: encodePolyline(points), stops, isCoarse };
+  const near = selectEvenly(points, REGION_SAMPLE_COUNT);
+  return { title, ...(await matchGeometry(context, request, { near, signal })) };
+}
