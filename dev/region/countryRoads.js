@@ -4,14 +4,16 @@ import { linkJunctions } from './junctions.js';
 import { getRuggedness, isNearLake } from './terrain.js';
 import { getAngleDifferenceRad, getAngleRad, movePosition } from './vectors.js';
 
-const MAX_RUGGEDNESS = 0.62;
-const MIN_JUNCTION_ANGLE_RAD = 0.95;
+const MAX_RUGGEDNESS = 0.75;
+const MIN_JUNCTION_ANGLE_RAD = 0.75;
 const MAX_DEFLECTION_RAD = 0.9;
 const GROWTH_ROUND_COUNT = 5;
 const MIN_TERTIARY_LINK_COUNT = 5;
-const GRAVEL_PROBABILITY = 0.25;
+const BRANCH_PROBABILITY = 0.4;
+const END_AT_JUNCTION_PROBABILITY = 0.65;
+const GRAVEL_PROBABILITY = 0.2;
 const LANE_PROBABILITY = 0.45;
-const HAMLET_PROBABILITY = 0.25;
+const HAMLET_PROBABILITY = 0.12;
 
 function hasRoomToward(junction, other) {
   const angleRad = getAngleRad(junction, other);
@@ -45,7 +47,7 @@ function growPath(start, random) {
   let next = choices[Math.floor(random() * choices.length)];
   while (next) {
     const previous = path.at(-1);
-    const isEnd = next.town || (next.linked.length > 0 && random() < 0.65);
+    const isEnd = next.town || (next.linked.length > 0 && random() < END_AT_JUNCTION_PROBABILITY);
     linkJunctions(previous, next);
     path.push(next);
     next = isEnd ? null : findStraightestNeighbor(previous, next);
@@ -77,7 +79,9 @@ export function buildCountryRoads(generator, junctions) {
     for (const junction of junctions.filter(({ ruggedness }) => ruggedness < MAX_RUGGEDNESS)) {
       const linkCount = junction.linked.length;
       const isBranching =
-        junction.town || linkCount === 1 || (linkCount === 2 && generator.random() < 0.3);
+        junction.town ||
+        linkCount === 1 ||
+        (linkCount === 2 && generator.random() < BRANCH_PROBABILITY);
       if (isBranching) roads.push(...buildRoad(generator, junction));
     }
   }

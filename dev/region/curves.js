@@ -25,7 +25,7 @@ function traceCurve(from, to, stepM, getHeadingRad) {
 }
 
 /** A road from `from` to `to` that sweeps in valleys and tightens to switchbacks on ridges. */
-export function traceRoad(from, to, random, bendRad = 0.55) {
+export function traceRoad(from, to, random, bendRad = 0.7) {
   const seed = random() * 1000;
   const isMountainous = getRuggedness(interpolatePosition(from, to, 0.5)) > 0.3;
   return traceCurve(
@@ -41,7 +41,8 @@ export function traceRoad(from, to, random, bendRad = 0.55) {
         ruggedness ** 2 * (0.95 + 0.7 * sampleNoise(distanceM / 700, seed + 27));
       const junctionEasing = Math.min(1, 8 * fraction, 8 * (1 - fraction));
       return (
-        junctionEasing * ((bendRad + 0.4 * ruggedness) * sweep + switchbackRad * Math.sin(phaseRad))
+        junctionEasing *
+        ((bendRad + 0.55 * ruggedness) * sweep + switchbackRad * Math.sin(phaseRad))
       );
     },
   );

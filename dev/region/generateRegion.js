@@ -1,4 +1,4 @@
-import { createRandom } from '@cavalcade/core/test/support/seededRandom';
+import { createRandom } from '@cavalcade/core/routing/random';
 import { buildCountryRoads, buildLanes, writeHamlets } from './countryRoads.js';
 import { createElementWriter } from './elementWriter.js';
 import { buildHighways, writePasses } from './highways.js';
@@ -22,14 +22,14 @@ export function generateRegionElements() {
   const passes = HIGHWAYS.flatMap(({ via }) => via.filter((stop) => stop.name));
   const junctions = scatterJunctions({ towns, passes }, random);
   const highways = buildHighways(generator, junctions);
-  const roads = [...highways, ...buildCountryRoads(generator, junctions)];
+  const throughRoads = [...highways, ...buildCountryRoads(generator, junctions)];
+  const roads = [...throughRoads, ...buildLanes(generator, throughRoads)];
 
-  for (const { positions, tags } of [...roads, ...buildLanes(generator, roads)])
-    writer.addWay(positions, tags);
+  for (const { positions, tags } of roads) writer.addWay(positions, tags);
   for (const town of towns) writeTown(generator, town);
   writeMotorway(generator, highways);
   writePasses(generator, highways);
   writeHamlets(generator, junctions);
-  writeNature(generator);
+  writeNature(generator, roads);
   return writer.elements;
 }

@@ -4,8 +4,8 @@ import { HIGHWAYS } from './plan.js';
 import { isNearLake } from './terrain.js';
 import { findNearestPosition, interpolatePosition, movePosition } from './vectors.js';
 
-const BEND_RAD_BY_CLASS = { primary: 0.28, secondary: 0.45 };
-const STRAIGHTENING_FRACTION = 0.55;
+const BEND_RAD_BY_CLASS = { primary: 0.4, secondary: 0.65 };
+const STRAIGHTENING_FRACTION = 0.3;
 const LAKE_CLEARANCE_M = 900;
 const OVERLOOK_POINT_INDEX = 25;
 
@@ -54,8 +54,9 @@ export function buildHighways({ random }, junctions) {
     const stops = plan.via.map((stop) =>
       junctions.find(({ name }) => name === (stop.name ?? stop)),
     );
-    const legs = stops.slice(1).map((stop, index) => findValleyPath(stops[index], stop).slice(1));
-    const path = [stops[0], ...legs.flat()];
+    const path = [stops[0]];
+    for (const stop of stops.slice(1))
+      path.push(...findValleyPath(path.at(-1), stop, path).slice(1));
     straightenPath(path);
     path.slice(1).forEach((to, index) => {
       if (!to.linked.includes(path[index])) roads.push(buildSection(path[index], to, plan, random));

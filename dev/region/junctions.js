@@ -1,9 +1,12 @@
 import { HALF_WIDTH_M } from './plan.js';
-import { getRuggedness, isNearLake } from './terrain.js';
+import { getRuggedness, isNearLake, sampleNoise } from './terrain.js';
 import { getSeparationM, interpolatePosition } from './vectors.js';
 
-const SAMPLE_COUNT = 7000;
-const VALLEY_SPACING_M = 1900;
+const SAMPLE_COUNT = 9000;
+const VALLEY_SPACING_M = 1800;
+const TOWN_SPACING_M = 1250;
+const TOWN_OUTSKIRTS_M = 3500;
+const HILL_SCALE_M = 4000;
 const MAX_LINK_LENGTH_M = 6000;
 const SHORE_MARGIN_M = 250;
 
@@ -34,7 +37,8 @@ export function scatterJunctions({ towns, passes }, random) {
       x: (2 * random() - 1) * HALF_WIDTH_M,
       y: (2 * random() - 1) * HALF_WIDTH_M,
     });
-    const spacingM = VALLEY_SPACING_M * (1 + 0.4 * junction.ruggedness);
+    const isOutskirts = towns.some((town) => getSeparationM(town, junction) < TOWN_OUTSKIRTS_M);
+    const spacingM = isOutskirts ? TOWN_SPACING_M : VALLEY_SPACING_M;
     const isCrowded = junctions.some((other) => getSeparationM(other, junction) < spacingM);
     if (!isCrowded && !isNearLake(junction, SHORE_MARGIN_M)) junctions.push(junction);
   }
@@ -52,15 +56,19 @@ export function linkJunctions(from, to) {
   to.linked.push(from);
 }
 
-/** The junctions from `start` to `end` that keep to the valleys (Dijkstra's algorithm). */
-export function findValleyPath(start, end) {
+function getTerrainCost({ x, y, ruggedness }) {
+  return Math.exp(1.1 * sampleNoise(x / HILL_SCALE_M, y / HILL_SCALE_M)) + 0.5 * ruggedness;
+}
+
+/** The junctions from `start` to `end` that keep to the valleys and off `avoided` (Dijkstra). */
+export function findValleyPath(start, end, avoided) {
   const visits = new Map([[start, { cost: 0, path: [start] }]]);
   const frontier = [start];
   while (frontier[0] !== end) {
     const junction = frontier.shift();
     const { cost, path } = visits.get(junction);
-    for (const neighbor of junction.neighbors) {
-      const nextCost = cost + getSeparationM(junction, neighbor) * (1 + 2 * neighbor.ruggedness);
+    for (const neighbor of junction.neighbors.filter((other) => !avoided.includes(other))) {
+      const nextCost = cost + getSeparationM(junction, neighbor) * getTerrainCost(neighbor);
       if (nextCost >= (visits.get(neighbor)?.cost ?? Infinity)) continue;
       visits.set(neighbor, { cost: nextCost, path: [...path, neighbor] });
       frontier.push(neighbor);

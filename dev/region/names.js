@@ -13,6 +13,7 @@ const NAMES_BY_KIND = {
   road: combineWords(['Road', ...LANDFORMS.map((landform) => `${landform} Road`)]),
   lane: combineWords(['Lane', 'Way', 'Drive', ...LANDFORMS.map((landform) => `${landform} Lane`)]),
   hamlet: combineWords(['Corners', 'Crossing', 'Flats']),
+  pond: combineWords(['Pond', 'Mill Pond']),
   cafe: combineWords(['Coffee', 'Café', 'Roasters', 'Bakery']),
   restaurant: combineWords(['Diner', 'Tavern', 'Kitchen', 'Grill']),
   fuel: combineWords(['Fuel', 'Service Station']),

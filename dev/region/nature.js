@@ -1,11 +1,13 @@
 import { isHole, traceContours } from './contours.js';
 import { traceRiver } from './curves.js';
-import { HALF_WIDTH_M, LAKES, RIVERS } from './plan.js';
-import { getLakeInsetM, getWoodDensity } from './terrain.js';
-import { getSeparationM, interpolatePosition } from './vectors.js';
+import { HALF_WIDTH_M, LAKES, RIVERS, TOWNS } from './plan.js';
+import { getLakeInsetM, getWoodDensity, isNearLake } from './terrain.js';
+import { getSeparationM, interpolatePosition, movePosition } from './vectors.js';
 
 const WOODS_AREA = { center: { x: 0, y: 0 }, radiusM: HALF_WIDTH_M, cellSizeM: 220 };
-const CELLS_PER_LAKE_WIDTH = 12;
+const CELLS_PER_LAKE_WIDTH = 10;
+const POND_SAMPLE_COUNT = 300;
+const TOWN_CLEARANCE_M = 2000;
 
 function writeMultipolygon(writer, rings, tags) {
   const members = rings.map((ring) => ({
@@ -27,7 +29,30 @@ function writeLake(writer, lake) {
   writeMultipolygon(writer, rings, { natural: 'water', name });
 }
 
-export function writeNature({ writer, random }) {
+function writePonds({ writer, random, takeName }, roads) {
+  const roadPositions = roads.flatMap(({ positions }) =>
+    positions.filter((_, index) => index % 4 === 0),
+  );
+  const pickCoordinate = () => (2 * random() - 1) * HALF_WIDTH_M;
+  for (let count = 0; count < POND_SAMPLE_COUNT; count++) {
+    const center = { x: pickCoordinate(), y: pickCoordinate() };
+    const widthM = 90 + random() * 160;
+    const isClearOf = (positions, distanceM) =>
+      positions.every((position) => getSeparationM(position, center) > distanceM);
+    if (
+      !isClearOf(roadPositions, 3.5 * widthM) ||
+      !isClearOf(TOWNS, TOWN_CLEARANCE_M) ||
+      isNearLake(center, 4 * widthM)
+    )
+      continue;
+    const spine = [center, movePosition(center, random() * 2 * Math.PI, 2 * widthM)];
+    writeLake(writer, { name: takeName('pond'), spine, widthM });
+  }
+}
+
+export function writeNature(generator, roads) {
+  const { writer, random } = generator;
+  writePonds(generator, roads);
   writeMultipolygon(writer, traceContours(getWoodDensity, WOODS_AREA), { natural: 'wood' });
   for (const lake of LAKES) writeLake(writer, lake);
   for (const { name, course } of RIVERS) {

@@ -6,13 +6,13 @@ export const WIDTH_ZOOMS = [6, 9, 12, 15, 18];
 
 const ROAD_WIDTHS = {
   service: [0, 0, 0.4, 2.2, 8],
-  minor: [0, 0.5, 1.5, 5, 18],
+  minor: [0, 0.7, 1.6, 5, 18],
   tertiary: [0.3, 1, 2.4, 8, 22],
-  secondary: [0.5, 1.6, 3.4, 11, 26],
+  secondary: [0.5, 1.9, 3.4, 11, 26],
   primary: [0.8, 2, 4, 12, 28],
   motorway: [1.2, 2.2, 4, 11, 26],
 };
-const CASING_WIDTHS = [0.4, 0.9, 1.3, 1.8, 2.4];
+const CASING_WIDTHS = [0.4, 1.1, 1.3, 1.8, 2.4];
 const RIVER_WIDTHS = { stream: [0, 0, 0.8, 2.4, 6], river: [0.5, 1.1, 2.6, 9, 36] };
 const CASED_ROAD_CLASSES = ['tertiary', 'secondary', 'primary', 'motorway'];
 

@@ -9,7 +9,8 @@ const PLACE_FONT_SIZE = 13;
 const ROAD_FONT_SIZE = 11;
 // SVG text cannot be measured before it is drawn, so widths come from Montserrat's average.
 const CHARACTER_WIDTH_EM = 0.6;
-const STRAIGHTNESS_TOLERANCE_PX = 5;
+const STRAIGHTNESS_TOLERANCE_PX = 8;
+const MIN_STRAIGHT_FRACTION = 0.7;
 const ROAD_LABEL_SPACING_PX = 260;
 const COLLISION_DISTANCE_PX = 24;
 const MAX_LABEL_COUNT = 20;
@@ -27,14 +28,15 @@ function estimateWidthPx(text, fontSize) {
   return text.length * fontSize * CHARACTER_WIDTH_EM;
 }
 
-/** Anchors on the stretches of `vertices` that are straight for at least `widthPx`. */
+/** Anchors on the stretches of `vertices` that are straight for most of `widthPx`. */
 function findStraightAnchors(vertices, widthPx) {
   const corners = simplify(vertices, STRAIGHTNESS_TOLERANCE_PX);
   return corners.slice(1).flatMap((to, index) => {
     const from = corners[index];
     const [deltaX, deltaY] = [to.x - from.x, to.y - from.y];
     const lengthPx = Math.hypot(deltaX, deltaY);
-    const anchorCount = lengthPx < widthPx ? 0 : Math.ceil(lengthPx / ROAD_LABEL_SPACING_PX);
+    const anchorCount =
+      lengthPx < widthPx * MIN_STRAIGHT_FRACTION ? 0 : Math.ceil(lengthPx / ROAD_LABEL_SPACING_PX);
     return Array.from({ length: anchorCount }, (_, anchorIndex) => ({
       x: from.x + (deltaX * (anchorIndex + 0.5)) / anchorCount,
       y: from.y + (deltaY * (anchorIndex + 0.5)) / anchorCount,
@@ -50,7 +52,7 @@ function listTileLabels({ address, layers }, canvas) {
     text: properties.name,
     rank: properties.rank,
     fontSize: PLACE_FONT_SIZE,
-    angleDeg: null,
+    isRoadName: false,
     ...placeVertex(parts[0][0]),
   }));
   if (canvas.zoom < ROAD_LABEL_MIN_ZOOM) return placeLabels;
@@ -63,7 +65,7 @@ function listTileLabels({ address, layers }, canvas) {
       .flatMap((part) =>
         findStraightAnchors(part.map(placeVertex), estimateWidthPx(text, ROAD_FONT_SIZE)),
       )
-      .map((anchor) => ({ text, rank, fontSize: ROAD_FONT_SIZE, ...anchor }));
+      .map((anchor) => ({ text, rank, fontSize: ROAD_FONT_SIZE, isRoadName: true, ...anchor }));
   });
   return [...placeLabels, ...roadLabels];
 }
@@ -78,8 +80,8 @@ export function listLabelCandidates(tiles, canvas) {
 }
 
 /** The rotation from -90 to 90 that runs along the road and keeps the text upright. */
-function getUprightAngleDeg({ angleDeg }, viewport) {
-  return angleDeg === null ? 0 : ((((angleDeg - viewport.headingDeg) % 180) + 270) % 180) - 90;
+function getUprightAngleDeg({ isRoadName, angleDeg }, viewport) {
+  return isRoadName ? ((((angleDeg - viewport.headingDeg) % 180) + 270) % 180) - 90 : 0;
 }
 
 /** Points along the text of `label`, for collision tests. */

@@ -27,7 +27,8 @@ export function getLineStyle(line, palette) {
     width,
     dash,
     cap: dash?.[0] > DOT_LENGTH_PX ? 'butt' : 'round',
-    casingColor: palette.routeCasing,
+    // The rejoin line ends on top of the route, where a casing would cut a notch.
+    casingColor: kind === 'rejoin' ? 'transparent' : palette.routeCasing,
     casingWidth: width + CASING_WIDTH_PX,
     order: LINE_KINDS.indexOf(kind),
   };

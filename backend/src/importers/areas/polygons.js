@@ -25,7 +25,7 @@ export function getCrossingLon(from, to, lat) {
   return from.lon + ((lat - from.lat) / (to.lat - from.lat)) * (to.lon - from.lon);
 }
 
-function isPointInRing({ lat, lon }, ring) {
+export function isPointInRing({ lat, lon }, ring) {
   let isInside = false;
   for (let index = 1; index < ring.length; index++) {
     const from = ring[index - 1];

@@ -20,14 +20,17 @@ function useIsDrawing(appearance) {
   return drawnKey !== appearanceKey;
 }
 
-/** Returns the `coordinate` prop. For a gliding marker it stays fixed, and native animations move it. */
+/**
+ * Returns the `coordinate` prop, which stays fixed for a marker that native animations move. Apple
+ * Maps discards a move that arrives during an animation, so its markers do not glide.
+ */
 function useGlide(markerRef, { lat, lon, glideMs }) {
+  const isGliding = glideMs > 0 && Platform.OS === 'android';
   const [initialCoordinate] = useState(() => toCoordinate({ lat, lon }));
   useEffect(() => {
-    if (glideMs > 0)
-      markerRef.current.animateMarkerToCoordinate(toCoordinate({ lat, lon }), glideMs);
-  }, [markerRef, lat, lon, glideMs]);
-  return glideMs > 0 ? initialCoordinate : toCoordinate({ lat, lon });
+    if (isGliding) markerRef.current.animateMarkerToCoordinate(toCoordinate({ lat, lon }), glideMs);
+  }, [markerRef, isGliding, lat, lon, glideMs]);
+  return isGliding ? initialCoordinate : toCoordinate({ lat, lon });
 }
 
 function NativeMarker({

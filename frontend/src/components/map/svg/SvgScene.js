@@ -14,7 +14,11 @@ import SvgPaths from './SvgPaths';
 import { OVERSCAN_PX } from './useGlideStyle';
 import { useTiles } from './useTiles';
 
-/** Tiles, lines and names. Paths are built once for each canvas; a camera move changes one transform. */
+function renderLabel(label) {
+  return <SvgLabel key={label.text} {...label} />;
+}
+
+/** Tiles, lines and names. Paths are built once for each canvas; a camera move changes their transform. */
 export default function SvgScene({ viewport, lines, obstacles, loadTile }) {
   const palette = useMapPalette();
   const canvas = useStableValue(createMovingCanvas(viewport));
@@ -25,6 +29,8 @@ export default function SvgScene({ viewport, lines, obstacles, loadTile }) {
   );
   const labelCandidates = useMemo(() => listLabelCandidates(tiles, canvas), [tiles, canvas]);
 
+  const labels = placeLabels(labelCandidates, viewport, obstacles);
+  const transform = getCanvasTransform(canvas, viewport);
   const getOrder = (line) => getLineStyle(line, palette).order;
   const orderedLines = [...lines].sort((left, right) => getOrder(left) - getOrder(right));
   const width = viewport.width + 2 * OVERSCAN_PX;
@@ -37,15 +43,16 @@ export default function SvgScene({ viewport, lines, obstacles, loadTile }) {
       viewBox={`${-OVERSCAN_PX} ${-OVERSCAN_PX} ${width} ${height}`}
       style={styles.scene}
     >
-      <G transform={getCanvasTransform(canvas, viewport)}>
+      <G transform={transform}>
         <SvgPaths paths={basePaths} />
+      </G>
+      {labels.filter(({ isRoadName }) => isRoadName).map(renderLabel)}
+      <G transform={transform}>
         {orderedLines.map(({ id, points, kind, color }) => (
           <SvgLine key={id} id={id} points={points} kind={kind} color={color} canvas={canvas} />
         ))}
       </G>
-      {placeLabels(labelCandidates, viewport, obstacles).map((label) => (
-        <SvgLabel key={label.text} {...label} />
-      ))}
+      {labels.filter(({ isRoadName }) => !isRoadName).map(renderLabel)}
     </Svg>
   );
 }

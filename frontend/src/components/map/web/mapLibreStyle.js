@@ -6,6 +6,7 @@ import { fonts } from '../../../theme/tokens';
 
 const SOURCE_ID = 'tiles';
 const ROAD_NUMBER_MIN_ZOOM = 11;
+const ROAD_NUMBER_MAX_ZOOM = 13.5;
 const PLACE_LABEL_MAX_ZOOM = 15.5;
 
 /** Invisible layers that fix the drawing order. A line's layers are inserted below its slots. */
@@ -42,35 +43,35 @@ function createLabelLayer(palette, { layout, ...layer }) {
   };
 }
 
-const ROAD_LABEL_LAYERS = [
-  {
-    id: 'roadNumbers',
-    'source-layer': 'roads',
-    minzoom: ROAD_NUMBER_MIN_ZOOM,
-    layout: {
-      'text-field': ['get', 'ref'],
-      'text-size': 10,
-      'symbol-placement': 'line',
-      'symbol-spacing': 500,
-      'text-rotation-alignment': 'viewport',
-      'text-padding': 24,
-    },
+const ROAD_NUMBER_LAYER = {
+  id: 'roadNumbers',
+  'source-layer': 'roads',
+  minzoom: ROAD_NUMBER_MIN_ZOOM,
+  maxzoom: ROAD_NUMBER_MAX_ZOOM,
+  layout: {
+    'text-field': ['get', 'ref'],
+    'text-size': 10,
+    'symbol-placement': 'line',
+    'symbol-spacing': 500,
+    'text-rotation-alignment': 'viewport',
+    'text-padding': 24,
   },
-  {
-    id: 'roadNames',
-    'source-layer': 'roads',
-    minzoom: ROAD_LABEL_MIN_ZOOM,
-    layout: {
-      'text-field': ['get', 'name'],
-      'text-size': 11,
-      'symbol-placement': 'line',
-      'symbol-spacing': 350,
-      'text-max-angle': 30,
-    },
-  },
-];
+};
 
-const PLACE_LAYER = {
+const ROAD_NAME_LAYER = {
+  id: 'roadNames',
+  'source-layer': 'roads',
+  minzoom: ROAD_LABEL_MIN_ZOOM,
+  layout: {
+    'text-field': ['get', 'name'],
+    'text-size': 11,
+    'symbol-placement': 'line',
+    'symbol-spacing': 350,
+    'text-max-angle': 30,
+  },
+};
+
+const PLACE_NAME_LAYER = {
   id: 'placeNames',
   'source-layer': 'places',
   maxzoom: PLACE_LABEL_MAX_ZOOM,
@@ -95,9 +96,10 @@ export function createStyleLayers(palette) {
   return [
     { id: 'background', type: 'background', paint: { 'background-color': palette.land } },
     ...createBaseLayers(palette).map(convertBaseLayer),
-    ...ROAD_LABEL_LAYERS.map((layer) => createLabelLayer(palette, layer)),
+    createLabelLayer(palette, ROAD_NAME_LAYER),
     ...slots,
-    createLabelLayer(palette, PLACE_LAYER),
+    createLabelLayer(palette, ROAD_NUMBER_LAYER),
+    createLabelLayer(palette, PLACE_NAME_LAYER),
   ];
 }
 

@@ -1,8 +1,10 @@
 import { Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../../context/ServicesContext';
+import { fonts } from '../../../theme/tokens';
 import { useMapPalette } from '../useMapPalette';
 import { createMapLibreStyle, createStyleLayers } from './mapLibreStyle';
+import { useIsFontLoaded } from './useIsFontLoaded.web';
 
 const MAP_OPTIONS = {
   attributionControl: false,
@@ -42,8 +44,11 @@ export function useMapLibre() {
   const containerRef = useRef(null);
   const [map, setMap] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
+  // MapLibre rasterizes each glyph once, and would keep those of a fallback font.
+  const isFontLoaded = useIsFontLoaded(fonts.semiBold);
 
   useEffect(() => {
+    if (!isFontLoaded) return undefined;
     const style = createMapLibreStyle(api.getUrl('/tiles/{z}/{x}/{y}.pbf'), initialPalette);
     const newMap = createMap(containerRef.current, style);
     setHasFailed(!newMap);
@@ -55,7 +60,7 @@ export function useMapLibre() {
       // React cleans up a parent first, and the lines and markers still need the map to detach.
       queueMicrotask(() => newMap.remove());
     };
-  }, [api, initialPalette]);
+  }, [api, initialPalette, isFontLoaded]);
 
   useEffect(() => {
     if (map) applyPalette(map, palette);
