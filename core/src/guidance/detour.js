@@ -9,6 +9,7 @@ import { getNextStop } from './stopStatuses.js';
 import { createMatchedTrack, WINDOW_BEHIND_M } from './track.js';
 
 const ENTRY_FIX_COUNT = 2;
+const SAME_ROAD_TOLERANCE_M = 8;
 
 function matchRejoinRange(state, route) {
   const { startM, endM } = findRejoinTarget(state, route);
@@ -21,11 +22,17 @@ function matchRejoinRange(state, route) {
   });
 }
 
+// A rejoin path can run beside the route, on a ramp or the next hairpin, well before joining it.
+function isNearerToPath({ track }, routeMatch) {
+  return Boolean(track?.match) && track.match.offsetM < routeMatch.offsetM - SAME_ROAD_TOLERANCE_M;
+}
+
 function detectReturn(transition) {
   const { state, route } = transition;
   if (isStationary(state.fix)) return;
   const match = matchRejoinRange(state, route);
-  const entryFixCount = isEnteringLine(match) ? state.detour.entryFixCount + 1 : 0;
+  const isEntering = isEnteringLine(match) && !isNearerToPath(state.detour, match);
+  const entryFixCount = isEntering ? state.detour.entryFixCount + 1 : 0;
   if (entryFixCount >= ENTRY_FIX_COUNT) enterOnRoute(transition, createMatchedTrack(match));
   else state.detour = { ...state.detour, entryFixCount };
 }

@@ -53,6 +53,8 @@ export function measureStep(previousFix, fix) {
   return {
     elapsedS,
     displacementM,
+    // Jitter can make one fix look fast, but seldom two in a row.
+    isDriven: isMoving(previousFix) && isMoving(fix),
     travelM: estimateTravelM(speedMps, elapsedS, displacementM),
     reachM: Math.max(reachM, displacementM * REACH_FACTOR),
   };
@@ -60,5 +62,5 @@ export function measureStep(previousFix, fix) {
 
 /** The step to a first fix on a line, which lies an unknown distance of up to `reachM` along it. */
 export function createInitialStep(reachM) {
-  return { elapsedS: 0, displacementM: reachM, travelM: 0, reachM };
+  return { elapsedS: 0, displacementM: reachM, isDriven: false, travelM: 0, reachM };
 }

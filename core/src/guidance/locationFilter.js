@@ -1,6 +1,6 @@
 import { getDistanceM } from '../geometry/distance.js';
 import { isStationary } from './fix.js';
-import { deriveMotion } from './motion.js';
+import { deriveMotion, isAfterGap } from './motion.js';
 
 const MAX_SPEED_MPS = 100;
 // Coarser locations come from cell towers, as in a tunnel, and count as no GPS.
@@ -10,7 +10,7 @@ const RECENT_FIX_COUNT = 10;
 
 /** The state of `filterLocations` before the first location. */
 export function createLocationFilter() {
-  return { recentFixes: [], outliers: [] };
+  return { recentFixes: [], outliers: [], wasSpeedReported: false };
 }
 
 function isUsableLocation({ lat, lon, timestampMs, accuracyM }) {
@@ -49,24 +49,28 @@ function canFollow(fixes, location) {
   return getDistanceM(lastFix, location) <= MAX_SPEED_MPS * elapsedS;
 }
 
-function filterLocation(filter, location) {
-  const { recentFixes } = filter;
-  const newestFix = filter.outliers.at(-1) ?? recentFixes.at(-1);
-  if (newestFix && location.timestampMs <= newestFix.timestampMs) return { filter, fix: null };
+function acceptLocation(filter, location) {
+  // A phone that has just measured a speed means a 0: the car has stopped.
+  const hasStopped = filter.wasSpeedReported && location.speedMps === 0;
+  const history = hasStopped ? [] : filter.recentFixes;
+  const fix = normalizeLocation(location, history);
+  const keptFixes = isAfterGap(history, fix) ? [] : history.slice(1 - RECENT_FIX_COUNT);
+  const wasSpeedReported = location.speedMps > 0;
+  return { filter: { recentFixes: [...keptFixes, fix], outliers: [], wasSpeedReported }, fix };
+}
 
-  if (canFollow(recentFixes, location)) {
-    const fix = normalizeLocation(location, recentFixes);
-    const keptFixes = recentFixes.slice(1 - RECENT_FIX_COUNT);
-    return { filter: { recentFixes: [...keptFixes, fix], outliers: [] }, fix };
-  }
+function filterLocation(filter, location) {
+  const newestFix = filter.outliers.at(-1) ?? filter.recentFixes.at(-1);
+  if (newestFix && location.timestampMs <= newestFix.timestampMs) return { filter, fix: null };
+  if (canFollow(filter.recentFixes, location)) return acceptLocation(filter, location);
 
   const agreeingFixes = canFollow(filter.outliers, location) ? filter.outliers : [];
   const fix = normalizeLocation(location, agreeingFixes);
   const outliers = [...agreeingFixes, fix];
   if (outliers.length < JUMP_CONFIRMATION_COUNT) {
-    return { filter: { recentFixes, outliers }, fix: null };
+    return { filter: { ...filter, outliers }, fix: null };
   }
-  return { filter: { recentFixes: outliers, outliers: [] }, fix };
+  return { filter: { ...filter, recentFixes: outliers, outliers: [] }, fix };
 }
 
 /**

@@ -1,3 +1,4 @@
+import { getRouteOptions } from '../route/options.js';
 import { getAnnouncedStops } from '../route/stops.js';
 import { prepareCourse } from './course.js';
 import { indexSegments } from './nearestPass.js';
@@ -8,6 +9,10 @@ export function prepareRoute(route) {
   return {
     ...course,
     route,
+    version: route.version ?? null,
+    options: getRouteOptions(route),
+    departure: route.maneuvers[0],
+    arrival: route.maneuvers.at(-1),
     stops: getAnnouncedStops(route.stops),
     coverageGaps: route.coverageGaps ?? [],
     spatialIndex: indexSegments(course.line),

@@ -1,7 +1,6 @@
 import { getDistanceM } from '../geometry/distance.js';
 import { sliceLine } from '../geometry/line.js';
 import { encodePolyline } from '../geometry/polyline.js';
-import { getRouteOptions } from '../route/options.js';
 import { prepareCourse } from './course.js';
 import { createInitialStep, isMoving } from './fix.js';
 import { findRejoinTarget } from './rejoinTarget.js';
@@ -39,7 +38,7 @@ export function requestRejoinPath(transition) {
     headingDeg: state.fix.headingDeg,
     targetGeometry: encodePolyline(sliceLine(route.line, startM, endM)),
     targetStartM: startM,
-    ...getRouteOptions(route.route),
+    ...route.options,
   };
   emitEffect(transition, 'rejoinRequest', { requestId, request });
 }

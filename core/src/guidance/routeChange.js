@@ -83,7 +83,7 @@ export function switchRoute(transition, { previousRoute }) {
     restartFromMeetingPlace(transition);
   }
 
-  state.routeVersion = route.route.version;
+  state.routeVersion = route.version;
   state.stopSample = null;
   state.parkedSinceMs = null;
   state.lastSkip = null;

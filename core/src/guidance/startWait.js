@@ -1,8 +1,8 @@
 import { getDistanceM } from '../geometry/distance.js';
-import { createInitialStep, GPS_LOSS_S, isAccurate, isMoving } from './fix.js';
+import { createInitialStep, GPS_LOSS_S, isAccurate } from './fix.js';
 import { hasCompatibleHeading } from './matching.js';
 import { enterWaiting, leadToRoute } from './phases.js';
-import { getStopDistanceM, PASSING_RADIUS_M } from './stopDetection.js';
+import { getStopDistanceM, PARKING_RADIUS_M, PASSING_RADIUS_M } from './stopDetection.js';
 import { getNextStop, setStopStatus } from './stopStatuses.js';
 import { advanceTrack } from './track.js';
 import { emitPrompt } from './transition.js';
@@ -23,10 +23,10 @@ function leaveStart(transition) {
 
 function advanceStartWait(startWait, track, fix, step) {
   const { origin } = startWait;
-  const isAway = isMoving(fix) && getDistanceM(origin, fix) > WAIT_DISTANCE_M;
+  const isAway = step.isDriven && getDistanceM(origin, fix) > WAIT_DISTANCE_M;
   const movingS = startWait.movingS + (isAway ? Math.min(step.elapsedS, GPS_LOSS_S) : 0);
   const originM = startWait.originM ?? track.matchedM;
-  return { origin, movingS, originM: isMoving(fix) ? Math.min(originM, track.matchedM) : originM };
+  return { origin, movingS, originM: step.isDriven ? Math.min(originM, track.matchedM) : originM };
 }
 
 /** Handles a fix during start-wait, in which no off-route logic runs. */
@@ -35,7 +35,7 @@ export function followStartWait(transition, step) {
   const { fix } = state;
   const track = advanceTrack(state.track, route.line, fix, step);
   const startWait = advanceStartWait(state.startWait, track, fix, step);
-  const isDeparting = isMoving(fix) && track.match !== null && hasCompatibleHeading(track.match);
+  const isDeparting = step.isDriven && track.match !== null && hasCompatibleHeading(track.match);
   if (isDeparting) state.progressM = Math.max(state.progressM, track.matchedM);
   state.track = { ...track, progressM: state.progressM, deviationS: null, isReversing: false };
   state.startWait = startWait;
@@ -50,17 +50,24 @@ export function followStartWait(transition, step) {
   }
 }
 
+function emitOpeningPrompt(transition, stop) {
+  const distanceM = getStopDistanceM(stop, transition.state.fix);
+  if (stop.kind === 'start' && distanceM <= PARKING_RADIUS_M) {
+    emitPrompt(transition, 'depart', { maneuver: transition.route.departure });
+  } else {
+    emitPrompt(transition, 'approach', { stop, distanceM });
+  }
+}
+
 /** Handles the first fix: waits at the start, or leads there from further away. */
 export function chooseFirstPhase(transition) {
   const { state, route } = transition;
-  const { fix } = state;
   const stop = getNextStop(state, route);
-  if (stop.kind === 'start' && isInMeetingArea(route, fix)) {
+  emitOpeningPrompt(transition, stop);
+  if (stop.kind === 'start' && isInMeetingArea(route, state.fix)) {
     enterWaiting(transition);
-    emitPrompt(transition, 'depart', { maneuver: route.route.maneuvers[0] });
     followStartWait(transition, createInitialStep(MEETING_AREA_RADIUS_M));
   } else {
     leadToRoute(transition);
-    emitPrompt(transition, 'approach', { stop, distanceM: getStopDistanceM(stop, fix) });
   }
 }

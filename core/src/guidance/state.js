@@ -6,7 +6,7 @@ const DEFAULT_SETTINGS = { chimesOn: true, isHeadsetMode: false };
 export function createGuidanceState(route, settings = {}) {
   return {
     phase: 'locating',
-    routeVersion: route.route.version ?? null,
+    routeVersion: route.version,
     progressM: 0,
     settings: { ...DEFAULT_SETTINGS, ...settings },
     timestampMs: 0,

@@ -8,7 +8,7 @@ import { findRejoinTarget } from './rejoinTarget.js';
 import { getNextStop, reachStop, setStopStatus } from './stopStatuses.js';
 
 export const PASSING_RADIUS_M = 25;
-const PARKING_RADIUS_M = 75;
+export const PARKING_RADIUS_M = 75;
 const PARKING_DURATION_MS = 60_000;
 // How far before its own progress a stop is eligible. A marker can lie well beside the road.
 const PASSING_LEAD_M = 50;
@@ -26,26 +26,35 @@ function isEligible(state, route, stop, leadM) {
   return stop.progressM <= state.progressM + state.track.unmatchedM + leadM;
 }
 
-function createSample({ fix, track }) {
+// Progress is held while fixes are unmatched, so it keeps the time of the last match.
+function createSample({ fix, track }, previousSample) {
+  const match = track?.match ?? null;
   const toleranceM = Math.max(PASSING_RADIUS_M, getAccuracyM(fix) * MAX_ERROR_IN_ACCURACIES);
   return {
     lat: fix.lat,
     lon: fix.lon,
     timestampMs: fix.timestampMs,
     progressM: track?.progressM ?? null,
-    isOnLine: Boolean(track?.match) && track.match.offsetM < toleranceM,
+    matchedAtMs: match ? fix.timestampMs : (previousSample?.matchedAtMs ?? 0),
+    isOnLine: match !== null && match.offsetM < toleranceM,
   };
+}
+
+function isShortGap(startMs, endMs) {
+  return endMs - startMs <= MAX_SHORT_GAP_S * 1000;
 }
 
 function hasPassedAlongRoute(stop, from, to) {
   if (from.progressM === null || to.progressM === null) return false;
   const isBetween = from.progressM <= stop.progressM && stop.progressM <= to.progressM;
-  return isBetween && (from.isOnLine || to.isOnLine);
+  const isPlausible = from.isOnLine || to.isOnLine;
+  return isBetween && isPlausible && isShortGap(from.matchedAtMs, to.matchedAtMs);
 }
 
 function hasPassed(stop, from, to) {
-  const isShortGap = from !== null && to.timestampMs - from.timestampMs <= MAX_SHORT_GAP_S * 1000;
-  if (!isShortGap) return getDistanceM(stop, to) <= PASSING_RADIUS_M;
+  if (!from || !isShortGap(from.timestampMs, to.timestampMs)) {
+    return getDistanceM(stop, to) <= PASSING_RADIUS_M;
+  }
   const { distanceM } = projectOntoSegment(createLine([from, to]), 0, stop);
   return distanceM <= PASSING_RADIUS_M || hasPassedAlongRoute(stop, from, to);
 }
@@ -89,7 +98,7 @@ export function detectStops(transition) {
   const { state, route } = transition;
   if (!isAccurate(state.fix)) return;
   const previousSample = state.stopSample;
-  state.stopSample = createSample(state);
+  state.stopSample = createSample(state, previousSample);
 
   let stop = getNextStop(state, route);
   while (

@@ -28,7 +28,7 @@ function describeManeuvers(route, activeCourse, target) {
   const index = findBannerIndex(course, progressM);
   const hasPathManeuver = isRejoin && index < course.maneuvers.length;
   if (target && !hasPathManeuver) return NO_MANEUVER;
-  const maneuver = course.maneuvers[index] ?? route.route.maneuvers.at(-1);
+  const maneuver = course.maneuvers[index] ?? route.arrival;
   return {
     maneuver: { ...maneuver, distanceM: Math.max(0, maneuver.progressM - progressM) },
     thenManeuver: findThenManeuver(course, index, THEN_HINT_SPEED_MPS),
@@ -111,7 +111,7 @@ export function summarizeGuidance(state, route) {
 
 function listManeuversAfter(maneuvers, progressM, offsetM) {
   return maneuvers
-    .filter((maneuver) => maneuver.type !== 'depart' && maneuver.progressM >= progressM)
+    .filter((maneuver) => maneuver.progressM >= progressM)
     .map((maneuver) => ({ ...maneuver, distanceM: offsetM + maneuver.progressM - progressM }));
 }
 
@@ -119,7 +119,8 @@ function listManeuversAfter(maneuvers, progressM, offsetM) {
 export function listUpcomingManeuvers(state, route) {
   const activeCourse = getActiveCourse(state, route);
   const entry = measureRouteEntry(state, route, activeCourse);
-  const maneuvers = listManeuversAfter(route.route.maneuvers, entry.progressM, entry.distanceM);
+  const plannedManeuvers = [...route.maneuvers, route.arrival];
+  const maneuvers = listManeuversAfter(plannedManeuvers, entry.progressM, entry.distanceM);
   if (!activeCourse?.isRejoin) return maneuvers;
   const { course, progressM } = activeCourse;
   return [...listManeuversAfter(course.maneuvers, progressM, 0), ...maneuvers];

@@ -54,7 +54,7 @@ function getMatchWindow(track, step) {
 
 function getDeviationS(track, fix, step) {
   if (!isMoving(fix) || !isAccurate(fix)) return track.deviationS;
-  if (track.deviationS === null) return 0;
+  if (track.deviationS === null || !step.isDriven) return track.deviationS ?? 0;
   // One bad fix at each end of a tunnel must not add up to a departure.
   const isGap = step.elapsedS > GPS_LOSS_S;
   return track.deviationS + (isGap ? OFF_ROUTE_DURATION_S / 2 : step.elapsedS);
@@ -82,15 +82,25 @@ function getProgressM({ progressM }, matchedM, fix, isReversing) {
   return isReversing ? Math.min(progressM, matchedM) : Math.max(progressM, matchedM);
 }
 
+function holdTrack(track, fix, step) {
+  // A walk around a car park does not widen the window.
+  const hasDriven = isMoving(fix) || step.elapsedS > GPS_LOSS_S;
+  return { ...track, match: null, unmatchedM: track.unmatchedM + (hasDriven ? step.travelM : 0) };
+}
+
+// After a gap the window can hold both directions of one road, and only a heading separates them.
+function needsHeading(track, fix, step) {
+  const isWindowWide = track.unmatchedM + step.travelM > WINDOW_MARGIN_M;
+  return isWindowWide && fix.headingDeg === null && !isStationary(fix);
+}
+
 /** Moves `track` along `line` to `fix`. `step` is the result of `measureStep` for that fix. */
 export function advanceTrack(track, line, fix, step) {
   const match = matchLocationToRoute(line, fix, getMatchWindow(track, step));
-  if (!match) {
-    // A walk around a car park does not widen the window.
-    const hasDriven = isMoving(fix) || step.elapsedS > GPS_LOSS_S;
-    const unmatchedM = track.unmatchedM + (hasDriven ? step.travelM : 0);
-    return { ...track, match, unmatchedM, deviationS: getDeviationS(track, fix, step) };
-  }
+  if (!match)
+    return { ...holdTrack(track, fix, step), deviationS: getDeviationS(track, fix, step) };
+  if (needsHeading(track, fix, step)) return { ...holdTrack(track, fix, step), deviationS: null };
+
   const matchedM = limitShiftM(track, match, step);
   const isReversing = detectReversing(track, match, fix, matchedM - track.progressM);
   const progressM = getProgressM(track, matchedM, fix, isReversing);

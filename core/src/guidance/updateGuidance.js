@@ -94,7 +94,6 @@ const HANDLERS_BY_EVENT_TYPE = {
   tick: applyTick,
   settingsChanged: applySettings,
   rejoinPathReceived: receiveRejoinPath,
-  rejoinFailed: receiveRejoinPath,
   skipStop: withImmediateRequest(skipNextStop),
   undoSkip: withImmediateRequest(undoSkip),
   joinHere: withImmediateRequest(joinHere),

@@ -1,7 +1,7 @@
-import { simulateDrive } from '../support/locations.js';
-import { filterByType } from '../support/replay.js';
+import { overrideFields, simulateDrive } from '../support/locations.js';
+import { filterByType, getReachedStopNames, replayLocations } from '../support/replay.js';
 import { createRoute } from '../support/routes.js';
-import { createSessionAt, createTurnRoute, expectNear } from './fixtures.js';
+import { createOutAndBack, createSessionAt, createTurnRoute, expectNear } from './fixtures.js';
 
 describe('a gap of 120 s over 3 km with a turn in it', () => {
   function driveAcrossGap() {
@@ -74,6 +74,18 @@ describe('a 2 km tunnel with a turn 100 m after its exit', () => {
 
     expect(session.getEffects('chime', 'offRoute')).toEqual([]);
   });
+});
+
+test('a gap over the turnaround of an out-and-back road resumes on the return leg', () => {
+  const route = createOutAndBack();
+  const locations = simulateDrive(route).filter((_, second) => second < 580 || second > 610);
+
+  const effects = replayLocations(
+    route,
+    overrideFields(locations, { speedMps: -1, headingDeg: -1 }),
+  );
+
+  expect(getReachedStopNames(effects)).toEqual(['Summit', 'Finish']);
 });
 
 test('a parked phone that delivers no fixes gives no spoken notice', () => {

@@ -1,6 +1,10 @@
 import { getDistanceM } from '../../src/geometry/distance.js';
 import { createPoint } from '../support/drafts.js';
-import { overrideFields, simulateDrive } from '../support/locations.js';
+import {
+  overrideFields,
+  simulateDrive,
+  simulateStationaryLocations,
+} from '../support/locations.js';
 import { filterByType } from '../support/replay.js';
 import { createStraightRoute } from '../support/routes.js';
 import {
@@ -50,9 +54,19 @@ describe('the off-route rule', () => {
 
     session.driveRoute(1000, 1060, { offsetM: 60 });
     session.driveRoute(1060, 1080, { offsetM: 60, speedMps: 1 });
-    session.driveRoute(1100, 1120, { offsetM: 60 });
+    session.driveRoute(1100, 1140, { offsetM: 60 });
 
     expect(session.state.phase).toBe('offRoute');
+  });
+
+  test('ignores 20 minutes of jitter in a car park beside the route', () => {
+    const session = createSessionAt(route, 980);
+    const options = { durationS: 1200, noiseM: 50 };
+    const locations = simulateStationaryLocations(createPoint(70, 1000), options);
+
+    session.sendLocations(overrideFields(locations, { speedMps: 0 }));
+
+    expect(session.getEffects('offRoute')).toEqual([]);
   });
 
   test('ignores fixes with an accuracy worse than 50 m', () => {

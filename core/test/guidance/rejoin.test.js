@@ -140,6 +140,21 @@ describe('a rejoin path', () => {
     expect(session.getSummary()).toMatchObject({ phase: 'onRoute', rejoinGeometry: null });
   });
 
+  test('is not ended by a stretch where it runs 20 m beside the route', () => {
+    const vertices = [
+      [0, 2160],
+      [200, 2160],
+      [200, 2020],
+      [900, 2020],
+    ];
+    const session = createMissedTurnSession();
+    session.answerRequest(createRoute([...vertices, [1000, 2000]], { targetProgressM: 3000 }));
+
+    session.driveThrough(...vertices);
+
+    expect(session.getSummary().rejoinStatus).toBe('following');
+  });
+
   test('is requested again when the driver leaves it', () => {
     const effects = createFollowingSession().driveThrough([0, 2170], [0, 3300]);
 

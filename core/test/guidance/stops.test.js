@@ -205,6 +205,16 @@ describe('a stop passed without fixes', () => {
     expect(question).toMatchObject({ kind: 'passedStops', stops: [{ name: 'Coffee' }] });
   });
 
+  test('stays pending after a long gap that ends with a fix beside the route', () => {
+    const session = createSessionAt(route, 2700);
+    session.advanceClock(1200);
+
+    session.parkAt([60, 3500], 0);
+    session.driveRoute(3500, 3700);
+
+    expect(session.getStopStatus('Coffee')).toBe('pending');
+  });
+
   test('is reached when the driver confirms it', () => {
     const session = createSessionAfterGap(1200);
 

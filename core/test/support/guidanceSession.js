@@ -81,7 +81,7 @@ export class GuidanceSession {
   /** Answers the latest rejoin request with `path`, or with a failure if it is null. */
   answerRequest(path) {
     const { requestId } = this.getEffects('rejoinRequest').at(-1);
-    return this.dispatchEvent(path ? 'rejoinPathReceived' : 'rejoinFailed', { requestId, path });
+    return this.dispatchEvent('rejoinPathReceived', { requestId, path });
   }
 
   switchRoute(route) {
