@@ -6,6 +6,7 @@ import {
   locateLegStart,
   pinLegEnd,
   pinLegStart,
+  releaseShortLegs,
   replaceOverlapManeuvers,
 } from './keptLegs.js';
 import { buildLegs, removeEndManeuvers } from './legs.js';
@@ -63,7 +64,7 @@ function fillRun(graph, request, legs, { firstIndex, lastIndex }) {
  * `{ geometry, ratingAvg }` of roads that the scenic mode prefers.
  */
 export function planDirections(graph, request) {
-  const legs = request.stops.slice(1).map((_, index) => request.legs?.[index] ?? null);
+  const legs = releaseShortLegs(request.legs ?? request.stops.slice(1).map(() => null));
   for (const run of listMissingRuns(legs)) {
     if (!graph) throw createOutsideRoadDataError(request.stops, run.firstIndex);
     fillRun(graph, request, legs, run);

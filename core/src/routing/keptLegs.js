@@ -15,6 +15,15 @@ import { reversePath } from './paths.js';
 
 const ON_ROAD_TOLERANCE_M = 3;
 
+/** `legs` with null for each very short one beside a null, because a maneuver can span it. */
+export function releaseShortLegs(legs) {
+  return legs.map((leg, index) => {
+    const isBesideEdit = legs[index - 1] === null || legs[index + 1] === null;
+    if (!leg || leg.isFixed || !isBesideEdit) return leg;
+    return decodeLine(leg.geometry).lengthM < MAX_MEDIAN_WIDTH_M ? null : leg;
+  });
+}
+
 function traceOverlap(graph, points) {
   const line = createLine(points);
   const matches = [];

@@ -9,6 +9,7 @@ import { findNearbyEdges, getEdgePositions, NODE_TOLERANCE_M } from '../graph/sn
 const LOOKAHEAD_M = 40;
 const MAX_BEARING_ERROR_DEG = 50;
 const METERS_PER_ERROR_DEGREE = 0.2;
+const MIN_ADVANCE_M = 0.25;
 const RETRY_SPACING_M = 50;
 // Rounding to polyline precision changes a line's length by up to about this fraction.
 const LENGTH_DRIFT_FRACTION = 0.01;
@@ -21,9 +22,13 @@ function measureMismatchM(graph, line, progressM, position) {
   const linePoint = getPointAt(line, progressM);
   const arcPoint = getPositionPoint(graph, position);
   const arcAhead = getPositionPoint(graph, { ...position, offsetM: position.offsetM + lookaheadM });
-  const lineBearingDeg = getBearingDeg(linePoint, getPointAt(line, progressM + lookaheadM));
-  const errorDeg = Math.abs(getBearingDeltaDeg(lineBearingDeg, getBearingDeg(arcPoint, arcAhead)));
-  if (errorDeg > MAX_BEARING_ERROR_DEG) return Infinity;
+  const lineAhead = getPointAt(line, progressM + lookaheadM);
+  const errorDeg = Math.abs(
+    getBearingDeltaDeg(getBearingDeg(linePoint, lineAhead), getBearingDeg(arcPoint, arcAhead)),
+  );
+  // On an arc of a metre or two, rounding decides the bearing.
+  const isRoundingError = getDistanceM(lineAhead, arcAhead) < NODE_TOLERANCE_M;
+  if (errorDeg > MAX_BEARING_ERROR_DEG && !isRoundingError) return Infinity;
   return getDistanceM(linePoint, arcPoint) + errorDeg * METERS_PER_ERROR_DEGREE;
 }
 
@@ -52,9 +57,9 @@ function findNextPosition(graph, line, match, toleranceM) {
   const windowM = NODE_TOLERANCE_M + lengthM * LENGTH_DRIFT_FRACTION;
   const nodePoint = getPositionPoint(graph, { arc: match.arc, offsetM: lengthM });
   const range = { startM: expectedM - windowM, endM: expectedM + windowM };
-  const { progressM, distanceM } = projectOntoLine(line, nodePoint, range);
-  const isOnLine = distanceM <= toleranceM && progressM > match.progressM;
-  if (!isOnLine || progressM > line.lengthM - NODE_TOLERANCE_M) return null;
+  const projection = projectOntoLine(line, nodePoint, range);
+  const progressM = Math.max(projection.progressM, match.progressM + MIN_ADVANCE_M);
+  if (projection.distanceM > toleranceM || progressM > line.lengthM - NODE_TOLERANCE_M) return null;
   const arcs = getNodeArcs(graph, getArcHead(graph, match.arc));
   const positions = Array.from(arcs, (arc) => ({ arc, offsetM: 0 }));
   return chooseBestPosition(graph, line, progressM, positions);

@@ -15,6 +15,8 @@ import { getEndPositions, moveSnapToComponent, snapStop } from './stopSnapping.j
 
 const LARGEST_COMPONENT = 0;
 const MIN_SCENIC_FACTOR = 0.3;
+// Consecutive seeds head in directions that are as far apart as possible.
+const GOLDEN_ANGLE_DEG = 137.508;
 
 function findStartPositions(graph, start, options) {
   const point = getStopMarker(start);
@@ -40,7 +42,8 @@ export function generateLoop(graph, request) {
     start: getStopMarker(start),
     positions,
     targetDistanceM,
-    bearingDeg,
+    bearingDeg: bearingDeg ?? (seed * GOLDEN_ANGLE_DEG) % 360,
+    isBearingRequested: bearingDeg != null,
     getScore,
     getRandom: createRandom(seed),
     costModel: createScenicCostModel(graph, costModel, getScore, MIN_SCENIC_FACTOR),

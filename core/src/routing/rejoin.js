@@ -1,54 +1,24 @@
-import { getBearingDeltaDeg } from '../geometry/bearing.js';
 import { decodeLine } from '../geometry/line.js';
-import { getArcLengthM, isArcDrivable } from '../graph/arcs.js';
-import { EDGE_FLAG, hasEdgeFlag } from '../graph/attributes.js';
-import { findNearbyEdges, findNearestEdge, getSnapPositions } from '../graph/snapping.js';
+import { getArcEdge, getArcLengthM, isArcDrivable } from '../graph/arcs.js';
+import { getEdgeComponent } from '../graph/components.js';
 import { assembleDraft } from '../route/assembleDraft.js';
 import { getRouteOptions } from '../route/options.js';
+import { locateCar } from './carLocation.js';
 import { createCostModel } from './costModel.js';
 import { buildLegs } from './legs.js';
 import { traceLine } from './lineTracing.js';
 import { findBestPath } from './search.js';
 import { listUTurnPositions } from './stopSequence.js';
-import { getEndPositions, MAX_SNAP_DISTANCE_M, snapStop } from './stopSnapping.js';
+import { getEndPositions, snapStop } from './stopSnapping.js';
 
 const MIN_STRETCH_LENGTH_M = 5;
 const ROUTE_TOLERANCE_M = 15;
-
-// The car can be on any road within this distance beyond the nearest one.
-const LOCATION_ERROR_M = 25;
-const METERS_PER_HEADING_DEGREE = 0.3;
-const MAX_HEADING_ERROR_DEG = 90;
 
 // Going round the block is preferred to turning round, unless it is this much longer.
 const JUNCTION_U_TURN_COST_S = 100;
 const MID_ROAD_U_TURN_COST_S = 200;
 // The driver needs this distance to hear the instruction and slow down.
 const U_TURN_LEAD_M = 150;
-
-/** Groups of positions that the car may be at, the most plausible group first. */
-function listStartCandidates(graph, location, headingDeg) {
-  const isRoad = (edge) => !hasEdgeFlag(graph, edge, EDGE_FLAG.ferry);
-  const getWeight = (edge) => (isRoad(edge) ? 1 : Infinity);
-  const nearest = findNearestEdge(graph, location, MAX_SNAP_DISTANCE_M, getWeight);
-  if (!nearest) return [];
-  const snaps = findNearbyEdges(graph, location, nearest.distanceM + LOCATION_ERROR_M, isRoad);
-  const undirectedGroups = snaps.map((snap) => getSnapPositions(graph, snap));
-  if (headingDeg == null) return undirectedGroups;
-
-  const directedGroups = undirectedGroups
-    .flatMap((positions, index) =>
-      positions.map((position) => {
-        const errorDeg = Math.abs(getBearingDeltaDeg(headingDeg, position.bearingDeg));
-        const mismatchM = snaps[index].distanceM + errorDeg * METERS_PER_HEADING_DEGREE;
-        return { position, errorDeg, mismatchM };
-      }),
-    )
-    .filter(({ errorDeg }) => errorDeg <= MAX_HEADING_ERROR_DEG)
-    .sort((left, right) => left.mismatchM - right.mismatchM)
-    .map(({ position }) => [position]);
-  return directedGroups.length > 0 ? directedGroups : undirectedGroups;
-}
 
 /** Sources that turn round a little ahead of `position`. `leadPath` is the way to that point. */
 function listUTurnSources(graph, { arc, offsetM }) {
@@ -94,13 +64,18 @@ export function findRejoinPath(graph, request) {
   const options = getRouteOptions(request);
   const line = decodeLine(targetGeometry);
   const { targets, mode } = findTargets(graph, line, options);
+  if (targets.length === 0) return null;
   const costModel = createCostModel(graph, {
     ...options,
     mode,
     uTurnCostS: JUNCTION_U_TURN_COST_S,
   });
 
-  for (const positions of listStartCandidates(graph, location, headingDeg)) {
+  // If the car's own road is not connected in the map, the nearest connected one serves.
+  const component = getEdgeComponent(graph, getArcEdge(targets[0].arc));
+  const roadFilters = [() => true, (edge) => getEdgeComponent(graph, edge) === component];
+  for (const isEdgeAccepted of roadFilters) {
+    const positions = locateCar(graph, { location, headingDeg }, isEdgeAccepted);
     const sources = positions.flatMap((start) => [start, ...listUTurnSources(graph, start)]);
     const result = findBestPath(graph, { sources, targets, costModel });
     if (!result) continue;

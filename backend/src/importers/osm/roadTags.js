@@ -38,7 +38,7 @@ function getRoadClass(tags) {
   return isClosed ? undefined : CLASSES_BY_HIGHWAY.get(tags.highway);
 }
 
-function isRoundabout(tags) {
+export function isRoundabout(tags) {
   return tags.junction === 'roundabout' || tags.junction === 'circular';
 }
 

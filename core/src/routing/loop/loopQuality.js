@@ -1,9 +1,11 @@
 import { getBearingDeg, getBearingDeltaDeg } from '../../geometry/bearing.js';
 import { getBounds, getBoundsCenter } from '../../geometry/bounds.js';
 import { getMetersPerLonDegree, METERS_PER_DEGREE } from '../../geometry/distance.js';
-import { getArcEdge, getArcHead, getArcLengthM } from '../../graph/arcs.js';
+import { getArcEdge, getArcHead } from '../../graph/arcs.js';
+import { EDGE_FLAG, hasEdgeFlag } from '../../graph/attributes.js';
 import { getNodePoint } from '../../graph/edgeGeometry.js';
 import { isSequenceAllowed } from '../../graph/restrictions.js';
+import { findManeuvers } from '../maneuvers/findManeuvers.js';
 import { isSideStreet } from '../scenic/scenicCosts.js';
 import { measureShortestCycleM } from '../scenic/viaPaths.js';
 
@@ -20,10 +22,11 @@ const WEIGHTS = {
   excessLengthError: 5,
   lengthError: 1,
   repeatedFraction: 3,
-  sideStreetFraction: 1,
-  meanScore: -1,
-  roundness: -0.3,
-  bearingError: 1.5,
+  dullFraction: 2,
+  roundness: -0.4,
+  requestedBearingError: 1.5,
+  // A seed's own direction counts a little, so that seeds do not all give the one best loop.
+  seededBearingError: 0.3,
 };
 
 /** The area that `points` enclose, as a fraction of a circle with the circumference `lengthM`. */
@@ -41,25 +44,30 @@ function measureRoundness(points, lengthM) {
   return (4 * Math.PI * areaM2) / lengthM ** 2;
 }
 
-function measureRoads(graph, arcs, getScore) {
-  const usedEdges = new Set();
-  const totals = { repeatedM: 0, sideStreetM: 0, scoreM: 0 };
-  for (const arc of arcs.slice(1, -1)) {
-    const edge = getArcEdge(arc);
-    const lengthM = getArcLengthM(graph, arc);
-    if (usedEdges.has(edge)) totals.repeatedM += lengthM;
-    if (isSideStreet(graph, edge)) totals.sideStreetM += lengthM;
-    totals.scoreM += getScore(edge) * lengthM;
-    usedEdges.add(edge);
-  }
-  return totals;
+/** The value of a metre of `edge`. The mean value of a loop is subtracted from its defect. */
+export function getRoadValue({ graph, getScore }, edge, isRepeated) {
+  const isDull = isSideStreet(graph, edge) || hasEdgeFlag(graph, edge, EDGE_FLAG.motorway);
+  return (
+    getScore(edge) -
+    (isRepeated ? WEIGHTS.repeatedFraction : 0) -
+    (isDull ? WEIGHTS.dullFraction : 0)
+  );
 }
 
-/** 0 if the middle of `points` lies in the direction `bearingDeg` from `start`, 1 if opposite. */
-function measureBearingError(start, points, bearingDeg) {
-  if (bearingDeg == null) return 0;
+function sumRoadValues(plan, arcs) {
+  const usedEdges = new Set();
+  let value = 0;
+  for (const edge of arcs.slice(1, -1).map(getArcEdge)) {
+    value += getRoadValue(plan, edge, usedEdges.has(edge)) * plan.graph.edgeLengthsM[edge];
+    usedEdges.add(edge);
+  }
+  return value;
+}
+
+function getBearingDefect({ start, bearingDeg, isBearingRequested }, points) {
   const actualDeg = getBearingDeg(start, getBoundsCenter(getBounds(points)));
-  return Math.abs(getBearingDeltaDeg(bearingDeg, actualDeg)) / 180;
+  const weight = isBearingRequested ? WEIGHTS.requestedBearingError : WEIGHTS.seededBearingError;
+  return (weight * Math.abs(getBearingDeltaDeg(bearingDeg, actualDeg))) / 180;
 }
 
 /** The part of a loop's defect that its `lengthM` causes. */
@@ -69,25 +77,22 @@ export function getLengthDefect(lengthM, targetDistanceM) {
   return WEIGHTS.outOfTolerance + error * WEIGHTS.excessLengthError;
 }
 
-/** The value of a metre of road with `score`, on the scale of a loop's defect but inverted. */
-export function getRoadValue(score, isRepeated) {
-  return -(score * WEIGHTS.meanScore + (isRepeated ? WEIGHTS.repeatedFraction : 0));
-}
-
 /** How far the loop `{ arcs, lengthM }` is from what `plan` asks for. Infinity if it is unusable. */
 export function getLoopDefect(plan, { arcs, lengthM }) {
-  const { graph, start, targetDistanceM, bearingDeg, getScore } = plan;
+  const { graph, targetDistanceM } = plan;
   const minCycleM = Math.max(MIN_CYCLE_LENGTH_M, lengthM * MIN_CYCLE_FRACTION);
   if (Math.min(lengthM, measureShortestCycleM(graph, arcs)) < minCycleM) return Infinity;
   if (!isSequenceAllowed(graph, arcs)) return Infinity;
-  const { repeatedM, sideStreetM, scoreM } = measureRoads(graph, arcs, getScore);
   const points = arcs.map((arc) => getNodePoint(graph, getArcHead(graph, arc)));
   return (
     getLengthDefect(lengthM, targetDistanceM) +
-    WEIGHTS.repeatedFraction * (repeatedM / lengthM) +
-    WEIGHTS.sideStreetFraction * (sideStreetM / lengthM) +
-    WEIGHTS.meanScore * (scoreM / lengthM) +
-    WEIGHTS.roundness * measureRoundness(points, lengthM) +
-    WEIGHTS.bearingError * measureBearingError(start, points, bearingDeg)
+    getBearingDefect(plan, points) +
+    WEIGHTS.roundness * measureRoundness(points, lengthM) -
+    sumRoadValues(plan, arcs) / lengthM
   );
+}
+
+/** Whether `arcs` turn round across the median of a divided road. */
+export function hasUTurn(graph, arcs) {
+  return findManeuvers(graph, arcs).some((maneuver) => maneuver.type === 'uTurn');
 }

@@ -4,7 +4,7 @@ import { getNodePoint } from '../../graph/edgeGeometry.js';
 import { weightCostModel } from '../costModel.js';
 import { growPathTree, listBranchArcs } from '../scenic/pathTree.js';
 import { listViaArcs, listViaPaths } from '../scenic/viaPaths.js';
-import { getLengthDefect, getLoopDefect, getRoadValue } from './loopQuality.js';
+import { getLengthDefect, getLoopDefect, getRoadValue, hasUTurn } from './loopQuality.js';
 
 const MIN_ATTEMPT_COUNT = 2;
 const MAX_ATTEMPT_COUNT = 40;
@@ -12,8 +12,8 @@ const MAX_ATTEMPT_COUNT = 40;
 const ATTEMPTS_PER_REACH = 10;
 const MAX_REFINEMENT_COUNT = 8;
 // Bounds the work of a request without reading a clock, which would make a seed unrepeatable.
-const MAX_BRANCH_COUNT = 200_000;
-const ACCEPTABLE_DEFECT = 0.05;
+const MAX_BRANCH_COUNT = 130_000;
+const ACCEPTABLE_DEFECT = -0.05;
 
 // The way out leaves this far to one side of the loop's direction.
 const OUTBOUND_ANGLE_DEG = 30;
@@ -41,7 +41,7 @@ function growLoopTree(plan, positions, { usedArcs, maxLengthM, isBackward }) {
   const getArcFactor = (arc) => (usedEdges.has(getArcEdge(arc)) ? REPEATED_ROAD_FACTOR : 1);
   const tree = growPathTree(plan.graph, positions, {
     costModel: weightCostModel(plan.costModel, getArcFactor),
-    getEdgeValue: (edge) => getRoadValue(plan.getScore(edge), usedEdges.has(edge)),
+    getEdgeValue: (edge) => getRoadValue(plan, edge, usedEdges.has(edge)),
     isInRange: (branch) => (branch.parent?.lengthM ?? 0) <= maxLengthM,
     isBackward,
   });
@@ -62,7 +62,7 @@ function completeLoop(plan, { firstArcs, lastArcs, keptLengthM }, reachM) {
     growLoopTree(plan, [source], options),
     growLoopTree(plan, targets, { ...options, isBackward: true }),
   );
-  return viaPaths
+  const loop = viaPaths
     .map((viaPath) => {
       const lengthM = keptLengthM + viaPath.lengthM;
       const lengthDefect = getLengthDefect(lengthM, plan.targetDistanceM);
@@ -74,7 +74,10 @@ function completeLoop(plan, { firstArcs, lastArcs, keptLengthM }, reachM) {
       const arcs = [...firstArcs.slice(0, -1), ...listViaArcs(viaPath), ...lastArcs.slice(1)];
       return { arcs, lengthM, defect: getLoopDefect(plan, { arcs, lengthM }) };
     })
-    .reduce(chooseBetterLoop, NO_LOOP);
+    .filter(({ defect }) => defect !== Infinity)
+    .sort((left, right) => left.defect - right.defect)
+    .find(({ arcs }) => !hasUTurn(plan.graph, arcs));
+  return loop ?? NO_LOOP;
 }
 
 /** The branch of about `lengthM` on good roads that ends in the direction `bearingDeg`. */
@@ -91,11 +94,11 @@ function findOutboundBranch(plan, lengthM, bearingDeg) {
   return best.branch;
 }
 
-/** A new loop. Later attempts stray farther from the direction `mainBearingDeg`. */
-function attemptLoop(plan, mainBearingDeg, attemptIndex, reachM) {
+/** A new loop. Later attempts stray farther from the direction `plan.bearingDeg`. */
+function attemptLoop(plan, attemptIndex, reachM) {
   const spreadDeg = (attemptIndex + 1) * BEARING_SPREAD_PER_ATTEMPT_DEG;
   const sideDeg = plan.getRandom() < 0.5 ? -OUTBOUND_ANGLE_DEG : OUTBOUND_ANGLE_DEG;
-  const bearingDeg = mainBearingDeg + sideDeg + (plan.getRandom() - 0.5) * spreadDeg;
+  const bearingDeg = plan.bearingDeg + sideDeg + (plan.getRandom() - 0.5) * spreadDeg;
   const lengthM = reachM * getRandomFraction(plan, OUTBOUND_FRACTION);
   const farthest = findOutboundBranch(plan, lengthM, bearingDeg);
   // The end of a branch often has no way on, so the loop turns off before it.
@@ -133,21 +136,16 @@ function refineLoop(plan, initialLoop) {
 
 /**
  * The `{ arcs, lengthM }` of the best loop found, or null. `request` is `{ graph, start, positions,
- * targetDistanceM, bearingDeg, costModel, getScore, getRandom }`; `positions` are those of `start`.
+ * targetDistanceM, bearingDeg, isBearingRequested, costModel, getScore, getRandom }`, where
+ * `positions` are those of `start`.
  */
 export function searchLoop(request) {
   const plan = { ...request, branchCount: 0 };
-  const mainBearingDeg = plan.bearingDeg ?? plan.getRandom() * 360;
   let best = NO_LOOP;
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
     if (best.arcs && attemptIndex >= MIN_ATTEMPT_COUNT && isSearchComplete(plan, best)) break;
     const reachFactor = best.arcs ? 1 : 1 + Math.floor(attemptIndex / ATTEMPTS_PER_REACH);
-    const loop = attemptLoop(
-      plan,
-      mainBearingDeg,
-      attemptIndex,
-      plan.targetDistanceM * reachFactor,
-    );
+    const loop = attemptLoop(plan, attemptIndex, plan.targetDistanceM * reachFactor);
     if (loop.arcs) best = chooseBetterLoop(best, refineLoop(plan, loop));
   }
   return best.arcs && best;

@@ -3,22 +3,25 @@ import { EDGE_FLAG, getRoadLabel, hasArcFlag } from '../../graph/attributes.js';
 import { getText } from '../../graph/texts.js';
 import { mergeCompoundTurns } from './compoundTurns.js';
 import { describeJunction } from './junction.js';
-import { describeRoundabout } from './roundabouts.js';
+import { describeRoundabout, isRoundaboutEntry } from './roundabouts.js';
 import { classifyJunction } from './turns.js';
 
 /** The instruction at the start of `arcs[arcIndex]`, or null. */
 function findInstruction(graph, arcs, arcIndex) {
   const fromArc = arcs[arcIndex - 1];
   const toArc = arcs[arcIndex];
-  const isEntering = (flag) => hasArcFlag(graph, toArc, flag) && !hasArcFlag(graph, fromArc, flag);
   if (toArc === reverseArc(fromArc)) {
     const isLeftHand = hasArcFlag(graph, fromArc, EDGE_FLAG.leftHandTraffic);
     return { type: 'uTurn', modifier: isLeftHand ? 'sharpRight' : 'sharpLeft' };
   }
-  if (isEntering(EDGE_FLAG.ferry)) return { type: 'ferry', modifier: 'straight' };
-  if (isEntering(EDGE_FLAG.roundabout)) return describeRoundabout(graph, arcs, arcIndex);
+  if (hasArcFlag(graph, toArc, EDGE_FLAG.ferry)) {
+    return hasArcFlag(graph, fromArc, EDGE_FLAG.ferry)
+      ? null
+      : { type: 'ferry', modifier: 'straight' };
+  }
+  if (isRoundaboutEntry(graph, fromArc)) return describeRoundabout(graph, arcs, arcIndex);
   const isBend = graph.nodeDegrees[getArcTail(graph, toArc)] <= 2;
-  if (isBend || hasArcFlag(graph, toArc, EDGE_FLAG.roundabout | EDGE_FLAG.ferry)) return null;
+  if (isBend || hasArcFlag(graph, toArc, EDGE_FLAG.roundabout)) return null;
   return classifyJunction(describeJunction(graph, fromArc, toArc));
 }
 

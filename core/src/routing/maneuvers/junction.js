@@ -35,6 +35,14 @@ export function isSameRoad(graph, firstArc, secondArc) {
   return edgeNameIds[first] !== 0 || isAlike;
 }
 
+/** Whether two arcs from one node are the same piece of road, which is sometimes mapped twice. */
+function isSameArm(graph, arc, otherArc) {
+  return (
+    getArcHead(graph, arc) === getArcHead(graph, otherArc) &&
+    graph.arcBearingsDeg[arc] === graph.arcBearingsDeg[otherArc]
+  );
+}
+
 function describeArm(graph, fromArc, arc) {
   const roadClass = getArcClass(graph, arc);
   return {
@@ -53,8 +61,8 @@ function describeArm(graph, fromArc, arc) {
 export function describeJunction(graph, fromArc, toArc) {
   const alternatives = [];
   for (const arc of getNodeArcs(graph, getArcHead(graph, fromArc))) {
-    if (arc === toArc || arc === reverseArc(fromArc) || !isArcDrivable(graph, arc)) continue;
-    alternatives.push(describeArm(graph, fromArc, arc));
+    const isDriven = isSameArm(graph, arc, toArc) || isSameArm(graph, arc, reverseArc(fromArc));
+    if (!isDriven && isArcDrivable(graph, arc)) alternatives.push(describeArm(graph, fromArc, arc));
   }
   return {
     approach: describeArm(graph, fromArc, fromArc),

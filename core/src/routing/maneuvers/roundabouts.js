@@ -1,17 +1,40 @@
 import { getBearingDeg, getBearingDeltaDeg } from '../../geometry/bearing.js';
-import { getArcHead, reverseArc } from '../../graph/arcs.js';
+import {
+  getArcHead,
+  getNodeArcs,
+  getTurnAngleDeg,
+  isArcDrivable,
+  reverseArc,
+} from '../../graph/arcs.js';
 import { EDGE_FLAG, hasArcFlag } from '../../graph/attributes.js';
 import { getPositionPoint } from '../../graph/edgeGeometry.js';
 import { getTurnModifier } from './modifiers.js';
 
 // Arms flare where they meet the ring, so their direction is measured over a longer distance.
 const ARM_BEARING_DISTANCE_M = 80;
+const EXIT_AHEAD_MAX_DEG = 100;
 
 function getArmBearingDeg(graph, arc) {
   return getBearingDeg(
     getPositionPoint(graph, { arc, offsetM: 0 }),
     getPositionPoint(graph, { arc, offsetM: ARM_BEARING_DISTANCE_M }),
   );
+}
+
+/** The exits ahead that share the node of `entryArc`. The way back is not one of them. */
+function countExitsAtEntry(graph, entryArc) {
+  return getNodeArcs(graph, getArcHead(graph, entryArc)).filter(
+    (arc) =>
+      isArcDrivable(graph, arc) &&
+      !hasArcFlag(graph, arc, EDGE_FLAG.roundabout) &&
+      Math.abs(getTurnAngleDeg(graph, entryArc, arc)) < EXIT_AHEAD_MAX_DEG,
+  ).length;
+}
+
+/** Whether `arc` ends at a roundabout from outside it. */
+export function isRoundaboutEntry(graph, arc) {
+  const isOnRing = (candidate) => hasArcFlag(graph, candidate, EDGE_FLAG.roundabout);
+  return !isOnRing(arc) && getNodeArcs(graph, getArcHead(graph, arc)).some(isOnRing);
 }
 
 /**
@@ -21,14 +44,17 @@ function getArmBearingDeg(graph, arc) {
 export function describeRoundabout(graph, arcs, arcIndex) {
   const isClockwise = hasArcFlag(graph, arcs[arcIndex], EDGE_FLAG.leftHandTraffic);
   let exitNumber = 1;
-  for (let index = arcIndex + 1; index < arcs.length; index++) {
+  for (let index = arcIndex; index < arcs.length; index++) {
     if (!hasArcFlag(graph, arcs[index], EDGE_FLAG.roundabout)) {
       const entryDeg = getArmBearingDeg(graph, reverseArc(arcs[arcIndex - 1])) + 180;
       const angleDeg = getBearingDeltaDeg(entryDeg, getArmBearingDeg(graph, arcs[index]));
       const modifier = getTurnModifier(angleDeg);
       return { type: 'roundabout', modifier, exitNumber, isClockwise, roadIndex: index };
     }
-    exitNumber += graph.nodeExitCounts[getArcHead(graph, arcs[index - 1])];
+    exitNumber +=
+      index === arcIndex
+        ? countExitsAtEntry(graph, arcs[index - 1])
+        : graph.nodeExitCounts[getArcHead(graph, arcs[index - 1])];
   }
   return { type: 'roundabout', modifier: 'straight', isClockwise };
 }

@@ -4,9 +4,11 @@ import { getForkModifier, getTurnModifier } from './modifiers.js';
 const AHEAD_MAX_DEG = 50;
 // Two arms ahead that are closer together than this form a fork.
 const FORK_MAX_SPREAD_DEG = 60;
-// A side road that is this much straighter than the main road can be mistaken for it.
-const MISLEADING_DIFFERENCE_DEG = 45;
-const STRAIGHTER_DIFFERENCE_DEG = 20;
+// A main road that bends more than this at a junction feels like a turn.
+const BEND_MAX_DEG = 75;
+// By how much one arm is straighter than another, clearly or just noticeably.
+const CLEAR_DIFFERENCE_DEG = 45;
+const NOTICEABLE_DIFFERENCE_DEG = 20;
 
 function isAhead(arm) {
   return Math.abs(arm.angleDeg) < AHEAD_MAX_DEG;
@@ -30,7 +32,7 @@ function findForkRivals(chosen, alternatives) {
 /** An instruction of `type` that names a side if the arm's own angle would not identify it. */
 function createInstruction(type, chosen, alternatives) {
   const rivals = findForkRivals(chosen, alternatives).filter(
-    (arm) => !isStraighter(chosen, arm, STRAIGHTER_DIFFERENCE_DEG),
+    (arm) => !isStraighter(chosen, arm, CLEAR_DIFFERENCE_DEG),
   );
   const modifier =
     rivals.length > 0 ? getForkModifier(chosen, rivals) : getTurnModifier(chosen.angleDeg);
@@ -39,14 +41,22 @@ function createInstruction(type, chosen, alternatives) {
 
 /** Whether a driver who hears nothing takes `arm` rather than `otherArm`. */
 function isObviousChoice(arm, otherArm) {
-  if (arm.isLink !== otherArm.isLink) return otherArm.isLink;
-  if (otherArm.roadClass < arm.roadClass && otherArm.isSameRoad) return false;
-  if (otherArm.isSameRoad && !arm.isSameRoad && otherArm.roadClass <= arm.roadClass) {
-    return isStraighter(arm, otherArm, MISLEADING_DIFFERENCE_DEG);
+  if (otherArm.isLink && !arm.isLink) return isAhead(arm);
+  if (arm.roadClass < otherArm.roadClass && !arm.isLink) {
+    const isBend = Math.abs(arm.angleDeg) < BEND_MAX_DEG;
+    return isBend && !isStraighter(otherArm, arm, CLEAR_DIFFERENCE_DEG);
   }
-  const isMainRoad = arm.roadClass < otherArm.roadClass || (arm.isSameRoad && !otherArm.isSameRoad);
-  if (isMainRoad) return !isStraighter(otherArm, arm, MISLEADING_DIFFERENCE_DEG);
-  return isAhead(arm) && isStraighter(arm, otherArm, STRAIGHTER_DIFFERENCE_DEG);
+  if (otherArm.roadClass < arm.roadClass && otherArm.isSameRoad) return false;
+  const isLeavingRoad = (otherArm.isSameRoad && !arm.isSameRoad) || arm.isLink;
+  const differenceDeg = isLeavingRoad ? CLEAR_DIFFERENCE_DEG : NOTICEABLE_DIFFERENCE_DEG;
+  return isAhead(arm) && isStraighter(arm, otherArm, differenceDeg);
+}
+
+/** Whether `approach` ends at a more important road, onto which `chosen` turns. */
+function isJoiningMainRoad(approach, chosen, rivals) {
+  const isMoreImportant = (arm) => arm.roadClass < approach.roadClass;
+  const isTurning = getTurnModifier(chosen.angleDeg) !== 'straight';
+  return isTurning && isMoreImportant(chosen) && rivals.some(isMoreImportant);
 }
 
 function classifyMotorwayJunction({ approach, chosen, alternatives }) {
@@ -62,6 +72,7 @@ function classifyMotorwayJunction({ approach, chosen, alternatives }) {
 
 function classifyStreetJunction({ approach, chosen, alternatives }) {
   const rivals = alternatives.filter((arm) => chosen.isMinor || !arm.isMinor);
+  if (isJoiningMainRoad(approach, chosen, rivals)) return createInstruction('turn', chosen, rivals);
   const isSlipRoadEnd = approach.isLink && !isMotorway(approach) && rivals.length === 0;
   const isContinuation = chosen.isSameRoad || isAhead(chosen) || isSlipRoadEnd;
   if (isContinuation && rivals.every((arm) => isObviousChoice(chosen, arm))) return null;

@@ -2,7 +2,7 @@ import { clampValue } from '../../geometry/clamp.js';
 import { decodeLine } from '../../geometry/line.js';
 import { getArcEdge } from '../../graph/arcs.js';
 import { EDGE_FLAG, hasEdgeFlag, MAX_SCENIC_SCORE, ROAD_CLASS } from '../../graph/attributes.js';
-import { weightCostModel } from '../costModel.js';
+import { getTurnDurationS, weightCostModel } from '../costModel.js';
 import { traceLine } from '../lineTracing.js';
 
 const NEUTRAL_RATING = 3;
@@ -11,9 +11,12 @@ const RATED_ROAD_TOLERANCE_M = 30;
 
 const MOTORWAY_FACTOR = 2.5;
 const TOWN_ROAD_FACTOR = 1.2;
+const COUNTRY_LANE_FACTOR = 1.3;
 const SIDE_STREET_FACTOR = 4;
 // Few roads score above one half, so the cost falls steeply at first.
 const SCORE_EXPONENT = 3;
+// Leaving a road for a few bends and coming straight back is not worth two turns.
+const TURN_SURCHARGE = 4;
 const UNCHOSEN_ARC_FACTOR = 200;
 
 /** The change in score of each edge under `ratedRoads`. */
@@ -46,7 +49,8 @@ export function isSideStreet(graph, edge) {
 function getRoadKindFactor(graph, edge) {
   if (hasEdgeFlag(graph, edge, EDGE_FLAG.motorway)) return MOTORWAY_FACTOR;
   if (isSideStreet(graph, edge)) return SIDE_STREET_FACTOR;
-  return hasEdgeFlag(graph, edge, EDGE_FLAG.urban) ? TOWN_ROAD_FACTOR : 1;
+  if (hasEdgeFlag(graph, edge, EDGE_FLAG.urban)) return TOWN_ROAD_FACTOR;
+  return graph.edgeClasses[edge] === ROAD_CLASS.residential ? COUNTRY_LANE_FACTOR : 1;
 }
 
 /** `costModel` where time on a road of score 1 costs `minFactor` of that on a road of score 0. */
@@ -56,7 +60,10 @@ export function createScenicCostModel(graph, costModel, getScore, minFactor) {
     const scoreFactor = minFactor + (1 - minFactor) * (1 - getScore(edge)) ** SCORE_EXPONENT;
     return getRoadKindFactor(graph, edge) * scoreFactor;
   }
-  return weightCostModel(costModel, getArcFactor, minFactor);
+  const getTurnCost = (fromArc, toArc) =>
+    costModel.getTurnCost(fromArc, toArc) +
+    TURN_SURCHARGE * getTurnDurationS(graph, fromArc, toArc);
+  return { ...weightCostModel(costModel, getArcFactor, minFactor), getTurnCost };
 }
 
 /** `costModel` under which a search follows `arcs` wherever turn restrictions allow. */
