@@ -1,13 +1,8 @@
 import { ORIGIN } from '@cavalcade/core/test/support/drafts';
 import { simulateDrive, simulateStationaryLocations } from '@cavalcade/core/test/support/locations';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  pressButton,
-  saveRidgeRoute,
-  startNavigation,
-  TURN_M,
-  WAYPOINT_M,
-} from '../support/driving';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../support/controls';
+import { saveRidgeRoute, startNavigation, TURN_M, WAYPOINT_M } from '../support/driving';
 import { getMapLines } from '../support/mapsMock';
 import { setUpRealServer } from '../support/realServer';
 
@@ -74,9 +69,9 @@ test('acceptance check 11: a turn chimes while chimes are on', async () => {
 });
 
 test('acceptance check 11: a turn is spoken without a chime once chimes are off', async () => {
-  await pressButton('Drive options');
-  await pressButton('Map & Driving');
-  fireEvent.press(await screen.findByRole('switch', { name: 'Turn chimes' }));
+  await pressControl('Drive options');
+  await pressControl('Map & Driving');
+  await pressControl('Turn chimes', 'switch');
 
   await car.driveTo(TURN_M);
 

@@ -5,13 +5,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { nightColors } from '../../src/theme/tokens';
-import {
-  createTestCar,
-  pressButton,
-  saveRidgeRoute,
-  startNavigation,
-  TURN_M,
-} from '../support/driving';
+import { pressControl } from '../support/controls';
+import { createTestCar, saveRidgeRoute, startNavigation, TURN_M } from '../support/driving';
 import { createFakeLocation } from '../support/fakeLocation';
 import {
   getMapCamera,
@@ -66,7 +61,7 @@ describe('starting', () => {
       const openSettings = jest.spyOn(Linking, 'openSettings').mockClear();
       await openStartScreen({ permission });
 
-      await pressButton('Open settings');
+      await pressControl('Open settings');
 
       expect(openSettings).toHaveBeenCalledTimes(1);
       expect(screen.queryByRole('button', { name: 'Let’s go' })).toBeNull();
@@ -76,8 +71,8 @@ describe('starting', () => {
   test('guides a driver who declines background location', async () => {
     await openStartScreen({ backgroundPermission: 'undetermined' });
 
-    await pressButton('Let’s go');
-    await pressButton('Not now');
+    await pressControl('Let’s go');
+    await pressControl('Not now');
 
     expect(await screen.findByText('Finding you')).toBeVisible();
   });
@@ -87,7 +82,7 @@ describe('starting', () => {
     services.location.startTracking = () =>
       Promise.reject(new Error('Location services are disabled'));
 
-    await pressButton('Let’s go');
+    await pressControl('Let’s go');
 
     expect(await screen.findByText(/Turn on Location Services/)).toBeOnTheScreen();
   });
@@ -97,7 +92,7 @@ describe('starting', () => {
     const { services } = await openStartScreen({ location: fixes[0] });
 
     fireEvent.press(await screen.findByText('Skips Orchard View'));
-    await pressButton('Let’s go');
+    await pressControl('Let’s go');
     await screen.findByText('Finding you');
     await createTestCar(services).emitFixes(fixes);
 
@@ -116,8 +111,8 @@ describe('starting', () => {
     const drive = await createDrive({ startsInMinutes: 24 * 60 });
     const { network } = await openStartScreen({}, { driveId: drive.id });
 
-    await pressButton('Let’s go');
-    await pressButton('Drive it on my own');
+    await pressControl('Let’s go');
+    await pressControl('Drive it on my own');
     await screen.findByText('Finding you');
 
     expect(network.requests.filter(({ path }) => path.endsWith('/start'))).toEqual([]);
@@ -147,11 +142,11 @@ describe('on the road', () => {
   test('restores a skipped stop with Undo', async () => {
     const { car } = await startSoloRun();
     await car.driveTo(1000);
-    await pressButton('Drive options');
-    await pressButton('Skip stop');
+    await pressControl('Drive options');
+    await pressControl('Skip stop');
     await screen.findByText('Next: Fairview · 1 stop left');
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText('Next: Orchard View · 2 stops left')).toBeVisible();
   });
@@ -160,8 +155,8 @@ describe('on the road', () => {
     const { car } = await startSoloRun();
     await car.driveTo(1000);
 
-    await pressButton('Drive options');
-    await pressButton('Turns and stops');
+    await pressControl('Drive options');
+    await pressControl('Turns and stops');
 
     const rows = await screen.findAllByText(/^(Turn right onto Ridge Road|Orchard View|Fairview)$/);
     expect(rows.map((row) => row.props.children)).toEqual([
@@ -233,9 +228,9 @@ describe('the map', () => {
   });
 
   test('follows the car again after Recenter', async () => {
-    await pressButton('Show the whole route');
+    await pressControl('Show the whole route');
 
-    await pressButton('Recenter');
+    await pressControl('Recenter');
 
     expect(getDistanceM(getMapCamera().center, createPoint(600, 4000))).toBeLessThan(15);
   });
@@ -255,7 +250,7 @@ describe('ending', () => {
     const { services } = await startSoloRun();
 
     await act(async () => navigationRef.goBack());
-    await pressButton('Keep driving');
+    await pressControl('Keep driving');
 
     expect(screen.getByText('Finding you')).toBeVisible();
     expect(services.location.isTracking()).toBe(true);
@@ -265,8 +260,8 @@ describe('ending', () => {
     const drive = await createDrive({ startsInMinutes: 5 });
     await startNavigation({ server, user, params: { driveId: drive.id } });
 
-    await pressButton('End');
-    await pressButton('End for everyone');
+    await pressControl('End');
+    await pressControl('End for everyone');
 
     await waitForDriveStatus(drive, 'ended');
   });
@@ -277,7 +272,7 @@ describe('ending', () => {
     killApp();
 
     await renderApp({ server, isOnline: false });
-    await pressButton('Resume');
+    await pressControl('Resume');
 
     expect(await screen.findByText('Next: Fairview · 1 stop left')).toBeVisible();
   });
@@ -286,11 +281,11 @@ describe('ending', () => {
 describe('recording alone', () => {
   async function recordDrive({ isOnline }) {
     const { services } = await renderApp({ server, user, isOnline, screenName: 'Record' });
-    await pressButton('Start recording');
+    await pressControl('Start recording');
     await screen.findByText('Waiting for GPS');
     await createTestCar(services).emitBatch(simulateDrive(route));
-    await pressButton('Finish and save');
-    await pressButton('See your recording');
+    await pressControl('Finish and save');
+    await pressControl('See your recording');
   }
 
   test('shows a recording that is still waiting for signal', async () => {
@@ -303,9 +298,9 @@ describe('recording alone', () => {
     await recordDrive({ isOnline: true });
     await screen.findByRole('button', { name: 'Save as route' });
 
-    await pressButton('More options');
-    await pressButton('Delete recording');
-    await pressButton('Delete');
+    await pressControl('More options');
+    await pressControl('Delete recording');
+    await pressControl('Delete');
 
     await waitFor(async () => expect((await user.client.get('/recordings')).items).toEqual([]));
   });

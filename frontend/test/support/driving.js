@@ -1,8 +1,9 @@
 import { createPoint } from '@cavalcade/core/test/support/drafts';
 import { retimeLocations, simulateDrive, START_MS } from '@cavalcade/core/test/support/locations';
 import { createPoints } from '@cavalcade/core/test/support/routes';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { selectGuidanceSummary, selectLocation } from '../../src/store/guidance';
+import { pressControl } from './controls';
 import { renderApp } from './renderApp';
 
 export const TURN_M = 4000;
@@ -17,10 +18,6 @@ export async function saveRidgeRoute(user) {
   ];
   const draft = await user.client.post('/directions', { mode: 'shortest', stops });
   return user.client.post('/routes', { title: 'Ridge run', ...draft });
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Feeds fixes to the fake location service of `services`. Each list follows the previous in time. */
@@ -62,7 +59,7 @@ export function createTestCar(services) {
 /** Launches the app on the Start screen for `params` and starts guidance with the defaults. */
 export async function startNavigation(options) {
   const app = await renderApp({ screenName: 'StartDrive', ...options });
-  await pressButton('Let’s go');
+  await pressControl('Let’s go');
   await screen.findByText('Finding you');
   return { ...app, car: createTestCar(app.services) };
 }
