@@ -27,7 +27,7 @@ function listStopRows(route, drive) {
     ...stop,
     rowType: 'stop',
     arrival: formatMoment(arrivalMs),
-    departure: stop.dwellS > 0 ? formatMoment(departureMs) : '',
+    departure: stop.kind === 'destination' ? '' : formatMoment(departureMs),
   }));
 }
 
