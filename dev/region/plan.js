@@ -2,7 +2,7 @@
 // its center; the other modules fill in everything between these features.
 const createPosition = (eastKm, northKm) => ({ x: eastKm * 1000, y: northKm * 1000 });
 
-export const CENTER = { lat: 44, lon: -72.6 };
+export const CENTER = { lat: 43.4, lon: -72.7 };
 export const HALF_WIDTH_M = 50_000;
 export const STATE_CODE = 'VT';
 

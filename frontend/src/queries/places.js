@@ -1,9 +1,7 @@
 import { MAX_PLACE_QUERY_LENGTH } from '@cavalcade/core/schemas/place';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
-import { SLOW_CALL_MS } from '../services/apiClient';
 
 const MIN_QUERY_LENGTH = 2;
 const STALE_TIME_MS = 5 * 60_000;
@@ -27,17 +25,4 @@ export function usePlaceSearch(text, near) {
     placeholderData: isEnabled ? keepPreviousData : undefined,
     staleTime: STALE_TIME_MS,
   });
-}
-
-/** Returns `nameLocation(point)`. A name is optional, so a failed request resolves to null. */
-export function useLocationNamer() {
-  const { api } = useServices();
-  return useCallback(
-    async ({ lat, lon }) => {
-      const options = { query: { lat, lon }, timeoutMs: SLOW_CALL_MS };
-      const reply = await api.get('/places/reverse', options).catch(() => null);
-      return reply?.name ?? null;
-    },
-    [api],
-  );
 }
