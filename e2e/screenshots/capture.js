@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import { createSceneApp } from './sceneApp.js';
 
-export const VIEWPORTS = {
+const ACTION_TIMEOUT_MS = 20_000;
+const VIEWPORTS = {
   320: { width: 320, height: 640, insets: { top: 20, bottom: 0 } },
   390: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   430: { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
@@ -20,6 +21,7 @@ export async function captureScene(scene, viewportName, run) {
     timezoneId: 'America/New_York',
   });
   const page = await browserContext.newPage();
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const pageErrors = [];
   page.on('pageerror', (error) => pageErrors.push(error.stack));
   page.on('console', (message) => {

@@ -26,7 +26,7 @@ async function addCar(server, { drive, route, user }, car) {
   const { context, url } = server;
   await addAttendees(context, drive, [user]);
   if (car.role) await changeAttendee(context, drive, user, { offeredRole: car.role });
-  const changes = { role: car.role, isNameVisible: Boolean(car.name) };
+  const changes = { role: car.role ?? null, isNameVisible: Boolean(car.name) };
   await updateAttendance(context, { userId: user.id }, drive.id, changes);
   if (car.condition) await saveHistory(context, { drive, route, user }, car);
   return { url, token: user.token, driveId: drive.id, route, getProgressM: () => car.progressM };

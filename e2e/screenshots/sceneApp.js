@@ -30,7 +30,7 @@ export function createSceneApp(page, { appUrl, apiUrl }) {
       // Metro's sockets would reload the page when a file changes.
       await page.routeWebSocket(/\/(hot|message)$/, () => {});
       await page.goto(appUrl + path, { timeout: 300_000 });
-      await page.waitForFunction(() => globalThis.cavalcade?.navigationRef.isReady());
+      await page.waitForFunction(() => globalThis.cavalcade.navigationRef.isReady());
     },
 
     openScreen(name, params) {

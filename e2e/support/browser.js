@@ -16,10 +16,16 @@ function findChromium() {
 }
 
 export function launchBrowser() {
-  // The map needs WebGL, which a machine without a GPU renders in software.
+  // The map needs WebGL, which a machine without a GPU renders in software. The rest of the
+  // page is faster without that emulated GPU.
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+    args: [
+      '--enable-unsafe-swiftshader',
+      '--disable-gpu-compositing',
+      '--disable-gpu-rasterization',
+      '--disable-quic',
+    ],
   });
 }
 
