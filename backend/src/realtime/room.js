@@ -24,7 +24,7 @@ export function createRoom({ context, io }, driveId) {
 
     lastSync: Promise.resolve(),
     isSyncQueued: false,
-    syncedAtMs: 0,
+    nextSyncAtMs: 0,
     activityRecordedAtMs: 0,
     // Resolves once the latest announced change is applied. See `waitUntilCurrent`.
     pendingChange: null,

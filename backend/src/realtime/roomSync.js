@@ -4,7 +4,6 @@ import { applyDrive } from './driveEvents.js';
 import { mergeStates } from './participantStates.js';
 import { applyAttendees } from './presence.js';
 import { mergeReports } from './reportDelivery.js';
-import { getNowMs } from './room.js';
 
 // A disconnected client learns the reason from the refusal of its next handshake.
 function disconnectSockets(room, shouldDisconnect) {
@@ -49,7 +48,6 @@ async function loadRoom(room) {
 export function syncRoom(room) {
   if (room.isSyncQueued) return room.lastSync;
   room.isSyncQueued = true;
-  room.syncedAtMs = getNowMs(room);
   room.lastSync = room.lastSync.then(async () => {
     room.isSyncQueued = false;
     try {

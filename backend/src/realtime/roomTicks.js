@@ -22,7 +22,8 @@ async function runTick(room) {
   await waitUntilCurrent(room);
   broadcastChangedPositions(room);
   relayChangedStates(room);
-  if (getNowMs(room) - room.syncedAtMs < SYNC_INTERVAL_MS) return;
+  if (getNowMs(room) < room.nextSyncAtMs) return;
+  room.nextSyncAtMs = getNowMs(room) + SYNC_INTERVAL_MS;
   await syncRoom(room);
   await saveChangedStates(room);
   await recordActivity(room);
@@ -33,6 +34,8 @@ async function runTick(room) {
  * unsaved. Each room has its own timer, so that broadcasts spread over the second.
  */
 export function startRoomTimer(room, onIdle) {
+  // After a restart all rooms open at once; reading at once too would exhaust the pool.
+  room.nextSyncAtMs = getNowMs(room) + Math.random() * SYNC_INTERVAL_MS;
   return setInterval(async () => {
     if (room.connectionCount === 0 && room.unsavedIds.size === 0) {
       onIdle();
