@@ -5,6 +5,7 @@ import { listTowns } from '@cavalcade/backend/services/places';
 import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import { generateRegionElements, REGION_NAME } from '../region/generateRegion.js';
 
+const CANDIDATE_TOWN_COUNT = 16;
 const MIN_TOWN_SPACING_M = 7000;
 
 export function getSeedRegionName(osmFile) {
@@ -14,7 +15,7 @@ export function getSeedRegionName(osmFile) {
 /** The largest towns that lie well apart, by distance from the most central one. */
 function selectTowns(allTowns) {
   const towns = [];
-  for (const town of allTowns) {
+  for (const town of allTowns.slice(0, CANDIDATE_TOWN_COUNT)) {
     if (towns.every((other) => getDistanceM(town, other) > MIN_TOWN_SPACING_M)) towns.push(town);
   }
   const getTotalDistanceM = (town) =>
@@ -30,6 +31,9 @@ function selectTowns(allTowns) {
 /** Imports `osmFile`, or the fictional region without one, and picks its towns. */
 export async function seedRegion(context, osmFile) {
   const extract = osmFile ? await readExtract([osmFile]) : createExtract(generateRegionElements());
+  // Fictional roads would otherwise be drawn over the real ones.
+  if (osmFile)
+    await context.database.queryRows('DELETE FROM regions WHERE name = $1', [REGION_NAME]);
   const region = await importRegion(context, { name: getSeedRegionName(osmFile), extract });
   return { region, towns: selectTowns(await listTowns(context, region.name)) };
 }

@@ -30,6 +30,8 @@ export function createSceneApp(page, { appUrl, apiUrl }) {
       // Metro's sockets would reload the page when a file changes.
       await page.routeWebSocket(/\/(hot|message)$/, () => {});
       await page.goto(appUrl + path, { timeout: 300_000 });
+      // Without a filter, Chromium's software compositor leaves a strip of a WebGL canvas blank.
+      await page.addStyleTag({ content: '.maplibregl-canvas { filter: blur(0.01px) }' });
       await page.waitForFunction(() => globalThis.cavalcade.navigationRef.isReady());
     },
 
