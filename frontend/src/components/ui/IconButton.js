@@ -5,7 +5,7 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 const VARIANTS = {
-  raised: { fill: 'card', content: 'text', shadow: shadows.raised },
+  raised: { fill: 'raised', content: 'text', shadow: shadows.raised },
   highlight: { fill: 'highlight', content: 'onHighlight', shadow: shadows.raised },
   positive: { fill: 'positiveFill', content: 'onBrand', shadow: shadows.raised },
   onBrand: { fill: 'onBrandSurface', content: 'onBrand' },
