@@ -74,6 +74,7 @@ describe('POST /directions', () => {
   test('refuses a kept leg that is not a line', async () => {
     const leg = {
       geometry: encodePolyline([millbrook]),
+      isFixed: true,
       maneuvers: [],
       spans: [{ endIndex: 0, durationS: 0 }],
     };
@@ -137,11 +138,56 @@ describe('POST /directions/rejoin', () => {
     expect(response.body.targetProgressM).toBeCloseTo(5000, -1);
   });
 
+  test.each([
+    ['is cut off', '_p~iF~ps'],
+    [
+      'circles the globe',
+      encodePolyline(
+        Array.from({ length: 9999 }, (_, index) => ({ lat: 0, lon: (index % 2) * 170 })),
+      ),
+    ],
+  ])('answers 422 to a target line that %s', async (_description, targetGeometry) => {
+    const response = await client.post('/directions/rejoin').send({ ...request, targetGeometry });
+
+    expect(response.status).toBe(422);
+  });
+
   test('answers rejoinNotFound outside the road data', async () => {
     const response = await client
       .post('/directions/rejoin')
       .send({ ...request, location: outside });
 
     expect(response.body.error.code).toBe('rejoinNotFound');
+  });
+});
+
+describe('POST /directions/loop', () => {
+  function requestLoop(overrides) {
+    const request = { start: millbrook, targetDistanceM: 25_000, seed: 1, ...overrides };
+    return client.post('/directions/loop').send(request);
+  }
+
+  test('returns a loop of about the target distance', async () => {
+    const response = await requestLoop();
+
+    expect(response.body).toMatchObject({ mode: 'loop', distanceM: expect.closeTo(25_000, -3) });
+  });
+
+  test('names the waypoints', async () => {
+    const response = await requestLoop();
+
+    expect(response.body.stops.map((stop) => stop.name)).not.toContain('');
+  });
+
+  test.each([19_999, 400_001])('refuses the target distance %i', async (targetDistanceM) => {
+    const response = await requestLoop({ targetDistanceM });
+
+    expect(response.body.error.message).toBe('targetDistanceM: must be between 20000 and 400000');
+  });
+
+  test('names a start outside the road data', async () => {
+    const response = await requestLoop({ start: outside });
+
+    expect(response.body.error.details).toEqual({ stopIndex: 0, stopName: outside.name });
   });
 });

@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir } from 'node:fs/promises';
+import { upsertRegion } from '../../src/db/regions.js';
 import { buildGraph } from '../../src/importers/osm/buildGraph.js';
 import { readExtract } from '../../src/importers/osm/extract.js';
 import { importRegion } from '../../src/importers/osm/importRegion.js';
+import { toRegion, writeRegionGraph } from '../../src/roadData/regions.js';
 import { getDatasetPath } from './datasets.js';
 
 export const VERMONT = 'us-vermont-north';
@@ -24,4 +28,15 @@ export function loadGraph(name) {
 
 export async function importRealRegion(context, name) {
   return importRegion(context, { name, extract: await loadExtract(name) });
+}
+
+/** Makes the extract `name` routable, without the slower tiles and places, and returns its graph. */
+export async function importRealGraph({ config, database }, name) {
+  const graph = await loadGraph(name);
+  const row = { name, importId: randomUUID(), bounds: graph.bounds };
+  const region = toRegion(config, row);
+  await mkdir(region.directory, { recursive: true });
+  await writeRegionGraph(region, graph);
+  await upsertRegion(database, row);
+  return graph;
 }

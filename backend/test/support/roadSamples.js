@@ -4,6 +4,8 @@ import { EDGE_FLAG, hasEdgeFlag, ROAD_CLASS } from '@cavalcade/core/graph/attrib
 import { getEdgeComponent } from '@cavalcade/core/graph/components';
 import { getPositionPoint } from '@cavalcade/core/graph/edgeGeometry';
 
+const LOOP_DISTANCES_M = [20_000, 40_000, 60_000, 100_000, 150_000, 250_000, 400_000];
+
 function isPublicRoad(graph, edge) {
   return (
     getEdgeComponent(graph, edge) === 0 &&
@@ -30,4 +32,13 @@ export function sampleRoadPairs(graph, getRandom, { pairCount, minDistanceM = 0 
     if (getDistanceM(...pair) >= minDistanceM) pairs.push(pair);
   }
   return pairs;
+}
+
+/** `count` loop requests from random starts, spread evenly over short and long distances. */
+export function sampleLoopRequests(graph, getRandom, count) {
+  return Array.from({ length: count }, (_, seed) => ({
+    start: sampleRoadPoint(graph, getRandom),
+    targetDistanceM: LOOP_DISTANCES_M[seed % LOOP_DISTANCES_M.length],
+    seed,
+  }));
 }

@@ -28,13 +28,16 @@ function createPinnedAnchor(graph, stop, position) {
   };
 }
 
-/** The snap of each of `points`, on the largest road network among them where that is near. */
 function snapPoints(graph, request, firstIndex, points) {
-  const snaps = points.map((point, index) => {
+  return points.map((point, index) => {
     const snap = snapStop(graph, point, request);
     if (!snap) throw createOutsideRoadDataError(request.stops, firstIndex + index);
     return snap;
   });
+}
+
+/** `snaps` moved onto the largest road network among them, where that is near. */
+function reconnectSnaps(graph, request, points, snaps) {
   const component = Math.min(...snaps.map((snap) => getEdgeComponent(graph, snap.edge)));
   return snaps.map(
     (snap, index) => moveSnapToComponent(graph, points[index], snap, component, request) ?? snap,
@@ -44,14 +47,23 @@ function snapPoints(graph, request, firstIndex, points) {
 /**
  * An anchor, with its road `component`, for each stop of `request` from `run.firstIndex` to
  * `run.lastIndex`. `run.before` and `run.after` locate the kept legs that pin the two ends, if any.
+ * With `run.isReconnecting`, a stop on an unconnected fragment moves to the road beside it.
  */
-export function createAnchors(graph, request, { firstIndex, lastIndex, before, after }) {
+export function createAnchors(
+  graph,
+  request,
+  { firstIndex, lastIndex, before, after, isReconnecting },
+) {
   const stops = request.stops.slice(firstIndex, lastIndex + 1);
   const points = stops.map(getStopMarker);
   if (before) points[0] = before.point;
   if (after) points[points.length - 1] = after.point;
 
-  return snapPoints(graph, request, firstIndex, points).map((snap, index) => {
+  const nearestSnaps = snapPoints(graph, request, firstIndex, points);
+  const snaps = isReconnecting
+    ? reconnectSnaps(graph, request, points, nearestSnaps)
+    : nearestSnaps;
+  return snaps.map((snap, index) => {
     const isFirst = index === 0;
     const isLast = index === stops.length - 1;
     if (isFirst && before?.overlap) {

@@ -25,10 +25,16 @@ function listMissingRuns(legs) {
   return runs;
 }
 
-function findRunPaths(graph, request, run) {
+function connectRun(graph, request, run, costModel) {
   const anchors = createAnchors(graph, request, run);
+  const result = connectAnchors(graph, anchors, costModel);
+  if (result.paths || run.isReconnecting) return { ...result, anchors };
+  return connectRun(graph, request, { ...run, isReconnecting: true }, costModel);
+}
+
+function findRunPaths(graph, request, run) {
   const costModel = createCostModel(graph, request);
-  const { paths, unreachableIndex } = connectAnchors(graph, anchors, costModel);
+  const { anchors, paths, unreachableIndex } = connectRun(graph, request, run, costModel);
   if (!paths) {
     // Of the two unconnected stops, the one on the smaller road network is the one to move.
     const isOriginCutOff =

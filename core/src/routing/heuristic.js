@@ -11,9 +11,11 @@ import { isOpenMainRoad } from './costModel.js';
 
 const MAX_PENALTY_ARC_COUNT = 2000;
 
-/** A lower bound of the cost without penalties, by the triangle inequality with the landmarks. */
-function createLandmarkBound(graph, { landmarkCosts, landmarkScale }, targets) {
-  const { arcHeads } = graph;
+/**
+ * Returns `getLandmarkBound(node)`, a lower bound of the cost between `node` and `targets` in
+ * either direction, without penalties. It follows from the triangle inequality with the landmarks.
+ */
+export function createLandmarkBound(graph, { landmarkCosts, landmarkScale }, targets) {
   const lowCosts = new Float64Array(LANDMARK_COUNT).fill(Infinity);
   const highCosts = new Float64Array(LANDMARK_COUNT);
   for (const target of targets) {
@@ -24,8 +26,8 @@ function createLandmarkBound(graph, { landmarkCosts, landmarkScale }, targets) {
     }
   }
 
-  return function getLandmarkBound(arc) {
-    const startIndex = arcHeads[arc] * LANDMARK_COUNT;
+  return function getLandmarkBound(node) {
+    const startIndex = node * LANDMARK_COUNT;
     let bound = 0;
     for (let landmark = 0; landmark < LANDMARK_COUNT; landmark++) {
       const cost = landmarkCosts[startIndex + landmark];
@@ -76,5 +78,5 @@ export function createHeuristic(graph, costModel, targets) {
   if (!costModel.landmarkCosts?.length) return () => 0;
   const getLandmarkBound = createLandmarkBound(graph, costModel, targets);
   const getPenaltyBound = createPenaltyBound(graph, costModel, targets);
-  return (arc) => getLandmarkBound(arc) + getPenaltyBound(arc);
+  return (arc) => getLandmarkBound(graph.arcHeads[arc]) + getPenaltyBound(arc);
 }

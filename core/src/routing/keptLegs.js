@@ -8,12 +8,14 @@ import { NODE_TOLERANCE_M } from '../graph/snapping.js';
 import { UNMATCHED_SPEED_MPS } from '../route/lineDraft.js';
 import { traceLine } from './lineTracing.js';
 import { MAX_MEDIAN_WIDTH_M } from './maneuvers/compoundTurns.js';
+import { isConnector } from './maneuvers/findManeuvers.js';
 import { reversePath } from './paths.js';
 
 // A kept leg holds only a line. Its overlap is the path under the part next to a rebuilt leg, as
 // far as one maneuver can reach. Maneuvers there depend on both legs, so they are found again.
 
 const ON_ROAD_TOLERANCE_M = 3;
+const MAX_OVERLAP_M = 3000;
 
 /** `legs` with null for each very short one beside a null, because a maneuver can span it. */
 export function releaseShortLegs(legs) {
@@ -27,7 +29,7 @@ export function releaseShortLegs(legs) {
 function traceOverlap(graph, points) {
   const line = createLine(points);
   const matches = [];
-  for (const match of traceLine(graph, line, ON_ROAD_TOLERANCE_M)) {
+  for (const match of traceLine(graph, line, ON_ROAD_TOLERANCE_M, MAX_OVERLAP_M)) {
     const isConnected =
       matches.length === 0
         ? match.progressM === 0
@@ -36,7 +38,8 @@ function traceOverlap(graph, points) {
     if (!isConnected) break;
     matches.push(match);
     const endM = match.progressM + getArcLengthM(graph, match.arc) - match.offsetM;
-    const isInManeuver = hasArcFlag(graph, match.arc, EDGE_FLAG.roundabout | EDGE_FLAG.link);
+    const isInManeuver =
+      hasArcFlag(graph, match.arc, EDGE_FLAG.roundabout) || isConnector(graph, match.arc);
     if (endM - match.progressM > MAX_MEDIAN_WIDTH_M && !isInManeuver) break;
   }
   if (matches.length === 0) return null;

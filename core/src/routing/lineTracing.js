@@ -68,12 +68,14 @@ function findNextPosition(graph, line, match, toleranceM) {
 /**
  * Yields `{ arc, offsetM, progressM }` wherever `line` comes onto an arc, drivable or not. The line
  * must run within `toleranceM` of the roads, as a planned route does; other stretches are skipped.
+ * Tracing ends after `maxLengthM`.
  */
-export function* traceLine(graph, line, toleranceM) {
+export function* traceLine(graph, line, toleranceM, maxLengthM = Infinity) {
+  const endM = Math.min(maxLengthM, line.lengthM - NODE_TOLERANCE_M);
   let progressM = 0;
-  while (progressM < line.lengthM - NODE_TOLERANCE_M) {
+  while (progressM < endM) {
     let match = findPositionAt(graph, line, progressM, toleranceM);
-    while (match) {
+    while (match && progressM < endM) {
       yield match;
       progressM = match.progressM;
       match = findNextPosition(graph, line, match, toleranceM);

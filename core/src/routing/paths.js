@@ -5,11 +5,13 @@ import { getTurnDurationS } from './costModel.js';
 
 /** The driven part of each arc of `path`: `{ arc, startM, endM, durationS }`. */
 export function listPathSteps(graph, { arcs, startOffsetM, endOffsetM }) {
+  // A turn at the stop itself counts for neither leg, however the two were computed.
+  const firstTurnIndex = startOffsetM === getArcLengthM(graph, arcs[0]) ? 2 : 1;
   return arcs.map((arc, index) => {
     const lengthM = getArcLengthM(graph, arc);
     const startM = index === 0 ? startOffsetM : 0;
     const endM = index === arcs.length - 1 ? endOffsetM : lengthM;
-    const turnS = index === 0 ? 0 : getTurnDurationS(graph, arcs[index - 1], arc);
+    const turnS = index < firstTurnIndex ? 0 : getTurnDurationS(graph, arcs[index - 1], arc);
     const durationS = turnS + (graph.arcDurationsS[arc] * (endM - startM)) / lengthM;
     return { arc, startM, endM, durationS };
   });

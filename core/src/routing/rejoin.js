@@ -12,6 +12,7 @@ import { listUTurnPositions } from './stopSequence.js';
 import { getEndPositions, snapStop } from './stopSnapping.js';
 
 const MIN_STRETCH_LENGTH_M = 5;
+const MAX_STRETCH_LENGTH_M = 500_000;
 const ROUTE_TOLERANCE_M = 15;
 
 // Going round the block is preferred to turning round, unless it is this much longer.
@@ -33,7 +34,9 @@ function listUTurnSources(graph, { arc, offsetM }) {
 /** The positions, each with its `progressM` on `line`, and the routing mode that leads to them. */
 function findTargets(graph, line, options) {
   const isStretch = line.lengthM >= MIN_STRETCH_LENGTH_M;
-  const matches = isStretch ? [...traceLine(graph, line, ROUTE_TOLERANCE_M)] : [];
+  const matches = isStretch
+    ? [...traceLine(graph, line, ROUTE_TOLERANCE_M, MAX_STRETCH_LENGTH_M)]
+    : [];
   const targets = matches.filter((match) => isArcDrivable(graph, match.arc));
   if (targets.length > 0) return { targets, mode: 'shortest' };
 

@@ -44,11 +44,12 @@ function filterFollowingArcs(topology, arc, candidates) {
 function followViaArcs(topology, fromArc, viaArcs, toArcs) {
   const approach = [fromArc];
   const isUnused = (arc) => !approach.includes(arc) && !approach.includes(reverseArc(arc));
+  let longestApproach = null;
   for (;;) {
     const nextArc = filterFollowingArcs(topology, approach.at(-1), viaArcs).find(isUnused);
-    if (nextArc === undefined) return null;
+    if (nextArc === undefined) return longestApproach;
     approach.push(nextArc);
-    if (filterFollowingArcs(topology, nextArc, toArcs).length > 0) return approach;
+    if (filterFollowingArcs(topology, nextArc, toArcs).length > 0) longestApproach = [...approach];
   }
 }
 

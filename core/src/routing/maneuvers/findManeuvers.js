@@ -1,4 +1,10 @@
-import { getArcEdge, getArcTail, reverseArc } from '../../graph/arcs.js';
+import {
+  getArcEdge,
+  getArcLengthM,
+  getArcTail,
+  isOneWayEdge,
+  reverseArc,
+} from '../../graph/arcs.js';
 import { EDGE_FLAG, getRoadLabel, hasArcFlag } from '../../graph/attributes.js';
 import { getText } from '../../graph/texts.js';
 import { mergeCompoundTurns } from './compoundTurns.js';
@@ -6,31 +12,36 @@ import { describeJunction } from './junction.js';
 import { describeRoundabout, isRoundaboutEntry } from './roundabouts.js';
 import { classifyJunction } from './turns.js';
 
+const MAX_CONNECTOR_LENGTH_M = 100;
+
 /** The instruction at the start of `arcs[arcIndex]`, or null. */
 function findInstruction(graph, arcs, arcIndex) {
   const fromArc = arcs[arcIndex - 1];
   const toArc = arcs[arcIndex];
+  const isEntering = (flag) => hasArcFlag(graph, toArc, flag) && !hasArcFlag(graph, fromArc, flag);
   if (toArc === reverseArc(fromArc)) {
     const isLeftHand = hasArcFlag(graph, fromArc, EDGE_FLAG.leftHandTraffic);
     return { type: 'uTurn', modifier: isLeftHand ? 'sharpRight' : 'sharpLeft' };
   }
-  if (hasArcFlag(graph, toArc, EDGE_FLAG.ferry)) {
-    return hasArcFlag(graph, fromArc, EDGE_FLAG.ferry)
-      ? null
-      : { type: 'ferry', modifier: 'straight' };
-  }
+  if (isEntering(EDGE_FLAG.ferry)) return { type: 'ferry', modifier: 'straight' };
   if (isRoundaboutEntry(graph, fromArc)) return describeRoundabout(graph, arcs, arcIndex);
-  const isBend = graph.nodeDegrees[getArcTail(graph, toArc)] <= 2;
-  if (isBend || hasArcFlag(graph, toArc, EDGE_FLAG.roundabout)) return null;
+  const isJunction = graph.nodeDegrees[getArcTail(graph, toArc)] > 2;
+  const isBend = !isJunction && !(isEntering(EDGE_FLAG.motorway) && isEntering(EDGE_FLAG.link));
+  if (isBend || hasArcFlag(graph, toArc, EDGE_FLAG.roundabout | EDGE_FLAG.ferry)) return null;
   return classifyJunction(describeJunction(graph, fromArc, toArc));
 }
 
-/** The label of `arcs[roadIndex]`. An unnamed ramp takes that of the road that it leads to. */
+/** Whether `arc` is a ramp, or a short one-way piece such as the exit lane of a roundabout. */
+export function isConnector(graph, arc) {
+  if (hasArcFlag(graph, arc, EDGE_FLAG.link)) return true;
+  return getArcLengthM(graph, arc) < MAX_CONNECTOR_LENGTH_M && isOneWayEdge(graph, getArcEdge(arc));
+}
+
+/** The label of `arcs[roadIndex]`. An unnamed connector takes that of the road that it leads to. */
 function findRoadLabel(graph, arcs, roadIndex) {
   for (let index = roadIndex; index < arcs.length; index++) {
     const label = getRoadLabel(graph, getArcEdge(arcs[index]));
-    const isLink = hasArcFlag(graph, arcs[index], EDGE_FLAG.link);
-    if (label.roadName || label.roadRef || !isLink) return label;
+    if (label.roadName || label.roadRef || !isConnector(graph, arcs[index])) return label;
   }
   return {};
 }

@@ -1,5 +1,6 @@
 import FlatQueue from 'flatqueue';
-import { getArcEdge, getArcLengthM, reverseArc } from '../../graph/arcs.js';
+import { getArcEdge, getArcLengthM, isArcDrivable, reverseArc } from '../../graph/arcs.js';
+import { ROAD_CLASS } from '../../graph/attributes.js';
 import { FORBIDDEN_STATE, getNextState } from '../../graph/restrictions.js';
 import { isOpenMainRoad } from '../costModel.js';
 import { isSideStreet } from './scenicCosts.js';
@@ -10,6 +11,8 @@ import { isSideStreet } from './scenicCosts.js';
 /** Less than entering an avoided road costs, so it only extends a stretch that is unavoidable. */
 export const PENALTY_TOLERANCE = 300;
 const SIDE_STREET_RADIUS_M = 2000;
+// In a dense network, a tree gives up its least important road class after each so many branches.
+const BRANCHES_PER_ROAD_CLASS = 8000;
 const ROOT_TOTALS = { cost: 0, penalty: 0, lengthM: 0, durationS: 0, value: 0 };
 
 /** Dijkstra's algorithm over nodes, on through roads only. */
@@ -40,23 +43,31 @@ class TreeSearch {
     }
   }
 
+  isEdgeSuitable(parent, edge) {
+    const isBeyondTown = this.maxPenalty !== Infinity && parent.lengthM > SIDE_STREET_RADIUS_M;
+    if (isBeyondTown && isSideStreet(this.graph, edge)) return false;
+    const droppedClassCount = Math.floor(this.branchesByNode.size / BRANCHES_PER_ROAD_CLASS);
+    const lowestClass = Math.max(ROAD_CLASS.primary, ROAD_CLASS.service - droppedClassCount);
+    const roadClass = this.graph.edgeClasses[edge];
+    return roadClass <= lowestClass || roadClass === ROAD_CLASS.ferry;
+  }
+
   expandBranch(parent) {
     const { graph, costModel, isBackward } = this;
-    const isBeyondTown = this.maxPenalty !== Infinity && parent.lengthM > SIDE_STREET_RADIUS_M;
     const endIndex = graph.nodeArcOffsets[parent.node + 1];
     for (let index = graph.nodeArcOffsets[parent.node]; index < endIndex; index++) {
       const outwardArc = graph.outgoingArcs[index];
       const arc = isBackward ? reverseArc(outwardArc) : outwardArc;
       const fromArc = isBackward ? arc : parent.arc;
       const toArc = isBackward ? parent.arc : arc;
-      const isExcluded =
-        graph.arcDeadEndFlags[outwardArc] === 1 ||
-        graph.arcDurationsS[arc] === Infinity ||
-        arc === reverseArc(parent.arc) ||
-        this.branchesByNode.has(graph.arcHeads[outwardArc]) ||
-        (isBeyondTown && isSideStreet(graph, getArcEdge(arc))) ||
-        getNextState(graph, fromArc, toArc) === FORBIDDEN_STATE;
-      if (isExcluded) continue;
+      const isUsable =
+        graph.arcDeadEndFlags[outwardArc] === 0 &&
+        isArcDrivable(graph, arc) &&
+        arc !== reverseArc(parent.arc) &&
+        !this.branchesByNode.has(graph.arcHeads[outwardArc]) &&
+        this.isEdgeSuitable(parent, getArcEdge(arc)) &&
+        getNextState(graph, fromArc, toArc) !== FORBIDDEN_STATE;
+      if (!isUsable) continue;
       const turnCost = costModel.getTurnCost(fromArc, toArc);
       const entryPenalty = costModel.getEntryPenalty(fromArc, toArc);
       this.addBranch(parent, arc, getArcLengthM(graph, arc), turnCost, entryPenalty);

@@ -1,4 +1,6 @@
-import { getArcEdge } from '../../graph/arcs.js';
+import { getArcEdge, reversePosition } from '../../graph/arcs.js';
+import { createCostModel } from '../costModel.js';
+import { createLandmarkBound } from '../heuristic.js';
 import { listPathSteps, sumPathSteps } from '../paths.js';
 import { connectAnchors } from '../stopSequence.js';
 import { growPathTree } from './pathTree.js';
@@ -43,16 +45,22 @@ function chooseSectionArcs(graph, { steps, sources, targets }, costModels, getEd
     maxDurationS += durationS * MAX_TREE_DURATION_RATIO;
     directValue += getEdgeValue(getArcEdge(arc)) * (endM - startM);
   }
-  const isInRange = ({ durationS }) => durationS <= maxDurationS;
+
+  function growTree(costModel, roots, goals, isBackward) {
+    const getMinRemainingS = createLandmarkBound(graph, createCostModel(graph, {}), goals);
+    const isInRange = ({ node, durationS }) => durationS + getMinRemainingS(node) <= maxDurationS;
+    return growPathTree(graph, roots, { costModel, getEdgeValue, isInRange, isBackward });
+  }
+
+  const reversedSources = sources.map((source) => reversePosition(graph, source));
   const best = costModels
-    .flatMap((costModel) => {
-      const options = { costModel, getEdgeValue, isInRange };
-      return listViaPaths(
-        growPathTree(graph, sources, options),
-        growPathTree(graph, targets, { ...options, isBackward: true }),
-      );
-    })
-    .filter((viaPath) => isInRange(viaPath) && viaPath.value > directValue)
+    .flatMap((costModel) =>
+      listViaPaths(
+        growTree(costModel, sources, targets, false),
+        growTree(costModel, targets, reversedSources, true),
+      ),
+    )
+    .filter((viaPath) => viaPath.durationS <= maxDurationS && viaPath.value > directValue)
     .filter((viaPath) => viaPath.plateauM >= viaPath.lengthM * MIN_PLATEAU_FRACTION)
     .sort((left, right) => right.value - left.value)
     .find((viaPath) => measureShortestCycleM(graph, listViaArcs(viaPath)) === Infinity);
