@@ -1,12 +1,6 @@
 import { z } from 'zod';
-import {
-  createTextSchema,
-  dateTimeSchema,
-  geometrySchema,
-  idSchema,
-  timeZoneSchema,
-} from './common.js';
-import { MAX_TITLE_LENGTH, titleSchema } from './route.js';
+import { dateTimeSchema, geometrySchema, idSchema, timeZoneSchema } from './common.js';
+import { titleSchema } from './route.js';
 
 const MAX_RECORDING_DURATION_S = 60 * 24 * 3600;
 
@@ -25,7 +19,7 @@ export const recordingInputSchema = z
   .object({
     id: idSchema.optional(),
     driveId: idSchema.nullish(),
-    title: createTextSchema({ maxLength: MAX_TITLE_LENGTH }).default(''),
+    title: titleSchema.default('Recorded drive'),
     track: geometrySchema,
     startedAt: dateTimeSchema,
     endedAt: dateTimeSchema,

@@ -23,15 +23,21 @@ export function getManeuverSide({ modifier }) {
   return /left/i.test(modifier) ? 'left' : 'right';
 }
 
-/** The first values of `text`, a list that OpenStreetMap separates with semicolons. */
+/** The first values of `text`, a list separated by slashes or semicolons. */
 export function splitSignValues(text) {
-  const values = (text ?? '').split(';').map((value) => value.trim());
+  const values = (text ?? '').split(/;| \/ /).map((value) => value.trim());
   return values.filter(Boolean).slice(0, MAX_SIGN_VALUE_COUNT);
+}
+
+function getLastWord(text) {
+  return text.split(' ').at(-1);
 }
 
 function getRoadParts({ roadName, roadRef }) {
   const refText = splitSignValues(roadRef).join(' / ');
-  return [roadName, refText !== roadName && refText].filter(Boolean);
+  // A name such as "State Route 15" only repeats the number.
+  const isNameRedundant = refText !== '' && getLastWord(roadName ?? '') === getLastWord(refText);
+  return [!isNameRedundant && roadName, refText].filter(Boolean);
 }
 
 /** The name and number of `road` (a maneuver or a span), such as "Main Street · VT 108". */

@@ -13,7 +13,7 @@ const US_STATE_CODES = (
   'AK AL AR AZ CA CO CT DC DE FL GA HI IA ID IL IN KS KY LA MA MD ME MI MN MO MS MT NC ND NE NH ' +
   'NJ NM NV NY OH OK OR PA RI SC SD TN TX UT VA VT WA WI WV WY'
 ).split(' ');
-const ROAD_REF_PATTERN = /^([A-Z]{0,3})[ -]?(\d+)([A-Z]?)$/;
+const ROAD_REF_PATTERN = /(?:^|\b([A-Z]{1,3})[ -]?)(\d+)([A-Z]?)\b/;
 const QUARTER_MILE_NAMES = ['a quarter mile', 'half a mile', 'three quarters of a mile'];
 const MAX_SPOKEN_FEET = 1050;
 const MAX_SPOKEN_METERS = 950;
@@ -25,24 +25,25 @@ function groupDigits(digits) {
 }
 
 function formatSpokenNetwork(prefix) {
-  if (prefix === '' || US_STATE_CODES.includes(prefix)) return 'Route';
+  if (!prefix || US_STATE_CODES.includes(prefix)) return 'Route';
   // Periods make a speech engine read letters instead of a word.
   return NETWORK_NAMES[prefix] ?? prefix.replace(/./g, '$&.');
 }
 
 /** The road number `roadRef` as drivers say it: "VT 108" is "Route 1 oh 8". */
 export function formatSpokenRoadRef(roadRef) {
-  const match = ROAD_REF_PATTERN.exec(roadRef);
-  if (!match) return roadRef;
-  const [, prefix, digits, suffix] = match;
-  // A speech engine reads "15 A" and "15A" as amperes.
-  return `${formatSpokenNetwork(prefix)} ${groupDigits(digits)}${suffix && `-${suffix}`}`;
+  return roadRef.replace(ROAD_REF_PATTERN, (_match, prefix, digits, suffix) => {
+    // A speech engine reads "15 A" and "15A" as amperes.
+    return `${formatSpokenNetwork(prefix)} ${groupDigits(digits)}${suffix && `-${suffix}`}`;
+  });
 }
 
 /** The spoken sentence for `maneuver`. It calls a road by its number, which is what signs show. */
 export function formatSpokenInstruction(maneuver) {
   const [roadRef] = splitSignValues(maneuver.roadRef);
-  return composeInstruction(maneuver, roadRef ? formatSpokenRoadRef(roadRef) : maneuver.roadName);
+  const roadText = roadRef ? formatSpokenRoadRef(roadRef) : maneuver.roadName;
+  const destination = formatSpokenRoadRef(maneuver.destination ?? '');
+  return composeInstruction({ ...maneuver, destination }, roadText);
 }
 
 function roundToStep(value, step) {

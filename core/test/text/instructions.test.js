@@ -34,6 +34,7 @@ test.each([
 test.each([
   [{ type: 'turn', modifier: 'right', ...MAIN_STREET }, 'Main Street · VT 108'],
   [{ type: 'turn', modifier: 'right' }, 'Turn right'],
+  [{ type: 'turn', modifier: 'left', roadName: 'State Route 15', roadRef: 'VT 15' }, 'VT 15'],
   [{ type: 'roundabout', modifier: 'left', exitNumber: 3, roadRef: 'CG-2' }, '3rd exit · CG-2'],
 ])('labels the banner of %j "%s"', (maneuver, expected) => {
   expect(formatBannerText(maneuver)).toBe(expected);
@@ -55,9 +56,17 @@ test.each([
   ['CG-2', 'C.G. 2'],
   ['E311', 'E. 3 11'],
   ['13', 'Route 13'],
-  ['US 2 Alternate', 'US 2 Alternate'],
+  ['US 2 Alternate', 'U.S. 2 Alternate'],
+  ['Historic VT 100', 'Historic Route 100'],
+  ['Forest Road 54', 'Forest Road 54'],
 ])('speaks the road number %s as "%s"', (roadRef, expected) => {
   expect(formatSpokenRoadRef(roadRef)).toBe(expected);
+});
+
+test('speaks only the first number of a road that has two', () => {
+  const maneuver = { type: 'turn', modifier: 'left', roadRef: 'VT 100 / VT 15' };
+
+  expect(formatSpokenInstruction(maneuver)).toBe('Turn left onto Route 100');
 });
 
 test('speaks the number of a road that also has a name', () => {
