@@ -1,8 +1,16 @@
-import { loadGraph, VERMONT } from '../support/realRegions.js';
-import { DriveSimulation } from './driveSimulation.js';
+import { Piscina } from 'piscina';
+import { VERMONT } from '../support/realRegions.js';
 
 // Noise moves progress by a few tens of metres; another leg of the route is further away.
 const MAX_PROGRESS_ERROR_M = 100;
+
+// Jest's sandbox slows numeric code several times over, so the drives run in a worker thread.
+const pool = new Piscina({
+  filename: new URL('./simulateDrives.js', import.meta.url).href,
+  maxThreads: 1,
+});
+
+afterAll(() => pool.destroy());
 
 describe.each([
   [VERMONT, 334],
@@ -12,10 +20,7 @@ describe.each([
   let results;
 
   async function simulateDrives(hasWrongTurn) {
-    const graph = await loadGraph(regionName);
-    results = Array.from({ length: driveCount }, (_, index) =>
-      new DriveSimulation(graph, { seed: index + 1, hasWrongTurn }).runDrive(),
-    );
+    results = await pool.run({ regionName, driveCount, hasWrongTurn });
   }
 
   describe('on the planned roads', () => {

@@ -17,6 +17,7 @@ function applyFix(transition, fix) {
   const { state } = transition;
   const step = measureStep(state.fix ?? fix, fix);
   state.timestampMs = fix.timestampMs;
+  clearGpsLoss(transition);
   detectParking(transition);
   state.fix = fix;
   state.lastHeadingDeg = fix.headingDeg ?? state.lastHeadingDeg;
@@ -59,7 +60,6 @@ function applyLocations(transition, { locations, timestampMs }) {
   const deliveryIntervalS = getDeliveryIntervalS(state.fix, fixes);
   state.fixReceivedAtMs = timestampMs;
   for (const fix of fixes) applyFix(transition, fix);
-  clearGpsLoss(transition);
   emitOffRouteChime(transition);
   announceRoadAhead(transition, deliveryIntervalS);
   if (isRequestDue(state)) requestRejoinPath(transition);
