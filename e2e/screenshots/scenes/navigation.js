@@ -71,6 +71,8 @@ export default [
     async show(scene) {
       await approachTurn(scene, { solarHour: 0 });
       await missTurn(scene);
+      await scene.page.getByText(/^Back to the route · /).waitFor();
+      await advanceCar(scene.page, 300);
     },
   },
   {

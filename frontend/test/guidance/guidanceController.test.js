@@ -1,9 +1,12 @@
+import { getDistanceM } from '@cavalcade/core/geometry/distance';
+import { decodePolyline } from '@cavalcade/core/geometry/polyline';
+import { createPoint } from '@cavalcade/core/test/support/drafts';
 import { overrideFields, simulateDrive } from '@cavalcade/core/test/support/locations';
 import { waitFor } from '@testing-library/react-native';
 import { ME_KEY } from '../../src/services/currentUser';
 import { selectGuidanceSession } from '../../src/store/guidance';
 import { selectWrites } from '../../src/store/writes';
-import { createTestCar, saveRidgeRoute, TURN_M } from '../support/driving';
+import { createTestCar, saveDrive, saveRidgeRoute, TURN_M } from '../support/driving';
 import { setUpRealServer } from '../support/realServer';
 import { killServices, startServices } from '../support/renderApp';
 
@@ -172,12 +175,52 @@ describe('a killed app', () => {
     expect(await fetchRecordings()).toHaveLength(1);
   });
 
+  test('does not resume with only an approximate location', async () => {
+    await relaunchServices();
+    services.location.setPermission('approximate');
+
+    await expect(services.guidance.resume()).rejects.toMatchObject({
+      code: 'preciseLocationRequired',
+    });
+  });
+
   test('offers nothing after End', async () => {
     await services.guidance.end();
 
     await relaunchServices();
 
     expect(await services.guidance.findSavedSession()).toBeNull();
+  });
+});
+
+describe('a meeting place away from the start', () => {
+  const meetingPoint = createPoint(6000, 0);
+
+  async function findPathEnd() {
+    await waitFor(() => expect(car.getSummary().rejoinStatus).toBe('following'));
+    return decodePolyline(car.getSummary().rejoinGeometry).at(-1);
+  }
+
+  beforeEach(async () => {
+    const drive = await saveDrive(user, route, { meetingPoint });
+    await services.guidance.start({ route, drive });
+    await car.driveThrough([
+      [6000, -1500],
+      [6000, -1400],
+    ]);
+  });
+
+  test('is the first destination', async () => {
+    expect(getDistanceM(await findPathEnd(), meetingPoint)).toBeLessThan(10);
+  });
+
+  test('is followed by the start of the route', async () => {
+    await car.driveThrough([
+      [6000, -1380],
+      [6000, 0],
+    ]);
+
+    expect(getDistanceM(await findPathEnd(), route.stops[0])).toBeLessThan(10);
   });
 });
 

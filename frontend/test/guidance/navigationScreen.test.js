@@ -6,7 +6,13 @@ import { Linking } from 'react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { nightColors } from '../../src/theme/tokens';
 import { pressControl } from '../support/controls';
-import { createTestCar, saveRidgeRoute, startNavigation, TURN_M } from '../support/driving';
+import {
+  createTestCar,
+  saveDrive,
+  saveRidgeRoute,
+  startNavigation,
+  TURN_M,
+} from '../support/driving';
 import { createFakeLocation } from '../support/fakeLocation';
 import {
   getMapCamera,
@@ -33,19 +39,6 @@ function startSoloRun() {
 function openStartScreen(locationOptions, params = { routeId: route.id }) {
   const deviceServices = { location: createFakeLocation(locationOptions) };
   return renderApp({ server, user, screenName: 'StartDrive', params, deviceServices });
-}
-
-function createDrive({ startsInMinutes }) {
-  const { name: meetPlace, lat: meetLat, lon: meetLon } = route.stops[0];
-  const startsAt = new Date(Date.now() + startsInMinutes * 60_000).toISOString();
-  return user.client.post('/drives', {
-    routeId: route.id,
-    title: 'Club run',
-    meetPlace,
-    meetLat,
-    meetLon,
-    startsAt,
-  });
 }
 
 function waitForDriveStatus(drive, status) {
@@ -100,7 +93,7 @@ describe('starting', () => {
   });
 
   test('makes the drive live when its organizer starts', async () => {
-    const drive = await createDrive({ startsInMinutes: 90 });
+    const drive = await saveDrive(user, route, { startsInMinutes: 90 });
 
     await startNavigation({ server, user, params: { driveId: drive.id } });
 
@@ -108,7 +101,7 @@ describe('starting', () => {
   });
 
   test('lets an organizer drive the route a day early without starting the drive', async () => {
-    const drive = await createDrive({ startsInMinutes: 24 * 60 });
+    const drive = await saveDrive(user, route, { startsInMinutes: 24 * 60 });
     const { network } = await openStartScreen({}, { driveId: drive.id });
 
     await pressControl('Let’s go');
@@ -257,7 +250,7 @@ describe('ending', () => {
   });
 
   test('ends the drive for everyone when its organizer says so', async () => {
-    const drive = await createDrive({ startsInMinutes: 5 });
+    const drive = await saveDrive(user, route, { startsInMinutes: 5 });
     await startNavigation({ server, user, params: { driveId: drive.id } });
 
     await pressControl('End');

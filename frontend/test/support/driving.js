@@ -20,6 +20,17 @@ export async function saveRidgeRoute(user) {
   return user.client.post('/routes', { title: 'Ridge run', ...draft });
 }
 
+export function saveDrive(user, route, { startsInMinutes = 5, meetingPoint = route.stops[0] }) {
+  return user.client.post('/drives', {
+    routeId: route.id,
+    title: 'Club run',
+    meetPlace: 'Village Green',
+    meetLat: meetingPoint.lat,
+    meetLon: meetingPoint.lon,
+    startsAt: new Date(Date.now() + startsInMinutes * 60_000).toISOString(),
+  });
+}
+
 /** Feeds fixes to the fake location service of `services`. Each list follows the previous in time. */
 export function createTestCar(services) {
   function continueTimestamps(fixes) {

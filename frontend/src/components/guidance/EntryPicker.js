@@ -1,9 +1,11 @@
+import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import { getAnnouncedStops } from '@cavalcade/core/route/stops';
 import { formatDistance } from '@cavalcade/core/text/format';
 import { useTranslation } from 'react-i18next';
 import { useStartPreview } from '../../hooks/useStartPreview';
 import { useStopMenu } from '../../hooks/useStopMenu';
 import { useUnits } from '../../hooks/useUnits';
+import { getMeetingPlace } from '../../services/guidance/meetingPlace';
 import { describeJoinOffer, getStopName } from '../../services/guidance/stopText';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
@@ -29,14 +31,15 @@ export default function EntryPicker({ route, drive, entry, onChange }) {
 
   const stops = getAnnouncedStops(route.stops);
   const chosenStop = stops.find((stop) => stop.id === entry.stopId);
-  const distance = formatDistance(preview.target.distanceM, units);
+  const origin = drive ? getMeetingPlace(drive, route) : stops[0];
+  const distance = formatDistance(getDistanceM(preview.position, origin), units);
   return (
     <Section title={t('guidance.start.entry')}>
       <RowGroup>
         <Row
           icon="flag-outline"
           title={t(drive ? 'guidance.start.toMeeting' : 'guidance.start.toStart')}
-          subtitle={t('guidance.start.away', { name: getStopName(stops[0]), distance })}
+          subtitle={t('guidance.start.away', { name: getStopName(origin), distance })}
           onPress={() => onChange({ type: 'start' })}
           {...getChoiceProps(entry.type === 'start')}
         />

@@ -11,7 +11,7 @@ import ManeuverIcon from './ManeuverIcon';
 import StatusChip from './StatusChip';
 
 /** The chips under the banner: the turn after next, and whatever limits guidance right now. */
-export default function GuidanceStatus({ summary, isGroupDrive }) {
+export default function GuidanceStatus({ summary, session }) {
   const { t } = useTranslation();
   const units = useUnits();
   const isOnline = useSelector(selectIsOnline);
@@ -36,7 +36,7 @@ export default function GuidanceStatus({ summary, isGroupDrive }) {
       )}
       {maneuver && target && (
         <StatusChip
-          text={`${describeTarget(summary, { isGroupDrive })} · ${formatDistance(target.distanceM, units)}`}
+          text={`${describeTarget(summary, session)} · ${formatDistance(target.distanceM, units)}`}
         />
       )}
       {summary.isGpsLost && isMoving(summary.position) && (

@@ -12,12 +12,13 @@ import ManeuverIcon from './ManeuverIcon';
 
 const ICON_SIZE = 60;
 const MAX_FIGURE_LENGTH = 8;
+const MAX_TITLE_SCALE = 1.15;
 
-export default function ManeuverBanner({ summary, isGroupDrive, style }) {
+export default function ManeuverBanner({ summary, session, style }) {
   const { colors } = useTheme();
   const units = useUnits();
   const isFocused = useIsFocused();
-  const banner = describeBanner(summary, { units, isGroupDrive });
+  const banner = describeBanner(summary, { units, session });
   const { title, detail, maneuver, isAlert, rotationDeg = 0 } = banner;
   const iconColor = isAlert ? 'onHighlight' : 'highlight';
   const textColor = isAlert ? 'onHighlight' : 'onBrand';
@@ -41,6 +42,7 @@ export default function ManeuverBanner({ summary, isGroupDrive, style }) {
           color={textColor}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
           style={title.length <= MAX_FIGURE_LENGTH ? styles.figure : styles.title}
         >
           {title}

@@ -11,6 +11,13 @@ import { createFollowCamera, createPuckMarker } from './followCamera';
 
 // Extra top padding, as a fraction of the open map's height, puts the car low in the picture.
 const LOOK_AHEAD_FRACTION = 0.35;
+// On a small screen the car stays this far up, clear of the row of map buttons.
+const MIN_CAR_CLEARANCE = 100;
+
+function getLookAheadPadding(openHeight) {
+  const padding = Math.min(openHeight * LOOK_AHEAD_FRACTION, openHeight - 2 * MIN_CAR_CLEARANCE);
+  return Math.max(0, Math.round(padding));
+}
 
 /** `cameraMode` is 'follow', 'overview' or 'free'. `insets` is the part that other views cover. */
 export default function NavigationMap({ route, summary, cameraMode, insets, onUserPan }) {
@@ -28,7 +35,7 @@ export default function NavigationMap({ route, summary, cameraMode, insets, onUs
 
   const isFollowing = cameraMode === 'follow' && position !== null;
   const camera = isFollowing ? createFollowCamera(position) : { bounds };
-  const lookAhead = isFollowing ? (height - insets.top - insets.bottom) * LOOK_AHEAD_FRACTION : 0;
+  const lookAhead = isFollowing ? getLookAheadPadding(height - insets.top - insets.bottom) : 0;
   const rejoinLines = rejoinGeometry
     ? [{ id: 'rejoin', kind: 'rejoin', points: rejoinPoints }]
     : [];
@@ -38,7 +45,7 @@ export default function NavigationMap({ route, summary, cameraMode, insets, onUs
       lines={[...routeLines, ...rejoinLines]}
       markers={[...stopMarkers, ...groupMarkers, ...(position ? [createPuckMarker(position)] : [])]}
       camera={cameraMode === 'free' ? null : camera}
-      padding={{ ...insets, top: insets.top + Math.round(lookAhead) }}
+      padding={{ ...insets, top: insets.top + lookAhead }}
       onUserPan={onUserPan}
       style={StyleSheet.absoluteFill}
     />

@@ -23,7 +23,6 @@ export default function NavigationView({ session, route, summary }) {
   const { height } = useWindowDimensions();
   const [cameraMode, setCameraMode] = useState('follow');
   const requestEnd = useEndGuidance(session, { hasArrived: summary.phase === 'arrived' });
-  const isGroupDrive = session.driveId !== null;
   usePreventRemove(true, requestEnd);
 
   const renderMap = (insets) => (
@@ -39,11 +38,17 @@ export default function NavigationView({ session, route, summary }) {
   return (
     <NavigationLayout
       renderMap={renderMap}
-      banner={<ManeuverBanner summary={summary} isGroupDrive={isGroupDrive} style={bannerStyle} />}
+      banner={<ManeuverBanner summary={summary} session={session} style={bannerStyle} />}
+      cards={
+        <>
+          <DriverDecision summary={summary} />
+          <GroupBar />
+        </>
+      }
       panel={<TripPanel summary={summary} onEnd={requestEnd} />}
     >
       <View style={styles.alerts}>
-        <GuidanceStatus summary={summary} isGroupDrive={isGroupDrive} />
+        <GuidanceStatus summary={summary} session={session} />
         <GroupAlerts />
       </View>
       <View style={styles.controls}>
@@ -55,8 +60,6 @@ export default function NavigationView({ session, route, summary }) {
           onCameraModeChange={setCameraMode}
         />
       </View>
-      <DriverDecision summary={summary} />
-      <GroupBar />
     </NavigationLayout>
   );
 }

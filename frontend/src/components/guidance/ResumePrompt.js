@@ -10,12 +10,11 @@ import { selectAccountId } from '../../store/session';
 
 const SCREEN_NAMES = { navigation: 'Navigation', recording: 'Record' };
 
-function openSessionScreen(screenName) {
+function createOpenAction(screenName) {
   const openNames = navigationRef.getRootState().routes.map((route) => route.name);
-  if (openNames.includes(screenName)) navigationRef.dispatch(StackActions.popTo(screenName));
-  else if (openNames.at(-1) === 'StartDrive')
-    navigationRef.dispatch(StackActions.replace(screenName));
-  else navigationRef.navigate(screenName);
+  if (openNames.includes(screenName)) return StackActions.popTo(screenName);
+  if (openNames.at(-1) === 'StartDrive') return StackActions.replace(screenName);
+  return StackActions.push(screenName);
 }
 
 /**
@@ -24,14 +23,14 @@ function openSessionScreen(screenName) {
  */
 export default function ResumePrompt() {
   const { t } = useTranslation();
-  const { guidance } = useServices();
+  const { guidance, location } = useServices();
   const { showMenu, showError } = useOverlays();
   const accountId = useSelector(selectAccountId);
   const { id: sessionId, kind } = useSelector(selectGuidanceSession) ?? {};
 
   useEffect(() => {
-    if (sessionId) openSessionScreen(SCREEN_NAMES[kind]);
-  }, [sessionId, kind]);
+    if (sessionId) navigationRef.dispatch(createOpenAction(SCREEN_NAMES[kind]));
+  }, [accountId, sessionId, kind]);
 
   // Closing the menu decides nothing: a stray tap must not end a drive.
   useEffect(() => {
@@ -42,7 +41,8 @@ export default function ResumePrompt() {
         icon: 'play',
         label: t('guidance.resume.confirm'),
         subtitle: t(`guidance.resume.${session.kind}`, { title: session.title }),
-        onPress: () => guidance.resume().catch(showError).then(offerResume),
+        onPress: () =>
+          location.requestPermission().then(guidance.resume).catch(showError).then(offerResume),
       };
       const endItem = {
         icon: 'flag-checkered',
@@ -54,7 +54,7 @@ export default function ResumePrompt() {
       showMenu({ title: t('guidance.resume.title'), items: [resumeItem, endItem] });
     }
     offerResume().catch(showError);
-  }, [accountId, guidance, showError, showMenu, t]);
+  }, [accountId, guidance, location, showError, showMenu, t]);
 
   return null;
 }

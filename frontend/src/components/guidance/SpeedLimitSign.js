@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useUnits } from '../../hooks/useUnits';
-import { fonts, radii, shadows } from '../../theme/tokens';
+import { fonts, radii, shadows, spacing } from '../../theme/tokens';
 import Text from '../ui/Text';
 
 /** Drawn like the roadside sign: a rectangle for miles, a red ring for kilometers. */
@@ -35,7 +35,14 @@ export default function SpeedLimitSign({ speedLimitKph }) {
 }
 
 const styles = StyleSheet.create({
-  sign: { height: 58, alignItems: 'center', justifyContent: 'center', ...shadows.raised },
+  // The margin leaves the map's credit visible.
+  sign: {
+    height: 58,
+    marginBottom: spacing.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    ...shadows.raised,
+  },
   rectangle: { width: 52, borderRadius: 10, borderWidth: 2 },
   ring: { width: 58, borderRadius: radii.pill, borderWidth: 5 },
   caption: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 14 },

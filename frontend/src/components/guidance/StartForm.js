@@ -40,7 +40,7 @@ export default function StartForm({ route, drive }) {
       height={HEADER_HEIGHT}
       title={drive?.title ?? route.title}
       subtitle={formatRouteTotals(route, units)}
-      cover={<HeaderCover geometry={route.coverGeometry} stops={route.stops} />}
+      cover={<HeaderCover geometry={route.coverGeometry} />}
     />
   );
   const footer = permissions.data?.foreground === 'granted' && (
@@ -86,7 +86,12 @@ export default function StartForm({ route, drive }) {
             </RowGroup>
           </Section>
         )}
-        <EntryPicker route={route} drive={drive} entry={entry} onChange={setEntry} />
+        <EntryPicker
+          route={route}
+          drive={canShare ? drive : null}
+          entry={entry}
+          onChange={setEntry}
+        />
       </LocationGate>
     </Screen>
   );

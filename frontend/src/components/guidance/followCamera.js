@@ -3,7 +3,7 @@ import { clampValue } from '@cavalcade/core/geometry/clamp';
 const STANDING_ZOOM = 16.2;
 const FAST_ZOOM = 14.8;
 const FAST_SPEED_MPS = 30;
-const PITCH_DEG = 45;
+const PITCH_DEG = 30;
 // One animation lasts until the next fix, so the map glides instead of stepping.
 const FIX_INTERVAL_MS = 1000;
 

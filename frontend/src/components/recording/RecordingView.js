@@ -54,10 +54,11 @@ export default function RecordingView({ recording }) {
     showMenu({ title: recording.title, items });
   }
 
+  const timeRange = `${formatTime(startedAt, timeZone)} – ${formatTime(endedAt, timeZone)}`;
   const header = (
     <CoverHeader
       title={recording.title}
-      subtitle={formatDateWithYear(startedAt, timeZone)}
+      subtitle={`${formatDateWithYear(startedAt, timeZone)}\n${timeRange}`}
       badge={<RecordingBadge recording={recording} />}
       cover={<HeaderCover geometry={recording.coverGeometry} />}
       actions={
@@ -77,14 +78,12 @@ export default function RecordingView({ recording }) {
       id: 'start',
       kind: 'icon',
       icon: 'play',
-      label: formatTime(startedAt, timeZone),
       ...points[0],
     },
     {
       id: 'end',
       kind: 'icon',
       icon: 'flag-checkered',
-      label: formatTime(endedAt, timeZone),
       ...points.at(-1),
     },
   ];

@@ -22,7 +22,7 @@ export function announceEffects(services, session, effects) {
     if (effect.type === 'chime' && !session.isMuted)
       audio.playChime(effect.kind, { isHeadsetMode });
   }
-  const options = { units, isGroupDrive: session.driveId !== null };
+  const options = { units, session };
   const speeches = effects.map((effect) => describeEffect(effect, options)).filter(Boolean);
   for (const speech of speeches.filter(isLastOfTopic)) speakAnnouncement(services, session, speech);
 }

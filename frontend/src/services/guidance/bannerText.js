@@ -13,13 +13,14 @@ function createMessage(key, icon, values) {
 }
 
 /** Where a driver who is not on the route is being led, such as "Back to the route". */
-export function describeTarget({ phase, target }, { isGroupDrive }) {
+export function describeTarget({ phase, target, rejoinGeometry }, { meetingPlace }) {
   if (phase === 'offRoute') return i18n.t('guidance.target.route');
   if (!target.stop) return i18n.t('guidance.target.join');
   if (target.stop.kind !== 'start') {
     return i18n.t('guidance.target.stop', { name: getStopName(target.stop) });
   }
-  return i18n.t(isGroupDrive ? 'guidance.target.meeting' : 'guidance.target.start');
+  const isMeeting = meetingPlace && (meetingPlace.isAtStart || rejoinGeometry);
+  return i18n.t(isMeeting ? 'guidance.target.meeting' : 'guidance.target.start');
 }
 
 function isStopFirst({ maneuver, nextStop }) {
@@ -48,7 +49,7 @@ function describeManeuver(summary, units) {
  * The banner for the guidance `summary`: `{ title, detail, isAlert }` with one picture, which is a
  * `maneuver`, or an `icon` that may be turned by `rotationDeg`.
  */
-export function describeBanner(summary, options) {
+export function describeBanner(summary, { session, units }) {
   const { phase, maneuver, target, position } = summary;
   if (phase === 'locating') return createMessage('locating', 'crosshairs-gps');
   if (phase === 'arrived') return createMessage('arrived', 'flag-checkered');
@@ -56,7 +57,7 @@ export function describeBanner(summary, options) {
     return { ...createMessage('wrongDirection', 'arrow-u-down-left'), isAlert: true };
   }
   const isAlert = phase === 'offRoute';
-  if (maneuver) return { ...describeManeuver(summary, options.units), isAlert };
+  if (maneuver) return { ...describeManeuver(summary, units), isAlert };
   if (!target) return createMessage('followRoute', 'arrow-up');
   return {
     icon: 'arrow-up',
@@ -64,8 +65,8 @@ export function describeBanner(summary, options) {
     rotationDeg: summary.rejoinGeometry
       ? 0
       : Math.round(getBearingDeltaDeg(position.headingDeg ?? 0, target.bearingDeg)),
-    title: formatDistance(target.distanceM, options.units),
-    detail: describeTarget(summary, options),
+    title: formatDistance(target.distanceM, units),
+    detail: describeTarget(summary, session),
     isAlert,
   };
 }

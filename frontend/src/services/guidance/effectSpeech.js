@@ -26,7 +26,7 @@ function describeManeuverPrompt({ stage, maneuver, thenManeuver, distanceM }, un
   return createSpeech(stage, values, { priority, topic: DIRECTIONS_TOPIC });
 }
 
-function describePrompt(prompt, { units, isGroupDrive }) {
+function describePrompt(prompt, { units, session }) {
   const distance = formatSpokenDistance(prompt.distanceM ?? 0, units);
   switch (prompt.kind) {
     case 'maneuver':
@@ -34,7 +34,9 @@ function describePrompt(prompt, { units, isGroupDrive }) {
     case 'depart':
       return createSpeech('depart', { instruction: formatSpokenInstruction(prompt.maneuver) });
     case 'approach':
-      if (prompt.stop.kind === 'start') return createSpeech(isGroupDrive ? 'toMeeting' : 'toStart');
+      if (prompt.stop.kind === 'start') {
+        return createSpeech(session.meetingPlace ? 'toMeeting' : 'toStart');
+      }
       return createSpeech('toStop', { name: getStopName(prompt.stop) });
     case 'stopAhead':
       return createSpeech(

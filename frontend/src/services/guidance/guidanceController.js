@@ -21,6 +21,23 @@ function isTripOver({ session, arrivedAtMs, updatedAtMs }) {
   return !session.isSharing || updatedAtMs - arrivedAtMs >= SHARING_AFTER_ARRIVAL_MS;
 }
 
+async function startTracking(location, session, onLocations) {
+  const permission = await location.getPermission();
+  if (permission !== 'granted') {
+    throw new InputError(
+      'preciseLocationRequired',
+      `permission must be granted, received ${permission}`,
+    );
+  }
+  const body = i18n.t(`guidance.notification.${session.kind}`);
+  try {
+    await location.startTracking({ onLocations, notification: { title: session.title, body } });
+  } catch (error) {
+    await location.stopTracking();
+    throw new InputError('locationUnavailable', `startTracking failed: ${error.message}`);
+  }
+}
+
 /** Starts, resumes and ends the one navigation or recording session. docs/navigation.md describes it. */
 export function createGuidanceController(services) {
   const { store, location, audio } = services;
@@ -50,16 +67,7 @@ export function createGuidanceController(services) {
       preparedRoute,
       emitEvent,
     });
-    const notification = {
-      title: session.title,
-      body: i18n.t(`guidance.notification.${session.kind}`),
-    };
-    try {
-      await location.startTracking({ onLocations: nextRunner.applyLocations, notification });
-    } catch (error) {
-      await location.stopTracking();
-      throw new InputError('locationUnavailable', `startTracking failed: ${error.message}`);
-    }
+    await startTracking(location, session, nextRunner.applyLocations);
     runner = nextRunner;
     runner.start();
     emitEvent({ type: 'sessionStarted', session });

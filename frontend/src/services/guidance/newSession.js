@@ -4,6 +4,7 @@ import { getCalendars } from 'expo-localization';
 import i18n from '../../i18n/i18n';
 import { selectIsSignedIn } from '../../store/session';
 import { isSubscriptionActive, ME_KEY } from '../currentUser';
+import { getMeetingPlace } from './meetingPlace';
 
 function getDayPart(hour) {
   if (hour < 4 || hour >= 22) return 'night';
@@ -20,6 +21,7 @@ export function createRecordingSession({ queryClient }) {
     routeVersion: null,
     driveId: null,
     entry: null,
+    meetingPlace: null,
     isOrganizer: false,
     isSharing: false,
     isRecording: true,
@@ -45,6 +47,7 @@ export function createNavigationSession(
     routeVersion: route.version,
     driveId: isGroupDrive ? drive.id : null,
     entry,
+    meetingPlace: isGroupDrive ? getMeetingPlace(drive, route) : null,
     isOrganizer: isGroupDrive && drive.isOrganizer,
     isSharing: isGroupDrive && Boolean(isSharing),
     isRecording: Boolean(isRecording) && selectIsSignedIn(services.store.getState()),

@@ -1,8 +1,9 @@
 import { summarizeGuidance } from '@cavalcade/core/guidance/summary';
 import { saveSessionRoute, saveSessionSnapshot } from '../../database/savedSession';
-import { setGuidance } from '../../store/guidance';
+import { selectGuidanceSummary, setGuidance } from '../../store/guidance';
 import { selectPreferences } from '../../store/preferences';
 import { announceEffects } from './announcer';
+import { isAtMeetingPlace, isMeetingElsewhere, redirectToMeetingPlace } from './meetingPlace';
 import { fetchRejoinPath } from './rejoinPaths';
 import { updateSnapshot } from './snapshot';
 
@@ -21,6 +22,8 @@ export function createSessionRunner(services, { accountId, emitEvent, ...initial
   let lastSave = Promise.resolve();
   let appliedPreferences = null;
   let tickTimer = null;
+
+  const isRunning = () => tickTimer !== null;
 
   function publishSnapshot() {
     const { session, guidanceState, location, track } = snapshot;
@@ -48,13 +51,19 @@ export function createSessionRunner(services, { accountId, emitEvent, ...initial
     return Math.max(elapsedMs, drivenMs) >= SAVE_INTERVAL_MS;
   }
 
+  function isRedirected() {
+    return isMeetingElsewhere(snapshot.session, selectGuidanceSummary(store.getState()));
+  }
+
   async function answerRejoinRequest({ requestId, request }) {
-    const path = await fetchRejoinPath(services, snapshot.session, request);
+    const { session } = snapshot;
+    const finalRequest = isRedirected() ? redirectToMeetingPlace(session, request) : request;
+    const path = await fetchRejoinPath(services, session, finalRequest);
     applyEvent({ type: 'rejoinPathReceived', requestId, path });
   }
 
   function applyEvent(event) {
-    if (tickTimer === null) return;
+    if (!isRunning()) return;
     const result = updateSnapshot(snapshot, { ...event, timestampMs: Date.now() }, preparedRoute);
     const effects = result.effects.filter(({ type }) => type !== 'location');
     const latestFix = result.effects.findLast(({ type }) => type === 'location');
@@ -71,7 +80,6 @@ export function createSessionRunner(services, { accountId, emitEvent, ...initial
 
   function applyClockEvent(event) {
     const preferences = selectPreferences(store.getState());
-    if (tickTimer === null) return;
     if (preferences !== appliedPreferences) {
       const { chimesOn, isHeadsetMode } = preferences;
       appliedPreferences = preferences;
@@ -79,6 +87,15 @@ export function createSessionRunner(services, { accountId, emitEvent, ...initial
     }
     applyEvent(event);
     emitEvent({ type: 'tick' });
+  }
+
+  function applyLocations(locations) {
+    if (!isRunning()) return;
+    if (isRedirected() && locations.some((fix) => isAtMeetingPlace(snapshot.session, fix))) {
+      updateSession({ meetingPlace: null });
+      applyEvent({ type: 'joinAtStop', stopId: preparedRoute.stops[0].id });
+    }
+    applyClockEvent({ type: 'locations', locations });
   }
 
   function updateSession(changes) {
@@ -114,7 +131,7 @@ export function createSessionRunner(services, { accountId, emitEvent, ...initial
     accountId,
     getSnapshot: () => snapshot,
     getPreparedRoute: () => preparedRoute,
-    applyLocations: (locations) => applyClockEvent({ type: 'locations', locations }),
+    applyLocations,
     applyEvent,
     updateSession,
     switchRoute,

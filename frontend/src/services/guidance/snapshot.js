@@ -68,7 +68,8 @@ export function updateSnapshot(snapshot, event, preparedRoute) {
     ? applyGuidanceEvent(snapshot, event, preparedRoute)
     : applyRecordingEvent(snapshot, event);
   const fixes = effects.filter(({ type }) => type === 'location').map(({ location }) => location);
-  const track = fixes.reduce(appendTrackFix, snapshot.track);
+  const hasArrived = snapshot.arrivedAtMs !== null;
+  const track = hasArrived ? snapshot.track : fixes.reduce(appendTrackFix, snapshot.track);
   const nextSnapshot = {
     ...snapshot,
     ...changes,
