@@ -4,7 +4,7 @@ import { selectEvenly } from '@cavalcade/core/geometry/sampling';
 
 const MATCH_TASK = new URL('../roadData/tasks/matchGeometry.js', import.meta.url);
 const REGION_SAMPLE_COUNT = 50;
-const TASK_TIMEOUT_MS = 30_000;
+const TASK_TIMEOUT_MS = 20_000;
 
 /** Runs a worker task on a user's line, whose cost the size limits alone do not bound. */
 export async function runLineTask(context, taskUrl, input, { near, signal }) {

@@ -83,6 +83,7 @@ describe('an unreadable file', () => {
     ['entity declarations', entities, 'gpxDoctype'],
     ['half of a file', createGpxFile(TRACK).subarray(0, 400), 'gpxTruncated'],
     ['mismatched tags', '<gpx><trk></rte></gpx>', 'gpxMalformed'],
+    ['endless nesting', `<gpx>${'<trk>'.repeat(200)}`, 'gpxMalformed'],
     ['a latitude of 91', '<gpx><wpt lat="91" lon="0"/></gpx>', 'gpxInvalidCoordinate'],
     ['a blank longitude', '<gpx><wpt lat="1" lon=""/></gpx>', 'gpxInvalidCoordinate'],
     ['a decimal comma', '<gpx><wpt lat="44,5" lon="7"/></gpx>', 'gpxInvalidCoordinate'],

@@ -103,6 +103,32 @@ test('ignores the jitter of a parked car', () => {
   expect(matchLineToRoads(graph, { points: trace }).distanceM).toBeCloseTo(2000, -1);
 });
 
+test('passes a break in a car park that is not on the map', () => {
+  const carPark = movePoint(points.S, 180, 90);
+  const jitter = Array.from({ length: 600 }, (_, index) => movePoint(carPark, index * 137, 4));
+  const arrival = createTrace([...getCorners('AS'), carPark]);
+  const departure = createTrace([carPark, ...getCorners('SD')]);
+
+  const draft = matchLineToRoads(graph, { points: [...arrival, ...jitter, ...departure] });
+
+  expect(draft.distanceM).toBeCloseTo(2000, -1);
+});
+
+test('keeps a small turning loop of a line that was planned on the same roads', () => {
+  const turningLoop = buildGraphFromAscii(
+    `
+    A-----------------------------B-C
+                                  E-D
+    `,
+    { ways: { AB: {}, BCD: {}, DEB: {} }, gridSizeM: 8 },
+  );
+  const corners = [...'ABCDEBA'].map((nodeName) => turningLoop.points[nodeName]);
+
+  const draft = matchLineToRoads(turningLoop.graph, { points: corners });
+
+  expect(draft.distanceM).toBeCloseTo(getPathLengthM(corners), -1);
+});
+
 test('ignores a single outlier', () => {
   const trace = createTrace(getCorners('AD'));
   trace[50] = movePoint(trace[50], 180, 150);

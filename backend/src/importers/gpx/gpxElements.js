@@ -2,6 +2,7 @@ import { InputError } from '@cavalcade/core/errors';
 import { decodeBuffer } from 'encoding-sniffer';
 import { SaxesParser } from 'saxes';
 
+const MAX_DEPTH = 100;
 const CDATA_OR_BARE_AMPERSAND = /<!\[CDATA\[.*?(?:\]\]>|$)|&(?!#?\w+;)/gs;
 
 function createNotGpxError() {
@@ -61,6 +62,7 @@ export function readGpxElements(bytes, { onOpen, onClose }) {
     else if (name !== 'gpx') throw createNotGpxError();
     hasRoot = true;
     depth++;
+    if (depth > MAX_DEPTH) parser.fail(`elements are nested more than ${MAX_DEPTH} deep.`);
     text = '';
   });
   parser.on('text', appendText);

@@ -1,4 +1,3 @@
-import { getPathLengthM } from '../../geometry/distance.js';
 import { getPositionPoint } from '../../graph/edgeGeometry.js';
 import { findBestPath } from '../search.js';
 
@@ -12,7 +11,12 @@ function getMatchPoint(graph, { position, sample }) {
 
 function createStep(graph, previousMatch, match) {
   const { path, position, sample } = match;
-  const step = { from: previousMatch.position, to: position, endsAtStop: sample.isStop };
+  const step = {
+    from: previousMatch.position,
+    to: position,
+    endsAtStop: sample.isStop,
+    sampledM: sample.stepM,
+  };
   if (path) return { ...step, path: { ...path, arcs: [...path.arcs] } };
   const [start, end] = [getMatchPoint(graph, previousMatch), getMatchPoint(graph, match)];
   return { ...step, points: [start, ...sample.skippedPoints, end] };
@@ -27,6 +31,7 @@ function isContinuation(piece, step) {
 function extendPiece(piece, step) {
   piece.to = step.to;
   piece.endsAtStop = step.endsAtStop;
+  piece.sampledM += step.sampledM;
   if (piece.path) {
     for (const arc of step.path.arcs.slice(1)) piece.path.arcs.push(arc);
     piece.path.endOffsetM = step.path.endOffsetM;
@@ -45,13 +50,13 @@ function joinSteps(steps) {
 }
 
 function bridgeExcursion({ graph, costModel, radiusM }, piece) {
-  const { from, to, points, endsAtStop } = piece;
+  const { from, to, points, endsAtStop, sampledM } = piece;
   if (!points || !from || !to) return piece;
-  const lengthM = getPathLengthM(points);
-  if (lengthM > MAX_EXCURSION_RADII * radiusM) return piece;
-  const maxCost = lengthM * MAX_BRIDGE_LENGTH_RATIO;
+  // The length between samples leaves out the jitter of a parked receiver.
+  if (sampledM > MAX_EXCURSION_RADII * radiusM) return piece;
+  const maxCost = sampledM * MAX_BRIDGE_LENGTH_RATIO;
   const result = findBestPath(graph, { sources: [from], targets: [to], costModel, maxCost });
-  return result ? { from, to, endsAtStop, path: result.path } : piece;
+  return result ? { from, to, endsAtStop, sampledM, path: result.path } : piece;
 }
 
 /**
