@@ -12,9 +12,9 @@ export const dateTimeSchema = z.iso
   .datetime({ offset: true })
   .regex(/^2[01]/, 'must be between the years 2000 and 2199');
 
-// PostgreSQL stores neither NUL nor an unpaired surrogate, and XML forbids these control characters.
+// PostgreSQL stores neither NUL nor an unpaired surrogate, and XML forbids the others.
 // eslint-disable-next-line no-control-regex
-const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]/gu;
+const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff\ufffe\uffff]/gu;
 
 /** Schema of user-typed text: normalized, trimmed and `minLength` to `maxLength` characters long. */
 export function createTextSchema({ minLength = 0, maxLength }) {
