@@ -24,12 +24,17 @@ export default function ImportScreen({ navigation, route }) {
   const recordingId = route.params?.recordingId;
   const [source, setSource] = useState(() => (recordingId ? createSource({ recordingId }) : null));
   const [linkText, setLinkText] = useState('');
+  const [isLinkFirst, setIsLinkFirst] = useState(false);
   const { data: reply, error } = useImport(source);
-  const importFile = useCallback((file) => setSource(createSource({ file })), []);
+  const importFile = useCallback((file) => {
+    setIsLinkFirst(false);
+    setSource(createSource({ file }));
+  }, []);
   const fileDrop = useFileDrop(importFile);
   const title = t(source?.recordingId ? 'imports.recording.title' : 'imports.title');
 
   function importLink(url) {
+    setIsLinkFirst(true);
     setLinkText(url);
     setSource(createSource({ url }));
   }
@@ -73,22 +78,24 @@ export default function ImportScreen({ navigation, route }) {
         />
       );
     }
-    return (
-      <>
-        <FileSourceCard
-          error={source?.file && error}
-          isDropSupported={fileDrop.isSupported}
-          onSelect={importFile}
-          onRetry={retryImport}
-        />
-        <LinkSourceCard
-          text={linkText}
-          error={source?.url && error}
-          onChangeText={editLink}
-          onSubmit={importLink}
-        />
-      </>
-    );
+    const cards = [
+      <FileSourceCard
+        key="file"
+        error={source?.file && error}
+        isDropSupported={fileDrop.isSupported}
+        onSelect={importFile}
+        onRetry={retryImport}
+      />,
+      <LinkSourceCard
+        key="link"
+        text={linkText}
+        error={source?.url && error}
+        onChangeText={editLink}
+        onSubmit={importLink}
+      />,
+    ];
+    // The card used last comes first, so that its error is in view on a small phone.
+    return isLinkFirst ? cards.reverse() : cards;
   }
 
   return (
