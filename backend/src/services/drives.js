@@ -8,18 +8,26 @@ import {
   selectUpcomingDrives,
   updateDriveRow,
 } from '../db/drives.js';
+import { selectOwnedRoute } from '../db/routes.js';
 import { HttpError } from '../errors.js';
 import { publishEvent } from './domainEvents.js';
 import { assertDriveActive, lockOrganizedDrive, requireAttendee } from './driveAccess.js';
 import { buildDriveReplies, buildDriveReply, loadDriveReply } from './driveReplies.js';
 import { createPage, decodeCursor } from './pagination.js';
-import { loadRoute, requireOwnedRoute } from './routes.js';
+import { loadRoute } from './routes.js';
 import { createShareToken } from './shareLinks.js';
 
 const sortKeySchema = driveSchema.pick({ startsAt: true, id: true });
 
 function getSchedule(drive) {
   return { startsAt: new Date(drive.startsAt), timeZone: getTimeZone(getMeetingPoint(drive)) };
+}
+
+// The code names the route, because the copy of a past drive can refer to a deleted one.
+async function requireDriveRoute(context, actor, routeId) {
+  const route = await selectOwnedRoute(context.database, routeId, actor.userId);
+  if (route) return route;
+  throw new HttpError(404, 'routeUnavailable', 'routeId is not a saved route of the caller');
 }
 
 export async function getDrive(context, actor, driveId) {
@@ -49,7 +57,7 @@ export async function listDrives(context, actor, { period, cursor, limit }) {
 export function createDrive(context, actor, input) {
   const { database } = context;
   return database.runTransaction(async () => {
-    const route = await requireOwnedRoute(context, actor.userId, input.routeId);
+    const route = await requireDriveRoute(context, actor, input.routeId);
     const drive = await insertDrive(database, {
       ...input,
       ...getSchedule(input),
@@ -68,7 +76,7 @@ export async function updateDrive(context, actor, driveId, changes) {
   const { drive } = await lockOrganizedDrive(context, actor, driveId);
   assertDriveActive(drive);
   const updatedDrive = { ...drive, ...changes };
-  const route = await requireOwnedRoute(context, actor.userId, updatedDrive.routeId);
+  const route = await requireDriveRoute(context, actor, updatedDrive.routeId);
   if (drive.status === 'live' && route.id !== drive.routeId) {
     const message = 'routeId cannot change while the drive is live; edit the route instead';
     throw new HttpError(409, 'driveLive', message);

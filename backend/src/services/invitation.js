@@ -10,7 +10,7 @@ import { getSharedDrive } from './drives.js';
 import { getLocalUnits } from './localUnits.js';
 import { loadRoute } from './routes.js';
 
-const COVER_SIZE = { width: 480, height: 340 };
+const COVER_SIZE = { width: 420, height: 270 };
 const COVER_CACHE_OPTIONS = { max: 100, ttl: 10 * 60_000 };
 
 // A whole club opens one link at once, so each route version's cover is drawn only once.

@@ -60,10 +60,9 @@ function useSharingItems(drive) {
   ];
 }
 
-function useRouteItems({ id: driveId, routeId, shareToken, title, status }) {
+function useRouteItems({ id: driveId, routeId, status }, { exportGpx, openRouteSheet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { exportGpx, openRouteSheet } = useRouteExport({ routeId, shareToken, title });
   if (status === 'cancelled') return [];
   return [
     {
@@ -131,14 +130,18 @@ function useDestructiveItems(drive) {
   ];
 }
 
-/** Returns the function that opens the menu of `drive`. `route` is undefined while it loads. */
+/** The menu of `drive`. `route` is undefined while it loads. */
 export function useDriveMenu(drive, route) {
   const { showMenu } = useOverlays();
+  const routeExport = useRouteExport(drive);
   const items = [
     ...useEditItems(drive, route),
     ...useSharingItems(drive),
-    ...useRouteItems(drive),
+    ...useRouteItems(drive, routeExport),
     ...useDestructiveItems(drive),
   ];
-  return () => showMenu({ title: drive.title, items });
+  return {
+    openMenu: () => showMenu({ title: drive.title, items }),
+    isBusy: routeExport.isExporting,
+  };
 }

@@ -1,4 +1,6 @@
 import { isDriveActive } from '@cavalcade/core/drive/lifecycle';
+import { getMeetingPoint } from '@cavalcade/core/drive/meetingPlace';
+import { getTimeZone } from '@cavalcade/core/drive/schedule';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
@@ -43,11 +45,13 @@ export function getDriveWriteScope(driveId) {
   return { driveId, invalidates: [driveKeys.lists, driveKeys.getDetail(driveId)] };
 }
 
-function useDriveWrite(buildWrite) {
+/** Caches the drive of the reply, or `buildQueuedDrive(variables)` while the write is queued. */
+function useDriveWrite(buildWrite, buildQueuedDrive) {
   const queryClient = useQueryClient();
   return useWrite(buildWrite, {
-    onSuccess({ reply }) {
-      if (reply) queryClient.setQueryData(driveKeys.getDetail(reply.id), reply);
+    onSuccess({ reply }, variables) {
+      const drive = reply ?? buildQueuedDrive?.(variables);
+      if (drive) queryClient.setQueryData(driveKeys.getDetail(drive.id), drive);
     },
   });
 }
@@ -63,15 +67,23 @@ export function useCreateDrive() {
   }));
 }
 
+function applyDriveChanges(drive, changes) {
+  const changedDrive = { ...drive, ...changes };
+  return { ...changedDrive, timeZone: getTimeZone(getMeetingPoint(changedDrive)) };
+}
+
 export function useUpdateDrive(drive) {
   const { t } = useTranslation();
-  return useDriveWrite((changes) => ({
-    method: 'PATCH',
-    path: `/drives/${drive.id}`,
-    body: changes,
-    label: t('drives.writes.update', { title: drive.title }),
-    ...getDriveWriteScope(drive.id),
-  }));
+  return useDriveWrite(
+    (changes) => ({
+      method: 'PATCH',
+      path: `/drives/${drive.id}`,
+      body: changes,
+      label: t('drives.writes.update', { title: drive.title }),
+      ...getDriveWriteScope(drive.id),
+    }),
+    (changes) => applyDriveChanges(drive, changes),
+  );
 }
 
 function useStatusChange(action) {

@@ -39,6 +39,11 @@ export default function DrivesScreen({ navigation }) {
   const isUpcoming = period === 'upcoming';
   const visibleUnsentDrives = isUpcoming ? unsentDrives : [];
   const query = isUpcoming ? upcomingQuery : historyQuery;
+  const isEmpty = query.data?.length === 0 && visibleUnsentDrives.length === 0;
+  const createAction = {
+    label: t('drives.list.create'),
+    onPress: () => navigation.navigate('DriveForm'),
+  };
   useRefetchOnFocus(query);
 
   return (
@@ -46,10 +51,7 @@ export default function DrivesScreen({ navigation }) {
       query={query}
       skeletonHeights={SKELETON_HEIGHTS}
       renderItem={isUpcoming ? renderUpcomingItem : renderHistoryItem}
-      floatingAction={{
-        label: t('drives.list.create'),
-        onPress: () => navigation.navigate('DriveForm'),
-      }}
+      floatingAction={isEmpty ? undefined : createAction}
       listHeader={
         <>
           <DriveListHeader
@@ -63,9 +65,7 @@ export default function DrivesScreen({ navigation }) {
         </>
       }
       empty={
-        visibleUnsentDrives.length === 0 && (
-          <EmptyDriveList period={period} hasPastDrives={historyQuery.data?.length > 0} />
-        )
+        isEmpty && <EmptyDriveList period={period} hasPastDrives={historyQuery.data?.length > 0} />
       }
       listFooter={isUpcoming && isSignedIn && <DriveShortcuts />}
     />

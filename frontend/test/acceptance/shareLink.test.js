@@ -1,17 +1,14 @@
 import { decodePolyline } from '@cavalcade/core/geometry/polyline';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { clearItems } from 'expo-secure-store';
 import { Linking, Share } from 'react-native';
+import { fillField, pressControl } from '../support/controls';
 import { getMapLines } from '../support/mapsMock';
 import { setUpRealServer } from '../support/realServer';
 import { renderApp } from '../support/renderApp';
 import { createOrganizer, createSharedDrive } from '../support/sharedDrive';
 
 const server = setUpRealServer();
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function launchFromLink({ shareToken }, options) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`cavalcade://d/${shareToken}`);
@@ -23,11 +20,11 @@ async function shareNewDrive() {
   const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const { organizer, route } = await createOrganizer(server);
   const { killApp } = await renderApp({ server, user: organizer });
-  await pressButton('Create');
-  await pressButton('Lake Run');
+  await pressControl('Create');
+  await pressControl('Lake Run');
   await screen.findByDisplayValue('Village Green');
-  await pressButton('Create drive');
-  await pressButton('Share link');
+  await pressControl('Create drive');
+  await pressControl('Share link');
   await waitFor(() => expect(shareSpy).toHaveBeenCalled());
   killApp();
   clearItems();
@@ -36,7 +33,7 @@ async function shareNewDrive() {
 
 async function joinAsGuest(drive) {
   const { killApp } = await launchFromLink(drive);
-  await pressButton('Join');
+  await pressControl('Join');
   await screen.findByText('Organized by Mara');
   killApp();
 }
@@ -45,8 +42,8 @@ test('acceptance check 2: a second device that opens the link sees the drive', a
   const { route, message } = await shareNewDrive();
 
   await renderApp({ server, screenName: 'JoinDrive' });
-  fireEvent.changeText(await screen.findByLabelText('Drive link'), message);
-  await pressButton('Find the drive');
+  await fillField('Drive link', message);
+  await pressControl('Find the drive');
 
   expect(await screen.findByRole('link', { name: 'Village Green' })).toBeOnTheScreen();
   expect(screen.getByText(/^(Sat|Tomorrow),.* 9:00 AM$/)).toBeOnTheScreen();

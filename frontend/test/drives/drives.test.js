@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { fillField, pressControl } from '../support/controls';
 import { setUpRealServer } from '../support/realServer';
-import { renderApp } from '../support/renderApp';
+import { openScreen, renderApp } from '../support/renderApp';
 import { createSharedDrive } from '../support/sharedDrive';
 
 const server = setUpRealServer();
@@ -15,10 +16,6 @@ beforeEach(async () => {
   ({ organizer, attendee, attendance, drive } = await createSharedDrive(server));
   drivePath = `/drives/${drive.id}`;
 });
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 function openDriveScreen(user, screenName, params = { driveId: drive.id }) {
   return renderApp({ server, user, screenName, params });
@@ -44,6 +41,17 @@ describe('a link', () => {
     await openDriveScreen(null, 'JoinDrive', { shareToken: drive.shareToken.slice(0, 10) });
 
     expect(await screen.findByText('This link doesn’t work')).toBeOnTheScreen();
+  });
+
+  test('can be joined with an account that signs in while it is open', async () => {
+    const user = await server.createUser();
+    const { services } = await openDriveScreen(null, 'JoinDrive', { shareToken: drive.shareToken });
+    await pressControl('Have an account? Sign in first');
+
+    await services.session.signIn({ token: user.token, user: await user.client.get('/me') });
+    await pressControl('Join');
+
+    await waitForDrive(user, { attendance: { rsvp: 'going' } });
   });
 
   test('to a closed drive offers no Join', async () => {
@@ -98,13 +106,25 @@ describe('the drive form', () => {
     route.stops[0].name = 'Old Mill';
     await organizer.client.post('/routes', { ...route, title: 'Mill Run' });
     await openDriveScreen(organizer, 'DriveForm', { routeId: route.id });
-    fireEvent.changeText(await screen.findByLabelText('Name of the drive'), 'Club day');
+    await fillField('Name of the drive', 'Club day');
 
     await pressControl('Change route');
     await pressControl('Mill Run');
 
     await screen.findByDisplayValue('Old Mill');
     expect(screen.getByLabelText('Name of the drive')).toHaveDisplayValue('Club day');
+  });
+
+  test('reopens with an edit that is still unsent', async () => {
+    const { network } = await openDriveScreen(organizer, 'DriveForm');
+    await fillField('Name of the drive', 'Club day');
+    network.isOnline = false;
+    await pressControl('Save changes');
+    await screen.findByText('1 change is waiting to be sent.');
+
+    await openScreen('DriveForm', { driveId: drive.id });
+
+    expect(await screen.findByLabelText('Name of the drive')).toHaveDisplayValue('Club day');
   });
 
   test('sends a duplicate made without signal after the next launch', async () => {

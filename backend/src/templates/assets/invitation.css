@@ -9,7 +9,7 @@ main.container {
 .hero {
   position: relative;
   overflow: hidden;
-  padding-top: 28px;
+  padding-top: 48px;
   border-radius: 0 0 28px 28px;
   background: var(--brand);
   color: #ffffff;
@@ -129,6 +129,10 @@ main.container {
 
 .credit {
   text-align: center;
+}
+
+.nowrap {
+  white-space: nowrap;
 }
 
 .multiline {

@@ -9,7 +9,7 @@ import DriveHeader from './DriveHeader';
 export default function DriveDetailHeader({ drive, route }) {
   const { t } = useTranslation();
   const { shareInvitation } = useDriveSharing(drive);
-  const openMenu = useDriveMenu(drive, route);
+  const { openMenu, isBusy } = useDriveMenu(drive, route);
   const organizerText =
     drive.organizerName && t('drives.detail.organizedBy', { name: drive.organizerName });
   return (
@@ -31,6 +31,7 @@ export default function DriveDetailHeader({ drive, route }) {
             variant="onBrand"
             icon="dots-horizontal"
             label={t('more')}
+            isLoading={isBusy}
             onPress={openMenu}
           />
         </>

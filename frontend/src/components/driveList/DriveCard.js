@@ -16,6 +16,8 @@ import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 
+const LONG_TITLE_LENGTH = 28;
+
 function getBadgeProps({ status, isOrganizer, attendance }, t) {
   const { offeredRole, rsvp } = attendance;
   if (status === 'live') return { label: t('drives.badges.live'), icon: 'access-point' };
@@ -48,7 +50,11 @@ export default function DriveCard({ drive }) {
         />
         <Badge {...badgeProps} />
         <View style={styles.titles}>
-          <Text variant="title" color="onBrand" numberOfLines={3}>
+          <Text
+            variant={drive.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+            color="onBrand"
+            numberOfLines={4}
+          >
             {drive.title}
           </Text>
           <Text variant="caption" color="onBrandSecondary">
@@ -70,7 +76,7 @@ export default function DriveCard({ drive }) {
 const styles = StyleSheet.create({
   card: { borderRadius: radii.lg, overflow: 'hidden' },
   cover: { minHeight: 176, justifyContent: 'space-between', gap: spacing.md, padding: spacing.lg },
-  titles: { width: '60%', gap: spacing.xs },
+  titles: { width: '53%', gap: spacing.xs },
   footer: {
     minHeight: 56,
     flexDirection: 'row',
