@@ -28,5 +28,8 @@ export function createTextTable() {
 export function getText(graph, textId) {
   if (textId === 0) return undefined;
   const { codeUnits, textOffsets } = graph;
-  return String.fromCharCode(...codeUnits.subarray(textOffsets[textId], textOffsets[textId + 1]));
+  return String.fromCharCode.apply(
+    null,
+    codeUnits.subarray(textOffsets[textId], textOffsets[textId + 1]),
+  );
 }

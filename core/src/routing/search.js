@@ -1,4 +1,4 @@
-import { getArcLengthM } from '../graph/arcs.js';
+import { getArcLengthM, reverseArc } from '../graph/arcs.js';
 import { findDeadEndApproaches } from '../graph/deadEnds.js';
 import {
   FORBIDDEN_STATE,
@@ -65,17 +65,24 @@ class PathSearch {
     this.sourceIndexesByState.set(state, sourceIndex);
   }
 
+  /** Whether `arc` only leads back to where `state` has been. After a restricted turn that can help. */
+  isNeedlessReturn(state, fromArc, arc) {
+    const { graph, tree } = this;
+    if (arc === reverseArc(fromArc)) {
+      return tree.parents[state] !== NO_PARENT && !hasRestrictions(graph, tree.parents[state]);
+    }
+    const isDeadEnd = graph.arcDeadEndFlags[arc] === 1 && !this.deadEndApproaches.has(arc);
+    return isDeadEnd && !hasRestrictions(graph, state);
+  }
+
   expandState(parent) {
     const { graph, costModel, tree } = this;
     const fromArc = getStateArc(graph, parent);
     const node = graph.arcHeads[fromArc];
-    // After a restricted turn, a dead end can be the only place to turn round.
-    const isPruning = !hasRestrictions(graph, parent);
     for (let index = graph.nodeArcOffsets[node]; index < graph.nodeArcOffsets[node + 1]; index++) {
       const arc = graph.outgoingArcs[index];
       const isTarget = this.targetIndexesByArc.has(arc);
-      const isDeadEnd = isPruning && graph.arcDeadEndFlags[arc] === 1;
-      if (isDeadEnd && !isTarget && !this.deadEndApproaches.has(arc)) continue;
+      if (!isTarget && this.isNeedlessReturn(parent, fromArc, arc)) continue;
       const state = getNextState(graph, parent, arc);
       if (state === FORBIDDEN_STATE) continue;
       if (!isTarget && !tree.isImprovement(state, tree.costs[parent])) continue;

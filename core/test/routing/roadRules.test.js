@@ -146,6 +146,15 @@ describe('turn restrictions', () => {
     expect(listRoads([first, outer, inner])).toEqual(['AB', 'BC', 'CDHG', 'FG', 'EF']);
   });
 
+  test('turns round further on when that is the only legal way', () => {
+    const network = buildGraphFromAscii(map, {
+      ways: nameWays({ AB: {}, BC: {}, BF: {} }),
+      restrictions: [{ from: 'AB', via: 'B', to: 'BF', restriction: 'no_right_turn' }],
+    });
+
+    expect(listRoadNames(planThrough(network, 'AF'))).toEqual(['AB', 'BC', 'BF']);
+  });
+
   test('obeys a restriction at a stop on its junction', () => {
     const restriction = { from: 'AB', via: 'B', to: 'BF', restriction: 'no_right_turn' };
 
