@@ -214,7 +214,7 @@ describe('misbehaving clients', () => {
     ['position', createPosition(100, { routeProgressM: 'far' })],
     ['report', { id: 'one', kind: 'ufo' }],
     ['regroup', []],
-    ['constructor', {}],
+    ['error', {}],
   ])('%s with the payload %j is refused', async (eventName, payload) => {
     const reply = await driver.send(eventName, payload);
 

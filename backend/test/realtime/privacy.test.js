@@ -200,6 +200,13 @@ describe('the end of a drive', () => {
     return fixture.organizer.client.post(`/drives/${drive.id}/${action}`).expect(200);
   }
 
+  // The deletion follows the reply, so the query is repeated until it finds nothing.
+  async function listRemainingPositions(attemptCount = 1000) {
+    const query = 'SELECT position FROM participant_states WHERE drive_id = $1';
+    const rows = await server.context.database.queryRows(query, [drive.id]);
+    return rows.length > 0 && attemptCount > 1 ? listRemainingPositions(attemptCount - 1) : rows;
+  }
+
   test('stops every delivery', async () => {
     await finishDrive('end');
 
@@ -215,9 +222,7 @@ describe('the end of a drive', () => {
 
     await finishDrive('end');
 
-    await viewer.disconnected;
-    const query = 'SELECT position FROM participant_states WHERE drive_id = $1';
-    expect(await server.context.database.queryRows(query, [drive.id])).toEqual([]);
+    expect(await listRemainingPositions()).toEqual([]);
   });
 
   test.each([

@@ -82,12 +82,14 @@ export const selectGroupNotices = createSelector(
   ({ self, reports, stoppedCars, split, regroup }, refusalCode) => {
     const isLeader = self !== null && isGroupLeader(self);
     const notices = [];
-    if (reports.length > 0) notices.push({ type: 'report', report: reports[0] });
+    const [report] = reports;
+    if (report?.isApproaching) notices.push({ type: 'report', report });
     if (refusalCode) notices.push({ type: 'closed', code: refusalCode });
     if (isLeader && stoppedCars.length > 0) notices.push({ type: 'stopped', cars: stoppedCars });
     // A regroup is the answer to a split, so it replaces that alert.
     if (regroup) notices.push({ type: 'regroup', ...regroup });
     else if (isLeader && split) notices.push({ type: 'split', ...split });
+    if (report && !report.isApproaching) notices.push({ type: 'report', report });
     return notices;
   },
 );

@@ -6,18 +6,20 @@ import { formatCarGap, formatCarStatus, joinParts } from '../../services/live/ca
 import { radii } from '../../theme/tokens';
 import Divider from '../ui/Divider';
 import Row from '../ui/Row';
-import Text from '../ui/Text';
+import Text, { MAX_FONT_SCALE } from '../ui/Text';
 import CarAvatar from './CarAvatar';
 
 // On a narrow phone the gap wraps, which leaves the width to the name.
-const MAX_GAP_WIDTH_FRACTION = 0.28;
+const NARROW_WINDOW_WIDTH = 360;
+const WRAPPED_GAP_WIDTH = 58;
 
 /** One row of the virtualized list. Together the rows look like one card. */
 export default function CarRow({ car, isFirst, isLast, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const units = useUnits();
+  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
   const title = car.isSelf ? t('group.you') : car.label;
   const gap = car.isSelf || car.hasLeft ? null : formatCarGap(car, units);
   return (
@@ -42,7 +44,10 @@ export default function CarRow({ car, isFirst, isLast, onPress }) {
               variant="strong"
               color={car.isFaded ? 'textSecondary' : 'text'}
               align="right"
-              style={[styles.gap, { maxWidth: width * MAX_GAP_WIDTH_FRACTION }]}
+              style={[
+                styles.gap,
+                isNarrow && { maxWidth: WRAPPED_GAP_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+              ]}
             >
               {gap}
             </Text>

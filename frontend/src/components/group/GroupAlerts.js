@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useUnits } from '../../hooks/useUnits';
 import { describeNotice } from '../../services/live/noticeText';
@@ -7,7 +7,7 @@ import { spacing } from '../../theme/tokens';
 import AlertPill from './AlertPill';
 
 // More would cover the road ahead. The Group screen lists them all.
-const MAX_ALERT_COUNT = 2;
+const WINDOW_HEIGHT_PER_ALERT = 360;
 
 function getTone({ type, report }) {
   if (type === 'report') return report.isApproaching ? 'highlight' : 'brand';
@@ -17,10 +17,12 @@ function getTone({ type, report }) {
 export default function GroupAlerts({ style }) {
   const units = useUnits();
   const notices = useSelector(selectGroupNotices);
+  const { height } = useWindowDimensions();
+  const maxAlertCount = Math.max(1, Math.floor(height / WINDOW_HEIGHT_PER_ALERT));
   if (notices.length === 0) return null;
   return (
     <View style={[styles.stack, style]}>
-      {notices.slice(0, MAX_ALERT_COUNT).map((notice) => (
+      {notices.slice(0, maxAlertCount).map((notice) => (
         <AlertPill key={notice.type} tone={getTone(notice)} {...describeNotice(notice, units)} />
       ))}
     </View>

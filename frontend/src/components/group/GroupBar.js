@@ -44,6 +44,7 @@ export default function GroupBar({ style }) {
   const isInGroup = useSelector(selectIsInGroup);
   const driveId = useSelector(selectLiveDriveId);
   const summaryKey = useSelector(selectSummaryKey);
+  const isConnected = useSelector(selectConnectionStatus) === 'connected';
   const counts = useSelector(selectGroupCounts);
   const roleCar = findRoleCar(useSelector(selectCars));
   if (!isInGroup) return null;
@@ -59,7 +60,7 @@ export default function GroupBar({ style }) {
       <Icon name="car-multiple" />
       <View style={styles.texts}>
         <Text variant="strong">{summary}</Text>
-        {roleCar && (
+        {isConnected && roleCar && (
           <Text variant="caption" color="textSecondary">
             {t('group.bar.roleGap', {
               role: t(`group.roles.${roleCar.role}`),

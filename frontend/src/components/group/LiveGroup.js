@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { usePagePadding } from '../../hooks/usePagePadding';
-import { selectGroupView } from '../../store/live';
+import { useSharing } from '../../hooks/useSharing';
+import { selectGroupView, selectIsInGroup } from '../../store/live';
 import { spacing } from '../../theme/tokens';
 import ScreenFrame from '../layout/ScreenFrame';
 import Placeholder from '../ui/Placeholder';
@@ -20,6 +21,8 @@ export default function LiveGroup({ driveId }) {
   const pagePadding = usePagePadding();
   const getMenuHandler = useCarMenu(driveId);
   const { cars, leftParticipants } = useSelector(selectGroupView);
+  const { isSharing, toggleSharing } = useSharing();
+  const canStartSharing = useSelector(selectIsInGroup) && !isSharing;
   const rows = [...cars, ...leftParticipants];
 
   function renderRow({ item, index }) {
@@ -44,6 +47,14 @@ export default function LiveGroup({ driveId }) {
       icon="car-multiple"
       title={t('group.states.emptyTitle')}
       message={t('group.states.emptyMessage')}
+      action={
+        canStartSharing && {
+          label: t('group.sharing.label'),
+          icon: 'access-point',
+          variant: 'highlight',
+          onPress: toggleSharing,
+        }
+      }
     />
   );
 
