@@ -1,4 +1,5 @@
-import { createDraft } from '@cavalcade/core/test/support/drafts';
+import { randomUUID } from 'node:crypto';
+import { createDraft, ORIGIN } from '@cavalcade/core/test/support/drafts';
 import pg from 'pg';
 import {
   approveViewer,
@@ -51,6 +52,8 @@ async function addPrivateData(user) {
     .post('/routes')
     .send({ ...draft, title: MARKER })
     .expect(201);
+  const report = { id: randomUUID(), kind: 'hazard', ...ORIGIN, progressM: 0, routeVersion: 1 };
+  await user.client.post(`/routes/${route.id}/reports`).send(report).expect(201);
   return { vehicle, route };
 }
 
@@ -98,6 +101,7 @@ describe('after DELETE /me', () => {
         'attendances',
         'drives',
         'recordings',
+        'reports',
         'route_versions',
         'sessions',
         'users',

@@ -1,3 +1,5 @@
+import { drawVehiclePicture, SCENERIES } from '../../../dev/seed/vehiclePicture.js';
+
 async function openGarage(app, user) {
   await app.launch(user);
   await app.openScreen('Garage');
@@ -20,6 +22,24 @@ export default [
       await page.getByLabel('Make').fill('Alfa Romeo');
       await page.getByLabel('Model').fill('Giulia Sprint GT Veloce 1600');
       await app.pressControl('Save');
+    },
+  },
+  {
+    name: 'garage-uploaded',
+    async show({ app, page, server }) {
+      const buffer = await drawVehiclePicture({ kind: 'car', paint: '#f2b632' }, SCENERIES[1]);
+      page.on('filechooser', (chooser) =>
+        chooser.setFiles({ name: 'lotus.jpg', mimeType: 'image/jpeg', buffer }),
+      );
+      await openGarage(app, await server.createUser());
+      await app.pressControl('Add a vehicle');
+      await page.getByLabel('Make').fill('Lotus');
+      await page.getByLabel('Model').fill('Elise');
+      await app.pressControl('Add photos');
+      await app.pressControl('Choose from your library');
+      await page.getByLabel('Photo 1 of 1').waitFor();
+      await app.pressControl('Save');
+      await page.getByText('Car · 1 photo').waitFor();
     },
   },
   { name: 'vehicle-edit', show: openVehicle },

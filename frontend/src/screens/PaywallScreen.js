@@ -39,14 +39,18 @@ function SignInInvitation({ feature, navigation }) {
   return (
     <PaywallFrame
       feature={feature}
-      footer={<Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />}
+      footer={
+        <>
+          <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
+          <LegalLinks />
+        </>
+      }
     >
       <Notice
         icon="account-key-outline"
         title={t('accountRequired')}
         message={t('billing.signInMessage')}
       />
-      <LegalLinks />
     </PaywallFrame>
   );
 }
@@ -66,15 +70,17 @@ function PhoneInstructions({ feature }) {
     <PaywallFrame
       feature={feature}
       footer={
-        <Button
-          label={t('billing.web.check')}
-          isLoading={me.isFetching}
-          onPress={checkSubscription}
-        />
+        <>
+          <Button
+            label={t('billing.web.check')}
+            isLoading={me.isFetching}
+            onPress={checkSubscription}
+          />
+          <LegalLinks />
+        </>
       }
     >
       <Notice icon="cellphone" title={t('billing.web.title')} message={t('billing.web.message')} />
-      <LegalLinks />
     </PaywallFrame>
   );
 }

@@ -35,6 +35,11 @@ export default function WelcomeScreen() {
           { backgroundColor: colors.page, paddingBottom },
         ]}
       >
+        {isWide && (
+          <Text variant="display" align="center" style={styles.pitch}>
+            {t('account.welcome.pitch')}
+          </Text>
+        )}
         <SignInOptions />
         <View>
           {!isOpenedByGuest && (
@@ -73,5 +78,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 0,
     borderBottomLeftRadius: radii.lg,
   },
+  pitch: { paddingHorizontal: spacing.xxl, marginBottom: spacing.lg },
   joinLink: { minHeight: sizes.touchTarget, justifyContent: 'flex-end' },
 });

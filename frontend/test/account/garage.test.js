@@ -66,18 +66,34 @@ test('explains why an eleventh photo is left out', async () => {
   expect(screen.getByText(/can have up to 10 photos/)).toBeOnTheScreen();
 });
 
-test('saving again after a refused file duplicates nothing', async () => {
-  await fillNewVehicle();
-  await pickFiles([IMAGE_FILE, TEXT_FILE]);
-  await pressControl('Save');
-  await screen.findByText(/isn’t a photo we can read/);
+describe('after a save that uploaded one photo before a file was refused', () => {
+  async function removePhoto(label) {
+    await pressControl(label);
+    await pressControl('Remove photo');
+  }
 
-  await pressControl('Photo 2 of 2');
-  await pressControl('Remove photo');
-  await pressControl('Save');
+  beforeEach(async () => {
+    await fillNewVehicle();
+    await pickFiles([IMAGE_FILE, TEXT_FILE]);
+    await pressControl('Save');
+    await screen.findByText(/isn’t a photo we can read/);
+    await removePhoto('Photo 2 of 2');
+  });
 
-  await screen.findByText('Car · 1 photo');
-  expect((await user.client.get('/vehicles')).items).toMatchObject([MIATA]);
+  test('saving again duplicates nothing', async () => {
+    await pressControl('Save');
+
+    await screen.findByText('Car · 1 photo');
+    expect((await user.client.get('/vehicles')).items).toMatchObject([MIATA]);
+  });
+
+  test('the uploaded photo can still be removed', async () => {
+    await removePhoto('Photo 1 of 1');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Car · No photos yet')).toBeOnTheScreen();
+  });
 });
 
 test('offers the settings when the camera is denied', async () => {

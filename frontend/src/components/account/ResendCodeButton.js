@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../context/OverlayContext';
 import { useRequestEmailCode } from '../../queries/account';
 import Button from '../ui/Button';
+import Text from '../ui/Text';
 
 const RESEND_DELAY_S = 30;
 
@@ -12,7 +13,6 @@ export default function ResendCodeButton({ email, isCodeExpired, onSent }) {
   const { showError, showToast } = useOverlays();
   const requestCode = useRequestEmailCode();
   const [remainingS, setRemainingS] = useState(RESEND_DELAY_S);
-  const isDelayed = remainingS > 0 && !isCodeExpired;
 
   useEffect(() => {
     if (remainingS === 0) return undefined;
@@ -26,11 +26,18 @@ export default function ResendCodeButton({ email, isCodeExpired, onSent }) {
     onSent();
   }
 
+  if (remainingS > 0 && !isCodeExpired) {
+    return (
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('account.code.resendIn', { remainingS })}
+      </Text>
+    );
+  }
+
   return (
     <Button
       variant="secondary"
-      label={isDelayed ? t('account.code.resendIn', { remainingS }) : t('account.code.resend')}
-      isDisabled={isDelayed}
+      label={t('account.code.resend')}
       isLoading={requestCode.isPending}
       onPress={() => requestCode.mutate(email, { onSuccess: handleSent, onError: showError })}
     />

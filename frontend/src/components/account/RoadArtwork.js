@@ -21,13 +21,13 @@ export default function RoadArtwork({ layout }) {
           <Path
             d={LANDSCAPE_PATHS.minorRoads}
             stroke={colors.onBrandSecondary}
-            strokeOpacity={0.12}
+            strokeOpacity={0.17}
             strokeWidth={1}
           />
           <Path
             d={LANDSCAPE_PATHS.majorRoads}
             stroke={colors.onBrandSecondary}
-            strokeOpacity={0.22}
+            strokeOpacity={0.3}
             strokeWidth={1.8}
           />
           <Path d={ROUTE_PATH} stroke={colors.brandDark} strokeWidth={9} />

@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   name: { flex: 1, fontSize: 14 },
-  cell: { width: 58, alignItems: 'center' },
-  plusCell: { width: 72 },
+  cell: { width: 54, alignItems: 'center' },
+  plusCell: { width: 72, marginLeft: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { VEHICLE_KINDS } from '@cavalcade/core/schemas/vehicle';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormTextField from '../ui/FormTextField';
 import SegmentPicker from '../ui/SegmentPicker';
@@ -7,6 +7,7 @@ import SegmentPicker from '../ui/SegmentPicker';
 export default function VehicleFields({ control, setFocus }) {
   const { t } = useTranslation();
   const { field: kindField } = useController({ control, name: 'kind' });
+  const { errors } = useFormState({ control, name: 'year' });
   const kindOptions = VEHICLE_KINDS.map((kind) => ({
     value: kind,
     label: t(`garage.kinds.${kind}`),
@@ -42,7 +43,11 @@ export default function VehicleFields({ control, setFocus }) {
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('year')}
       />
-      <FormTextField {...getFieldProps('year')} inputMode="numeric" />
+      <FormTextField
+        {...getFieldProps('year')}
+        inputMode="numeric"
+        error={errors.year && t('garage.invalidYear')}
+      />
     </>
   );
 }

@@ -24,11 +24,20 @@ function createBlankVehicle() {
   return { id: randomUUID(), kind: 'car', make: '', model: '', year: null, photoIds: [] };
 }
 
-/** What turns the saved `photoIds` into `photos`; null if they are the same. */
-function findPhotoChanges(photoIds, photos) {
-  const nextIds = photos.map(({ id }) => id);
-  if (nextIds.join() === photoIds.join()) return null;
-  return { photos, removedIds: photoIds.filter((id) => !nextIds.includes(id)) };
+/** The edited photo list. `photoChanges` is null while it equals the saved `photoIds`. */
+function usePhotoDraft(photoIds) {
+  const [photos, setPhotos] = useState(photoIds.map((id) => ({ id })));
+  // Includes new photos, because a save that failed halfway may have uploaded them.
+  const [removedIds, setRemovedIds] = useState([]);
+  const isChanged = removedIds.length > 0 || photos.some(({ id }, index) => id !== photoIds[index]);
+
+  function changePhotos(nextPhotos) {
+    const removedPhotos = photos.filter((photo) => !nextPhotos.includes(photo));
+    setRemovedIds([...removedIds, ...removedPhotos.map(({ id }) => id)]);
+    setPhotos(nextPhotos);
+  }
+
+  return { photos, changePhotos, photoChanges: isChanged ? { photos, removedIds } : null };
 }
 
 /** Edits `savedVehicle`, or adds a vehicle without one. Nothing is sent before Save. */
@@ -44,8 +53,7 @@ export default function VehicleForm({ savedVehicle }) {
     model,
     year: String(year ?? ''),
   });
-  const [photos, setPhotos] = useState(photoIds.map((photoId) => ({ id: photoId })));
-  const photoChanges = findPhotoChanges(photoIds, photos);
+  const { photos, changePhotos, photoChanges } = usePhotoDraft(photoIds);
   const allowLeaving = useDiscardGuard(form.formState.isDirty || photoChanges !== null);
   const saveVehicle = useSaveVehicle();
   const deleteVehicle = useDeleteVehicle();
@@ -101,7 +109,7 @@ export default function VehicleForm({ savedVehicle }) {
         title={t('garage.photos.title')}
         footnote={t('garage.photos.note', { limit: MAX_PHOTO_COUNT })}
       >
-        <PhotoGrid photos={photos} onChange={setPhotos} />
+        <PhotoGrid photos={photos} onChange={changePhotos} />
       </Section>
     </Screen>
   );
