@@ -83,6 +83,7 @@ export const sizes = {
   tabBar: 66,
   sidePanel: 400,
   content: 640,
+  narrowWindow: 360,
   wideWindow: 820,
 };
 

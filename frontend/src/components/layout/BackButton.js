@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../ui/IconButton';
 
-export default function BackButton({ isClose, variant = 'onBrand', ...buttonProps }) {
+export default function BackButton({ isClose, variant = 'onBrand', onPress, ...buttonProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -10,7 +10,7 @@ export default function BackButton({ isClose, variant = 'onBrand', ...buttonProp
       icon={isClose ? 'close' : 'arrow-left'}
       label={t(isClose ? 'close' : 'back')}
       variant={variant}
-      onPress={() => navigation.goBack()}
+      onPress={onPress ?? (() => navigation.goBack())}
       {...buttonProps}
     />
   );

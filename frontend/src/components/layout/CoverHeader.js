@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
 import Text from '../ui/Text';
 import BackButton from './BackButton';
 import HeaderSurface from './HeaderSurface';
 
-const LONG_TITLE_LENGTH = 28;
+const LONG_TITLE_LENGTH = 20;
 
 /** A tall header over the picture `cover`. The titles leave its right side free. */
 export default function CoverHeader({
@@ -14,16 +14,18 @@ export default function CoverHeader({
   subtitle,
   actions,
   isClose,
+  onBack,
   height = 260,
 }) {
-  const titleVariant = title.length > LONG_TITLE_LENGTH ? 'title' : 'display';
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
+  const titleVariant = isNarrow || title.length > LONG_TITLE_LENGTH ? 'title' : 'display';
   return (
     <HeaderSurface minHeight={height}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {cover}
       </View>
       <View style={styles.buttons}>
-        <BackButton isClose={isClose} style={styles.backButton} />
+        <BackButton isClose={isClose} onPress={onBack} style={styles.backButton} />
         {actions}
       </View>
       <View style={styles.titles}>
@@ -45,5 +47,5 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
   backButton: { marginRight: 'auto' },
   titles: { gap: spacing.xs },
-  title: { width: '62%', minWidth: 200 },
+  title: { width: '56%' },
 });

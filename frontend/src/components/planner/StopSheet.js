@@ -1,3 +1,4 @@
+import { USUAL_DWELL_S } from '@cavalcade/core/route/dwell';
 import { updateStop } from '@cavalcade/core/route/editing';
 import { STOP_PURPOSES, stopDetailsSchema } from '@cavalcade/core/schemas/route';
 import { formatDuration } from '@cavalcade/core/text/format';
@@ -14,7 +15,6 @@ import WrapRow from '../ui/WrapRow';
 import StopOrderActions from './StopOrderActions';
 
 const DWELL_CHOICES_S = [10, 15, 30, 45, 60, 90, 120].map((minutes) => minutes * 60);
-const USUAL_DWELL_S = { coffee: 1800, food: 3600, fuel: 900, photo: 900, rest: 900, regroup: 600 };
 
 /** Edits a stop. Every way of closing the sheet keeps what was entered. */
 export default function StopSheet({ stop, onClose }) {

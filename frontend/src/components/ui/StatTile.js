@@ -1,12 +1,10 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import Card from './Card';
 import Text from './Text';
 
-const NARROW_WINDOW_WIDTH = 360;
-
 export default function StatTile({ value, label }) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
   return (
     <Card isPadded={false} style={styles.tile}>
       <Text
