@@ -105,6 +105,23 @@ describe('a locked phone', () => {
     await waitFor(() => expect(services.location.isTracking()).toBe(false));
   });
 
+  test.each([
+    [9, true],
+    [11, false],
+  ])('keeps a sharing car visible %d minutes after arrival: %s', async (minutes, expected) => {
+    await services.guidance.start({
+      route,
+      drive: await saveDrive(user, route, {}),
+      isSharing: true,
+    });
+    await car.emitBatch(simulateDrive(route));
+    jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + minutes * 60_000);
+
+    await car.emitBatch(simulateDrive(route).slice(-1));
+
+    expect(services.location.isTracking()).toBe(expected);
+  });
+
   test('does nothing with a batch that arrives after End', async () => {
     await car.driveTo(1000);
     await services.guidance.end();
@@ -232,6 +249,18 @@ describe('recording', () => {
     await services.guidance.end();
 
     expect(await fetchRecordings()).toEqual([]);
+  });
+
+  test('continues without a route after a kill', async () => {
+    await services.guidance.startRecording();
+    await car.emitBatch(simulateDrive(route, { endM: 3000 }));
+    await relaunchServices();
+
+    await services.guidance.resume();
+    await car.emitBatch(simulateDrive(route, { startM: 3000, endM: 5000 }));
+    await services.guidance.end();
+
+    expect(await fetchRecordings()).toMatchObject([{ distanceM: expect.closeTo(5000, -2) }]);
   });
 
   test('marks a drive on simulated fixes', async () => {

@@ -19,7 +19,8 @@ export function describeTarget({ phase, target, rejoinGeometry }, { meetingPlace
   if (target.stop.kind !== 'start') {
     return i18n.t('guidance.target.stop', { name: getStopName(target.stop) });
   }
-  const isMeeting = meetingPlace && (meetingPlace.isAtStart || rejoinGeometry);
+  const isMeeting =
+    phase === 'approaching' && meetingPlace && (meetingPlace.isAtStart || rejoinGeometry);
   return i18n.t(isMeeting ? 'guidance.target.meeting' : 'guidance.target.start');
 }
 

@@ -1,3 +1,4 @@
+import { MAX_MEETING_OFFSET_M } from '@cavalcade/core/drive/meetingPlace';
 import { formatAction } from '@cavalcade/core/text/instructions';
 import { formatSpokenDistance, formatSpokenInstruction } from '@cavalcade/core/text/speech';
 import i18n from '../../i18n/i18n';
@@ -35,7 +36,8 @@ function describePrompt(prompt, { units, session }) {
       return createSpeech('depart', { instruction: formatSpokenInstruction(prompt.maneuver) });
     case 'approach':
       if (prompt.stop.kind === 'start') {
-        return createSpeech(session.meetingPlace ? 'toMeeting' : 'toStart');
+        const isMeeting = session.meetingPlace && prompt.distanceM > MAX_MEETING_OFFSET_M;
+        return createSpeech(isMeeting ? 'toMeeting' : 'toStart');
       }
       return createSpeech('toStop', { name: getStopName(prompt.stop) });
     case 'stopAhead':
