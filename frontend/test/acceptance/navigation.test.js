@@ -6,8 +6,6 @@ import { saveRidgeRoute, startNavigation, TURN_M, WAYPOINT_M } from '../support/
 import { getMapLines } from '../support/mapsMock';
 import { setUpRealServer } from '../support/realServer';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
 const server = setUpRealServer({ hasRegion: true });
 let route, services, car;
 
