@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { createSceneApp } from './sceneApp.js';
 
 const ACTION_TIMEOUT_MS = 20_000;
+const COLOR_SCHEMES = { day: 'light', night: 'dark' };
 const VIEWPORTS = {
   320: { width: 320, height: 640, insets: { top: 20, bottom: 0 } },
   390: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
@@ -17,6 +18,7 @@ export async function captureScene(scene, viewportName, run) {
   const browserContext = await run.browser.newContext({
     viewport,
     deviceScaleFactor: run.scale,
+    colorScheme: COLOR_SCHEMES[run.themes[0]],
     locale: 'en-US',
     timezoneId: 'America/New_York',
   });
@@ -39,7 +41,7 @@ export async function captureScene(scene, viewportName, run) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     const cleanUp = await scene.show({ app, page, seed: run.seed, server: run.server });
     for (const theme of run.themes) {
-      await page.emulateMedia({ colorScheme: theme === 'night' ? 'dark' : 'light' });
+      await page.emulateMedia({ colorScheme: COLOR_SCHEMES[theme] });
       await app.waitUntilIdle();
       await page.screenshot({ path: getPath(theme) });
     }

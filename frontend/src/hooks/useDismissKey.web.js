@@ -1,13 +1,24 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
-/** Calls `onDismiss` for the Escape key. */
+const mountedHandlers = [];
+
+/** Calls `onDismiss` for the Escape key, unless something that opened later takes it. */
 export function useDismissKey(onDismiss) {
+  const handler = useRef(onDismiss);
+  useEffect(() => {
+    handler.current = onDismiss;
+  });
+
   useEffect(() => {
     function handleKeyDown(event) {
-      if (event.key === 'Escape') onDismiss();
+      if (event.key === 'Escape' && mountedHandlers.at(-1) === handler) handler.current();
     }
+    mountedHandlers.push(handler);
     // Text inputs stop key events from bubbling, so the listener captures them.
     document.addEventListener('keydown', handleKeyDown, true);
-    return () => document.removeEventListener('keydown', handleKeyDown, true);
-  }, [onDismiss]);
+    return () => {
+      mountedHandlers.splice(mountedHandlers.indexOf(handler), 1);
+      document.removeEventListener('keydown', handleKeyDown, true);
+    };
+  }, []);
 }

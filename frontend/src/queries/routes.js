@@ -86,6 +86,7 @@ export function useSaveRoute() {
 }
 
 export function useDeleteRoute() {
+  const { packs } = useServices();
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   return useWrite(
@@ -96,8 +97,10 @@ export function useDeleteRoute() {
       invalidates: [routeKeys.list, routeKeys.searches],
     }),
     {
-      onSuccess: (_result, route) =>
-        queryClient.removeQueries({ queryKey: routeKeys.getDetail(route.id) }),
+      onSuccess: (_result, route) => {
+        queryClient.removeQueries({ queryKey: routeKeys.getDetail(route.id) });
+        packs.deletePack(route.id);
+      },
     },
   );
 }

@@ -120,6 +120,7 @@ export function createSession(services) {
     stopQueryPersistence?.();
     queryClient.clear();
     services.writeQueue.closeAccount();
+    services.packs.closeAccount();
   }
 
   return {
