@@ -52,7 +52,7 @@ function DriveDetail({ drive, driveQuery }) {
       <SyncNotice />
       <DriveStatusNotice drive={drive} />
       {isActive && <RoleOffer drive={drive} />}
-      {isActive && route && <PackNotice route={route} driveId={drive.id} />}
+      {isActive && route && <PackNotice route={route} />}
       <DriveSummary drive={drive} onOpenAttendees={openAttendees}>
         {drive.status === 'live' && (
           <Row

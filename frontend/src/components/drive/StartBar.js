@@ -17,7 +17,7 @@ export default function StartBar({ drive, route }) {
   }
 
   return (
-    <ButtonRow trailing={route && <DownloadButton route={route} driveId={drive.id} />}>
+    <ButtonRow trailing={route && <DownloadButton route={route} />}>
       <Button
         icon="navigation"
         label={t(isNavigating ? 'drives.detail.returnToGuidance' : 'drives.detail.start')}

@@ -10,6 +10,7 @@ import { useMe } from '../../queries/me';
 import { selectIsSignedIn } from '../../store/session';
 import PageTitle from '../layout/PageTitle';
 import SyncNotice from '../layout/SyncNotice';
+import OutdatedPacksNotice from '../offline/OutdatedPacksNotice';
 import IconButton from '../ui/IconButton';
 import Notice from '../ui/Notice';
 import SegmentPicker from '../ui/SegmentPicker';
@@ -84,6 +85,7 @@ export default function DriveListHeader({ upcomingCount, period, onChangePeriod 
         />
       )}
       <SyncNotice />
+      <OutdatedPacksNotice />
       <SegmentPicker
         label={t('drives.list.title')}
         options={DRIVE_PERIODS.map((value) => ({ value, label: t(`drives.list.${value}`) }))}

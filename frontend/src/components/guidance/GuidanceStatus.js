@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { useUnits } from '../../hooks/useUnits';
 import { describeTarget, getThenManeuver } from '../../services/guidance/bannerText';
 import { selectIsOnline } from '../../store/connection';
+import SignalStatus from '../offline/SignalStatus';
 import Text from '../ui/Text';
 import ManeuverIcon from './ManeuverIcon';
 import StatusChip from './StatusChip';
@@ -42,7 +43,7 @@ export default function GuidanceStatus({ summary, session }) {
       {summary.isGpsLost && isMoving(summary.position) && (
         <StatusChip icon="crosshairs-question" text={t('guidance.status.gpsLost')} />
       )}
-      {!isOnline && <StatusChip icon="signal-off" text={t('noSignal')} />}
+      {!isOnline && <SignalStatus summary={summary} />}
       {isOnline && rejoinStatus === 'requested' && (
         <StatusChip icon="routes" text={t('guidance.status.findingPath')} />
       )}

@@ -4,8 +4,10 @@ import { createStopMarkers } from '@cavalcade/core/map/stopMarkers';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
 import { useGroupMarkers } from '../../hooks/useGroupMarkers';
 import RouteMap from '../map/RouteMap';
+import SvgMap from '../map/SvgMap';
 import { useRouteLines } from '../map/useRouteLines';
 import { createFollowCamera, createPuckMarker } from './followCamera';
 
@@ -19,9 +21,20 @@ function getLookAheadPadding(openHeight) {
   return Math.max(0, Math.round(padding));
 }
 
-/** `cameraMode` is 'follow', 'overview' or 'free'. `insets` is the part that other views cover. */
-export default function NavigationMap({ route, summary, cameraMode, insets, onUserPan }) {
+/**
+ * `cameraMode` is 'follow', 'overview' or 'free'. `insets` is the part that other views cover.
+ * With `isOffline` the map is drawn from the offline pack.
+ */
+export default function NavigationMap({
+  route,
+  summary,
+  cameraMode,
+  insets,
+  isOffline,
+  onUserPan,
+}) {
   const { t } = useTranslation();
+  const { packs } = useServices();
   const { height } = useWindowDimensions();
   const { position, progressM, currentLeg, rejoinGeometry } = summary;
   const routeLines = useRouteLines(route, { progressM, legEndM: currentLeg.endM });
@@ -39,15 +52,15 @@ export default function NavigationMap({ route, summary, cameraMode, insets, onUs
   const rejoinLines = rejoinGeometry
     ? [{ id: 'rejoin', kind: 'rejoin', points: rejoinPoints }]
     : [];
+  const mapProps = {
+    accessibilityLabel: t('guidance.mapLabel'),
+    lines: [...routeLines, ...rejoinLines],
+    markers: [...stopMarkers, ...groupMarkers, ...(position ? [createPuckMarker(position)] : [])],
+    padding: { ...insets, top: insets.top + lookAhead },
+    style: StyleSheet.absoluteFill,
+  };
+  if (isOffline) return <SvgMap {...mapProps} camera={camera} loadTile={packs.loadTile} />;
   return (
-    <RouteMap
-      accessibilityLabel={t('guidance.mapLabel')}
-      lines={[...routeLines, ...rejoinLines]}
-      markers={[...stopMarkers, ...groupMarkers, ...(position ? [createPuckMarker(position)] : [])]}
-      camera={cameraMode === 'free' ? null : camera}
-      padding={{ ...insets, top: insets.top + lookAhead }}
-      onUserPan={onUserPan}
-      style={StyleSheet.absoluteFill}
-    />
+    <RouteMap {...mapProps} camera={cameraMode === 'free' ? null : camera} onUserPan={onUserPan} />
   );
 }

@@ -2,7 +2,9 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { useEndGuidance } from '../../hooks/useEndGuidance';
+import { selectIsOfflineMapInUse } from '../../store/packs';
 import { spacing } from '../../theme/tokens';
 import GroupAlerts from '../group/GroupAlerts';
 import GroupBar from '../group/GroupBar';
@@ -21,7 +23,10 @@ const SHORT_WINDOW_HEIGHT = 720;
 export default function NavigationView({ session, route, summary }) {
   const safeArea = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isOfflineMapInUse = useSelector(selectIsOfflineMapInUse);
   const [cameraMode, setCameraMode] = useState('follow');
+  // The offline map cannot be dragged.
+  if (isOfflineMapInUse && cameraMode === 'free') setCameraMode('follow');
   const requestEnd = useEndGuidance(session, { hasArrived: summary.phase === 'arrived' });
   usePreventRemove(true, requestEnd);
 
@@ -31,6 +36,7 @@ export default function NavigationView({ session, route, summary }) {
       summary={summary}
       cameraMode={cameraMode}
       insets={insets}
+      isOffline={isOfflineMapInUse}
       onUserPan={() => setCameraMode('free')}
     />
   );

@@ -9,6 +9,7 @@ import { selectIsSignedIn } from '../../store/session';
 import { formatRouteTotals } from '../../utils/driveDisplay';
 import CoverHeader from '../layout/CoverHeader';
 import Screen from '../layout/Screen';
+import PackNotice from '../offline/PackNotice';
 import HeaderCover from '../route/HeaderCover';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
@@ -55,6 +56,7 @@ export default function StartForm({ route, drive }) {
   return (
     <Screen coverHeader={header} footer={footer}>
       <LocationGate query={permissions}>
+        <PackNotice route={route} />
         {isTooEarly && (
           <Notice
             icon="clock-outline"
