@@ -2,7 +2,7 @@ import FlatQueue from 'flatqueue';
 import { getArcEdge, getArcLengthM, isArcDrivable, reverseArc } from '../../graph/arcs.js';
 import { ROAD_CLASS } from '../../graph/attributes.js';
 import { FORBIDDEN_STATE, getNextState } from '../../graph/restrictions.js';
-import { isOpenMainRoad } from '../costModel.js';
+import { getTurnDurationS, isOpenMainRoad } from '../costModel.js';
 import { isSideStreet } from './scenicCosts.js';
 
 // A branch is the cheapest way between a tree's root and `node`: `{ node, arc, parent }` with the
@@ -24,7 +24,7 @@ class TreeSearch {
     this.maxPenalty = Infinity;
   }
 
-  addBranch(parent, arc, lengthM, entryCost, entryPenalty) {
+  addBranch(parent, arc, lengthM, turn) {
     const { graph, costModel } = this;
     const totals = parent ?? ROOT_TOTALS;
     const fraction = lengthM / getArcLengthM(graph, arc);
@@ -32,10 +32,10 @@ class TreeSearch {
       node: graph.arcHeads[this.isBackward ? reverseArc(arc) : arc],
       arc,
       parent,
-      cost: totals.cost + entryCost + costModel.getArcCost(arc) * fraction,
-      penalty: totals.penalty + entryPenalty + costModel.getArcPenalty(arc) * fraction,
+      cost: totals.cost + turn.cost + costModel.getArcCost(arc) * fraction,
+      penalty: totals.penalty + turn.penalty + costModel.getArcPenalty(arc) * fraction,
       lengthM: totals.lengthM + lengthM,
-      durationS: totals.durationS + graph.arcDurationsS[arc] * fraction,
+      durationS: totals.durationS + turn.durationS + graph.arcDurationsS[arc] * fraction,
       value: totals.value + this.getEdgeValue(getArcEdge(arc)) * lengthM,
     };
     if (branch.penalty <= this.maxPenalty && this.isInRange(branch)) {
@@ -68,16 +68,18 @@ class TreeSearch {
         this.isEdgeSuitable(parent, getArcEdge(arc)) &&
         getNextState(graph, fromArc, toArc) !== FORBIDDEN_STATE;
       if (!isUsable) continue;
-      const turnCost = costModel.getTurnCost(fromArc, toArc);
-      const entryPenalty = costModel.getEntryPenalty(fromArc, toArc);
-      this.addBranch(parent, arc, getArcLengthM(graph, arc), turnCost, entryPenalty);
+      this.addBranch(parent, arc, getArcLengthM(graph, arc), {
+        cost: costModel.getTurnCost(fromArc, toArc),
+        penalty: costModel.getEntryPenalty(fromArc, toArc),
+        durationS: getTurnDurationS(graph, fromArc, toArc),
+      });
     }
   }
 
   growFrom(positions) {
     for (const { arc, offsetM, cost = 0 } of positions) {
       const lengthM = this.isBackward ? offsetM : getArcLengthM(this.graph, arc) - offsetM;
-      this.addBranch(null, arc, lengthM, cost, 0);
+      this.addBranch(null, arc, lengthM, { cost, penalty: 0, durationS: 0 });
     }
     while (this.queue.length > 0) {
       const branch = this.queue.pop();

@@ -13,8 +13,8 @@ import {
 import { listViaArcs, listViaPaths, measureShortestCycleM } from './viaPaths.js';
 
 const MAX_DURATION_RATIO = 1.49;
-// Trees leave out the time lost at turns, so their limit is lower.
-const MAX_TREE_DURATION_RATIO = 1.45;
+// The final search can differ a little from the trees, so their limit is lower.
+const MAX_TREE_DURATION_RATIO = 1.46;
 // A long leg is improved a section at a time, which bounds the size of the trees.
 const MAX_SECTION_DURATION_S = 3 * 3600;
 const MIN_SCENIC_FACTORS = [0.15, 0.5];
