@@ -30,7 +30,7 @@ function getLocalName(tag) {
 
 /**
  * Streams the elements below the `<gpx>` root of `bytes` to `onOpen(name, attributes, line)` and
- * `onClose(name, text)`. Names have no namespace prefix. Throws an `InputError` that names the
+ * `onClose(text)`. Names have no namespace prefix. Throws an `InputError` that names the
  * cause if `bytes` is not a complete GPX document.
  */
 export function readGpxElements(bytes, { onOpen, onClose }) {
@@ -67,9 +67,9 @@ export function readGpxElements(bytes, { onOpen, onClose }) {
   });
   parser.on('text', appendText);
   parser.on('cdata', appendText);
-  parser.on('closetag', (tag) => {
+  parser.on('closetag', () => {
     depth--;
-    if (depth > 0) onClose(getLocalName(tag), text);
+    if (depth > 0) onClose(text);
   });
 
   parser.write(escapeBareAmpersands(xml));

@@ -94,8 +94,9 @@ function readField(parent, name, text) {
  * Reads the GPX 1.0 or 1.1 file `bytes` as `{ name, waypoints, routes, tracks }`.
  * A track is `{ name, segments }` of `{ lat, lon, timestampMs?, speedMps?, headingDeg? }` points.
  * A route is `{ name, points }`; a point's `roadPoints` are Garmin's road to the next point.
+ * With `isTimed` false, track points hold only their position, which is quicker to read.
  */
-export function parseGpx(bytes) {
+export function parseGpx(bytes, { isTimed = true } = {}) {
   const gpx = { name: '', waypoints: [], routes: [], tracks: [] };
   let current = { name: 'gpx', record: gpx, openFields: [], parent: null };
 
@@ -105,9 +106,10 @@ export function parseGpx(bytes) {
     else current.openFields.push(name);
   }
 
-  function handleClose(name, text) {
-    if (current.openFields.pop() === name) readField(current, name, text);
-    else current = current.parent;
+  function handleClose(text) {
+    const fieldName = current.openFields.pop();
+    if (fieldName === undefined) current = current.parent;
+    else if (isTimed || current.name !== 'trkpt') readField(current, fieldName, text);
   }
 
   readGpxElements(bytes, { onOpen: handleOpen, onClose: handleClose });

@@ -33,7 +33,7 @@ function summarizePart(part) {
 
 /** The outline of drive `partIndex` in the GPX file `bytes`, with the `parts` to choose from. */
 export function readGpxOutline(bytes, { partIndex = 0, fileName = '' } = {}) {
-  const gpx = parseGpx(bytes);
+  const gpx = parseGpx(bytes, { isTimed: false });
   const parts = listGpxParts(gpx);
   if (parts.length === 0) {
     throw new InputError('gpxNoRoute', 'The GPX file holds no track, route or waypoint to follow');
