@@ -1,5 +1,5 @@
 import { InputError } from '@cavalcade/core/errors';
-import { encodePolyline } from '@cavalcade/core/geometry/polyline';
+import { decodePolyline, encodePolyline } from '@cavalcade/core/geometry/polyline';
 import { getRouteOptions } from '@cavalcade/core/route/options';
 import { completeStops } from '@cavalcade/core/route/stops';
 import { MAX_TITLE_LENGTH } from '@cavalcade/core/schemas/route';
@@ -11,7 +11,7 @@ import { isSamePlace } from '../importers/outline/lineStops.js';
 import { attachCoverage } from './coverage.js';
 import { planRoute } from './directions.js';
 import { locateLinkStops } from './linkPlaces.js';
-import { matchGeometry, runLineTask } from './matching.js';
+import { matchLine, runLineTask } from './matching.js';
 import { getRecording } from './recordings.js';
 import { nameStops } from './stopNames.js';
 
@@ -20,7 +20,7 @@ const OUTLINE_TASK = new URL('../roadData/tasks/outlineLine.js', import.meta.url
 const FALLBACK_TITLE = 'Imported route';
 
 async function followLine(context, { geometry, stops }, signal) {
-  const draft = await matchGeometry(context, { geometry, stops }, { near: stops, signal });
+  const draft = await matchLine(context, { points: decodePolyline(geometry), stops }, { signal });
   const namedDraft = { ...draft, stops: await nameStops(context, draft.stops) };
   return { draft: await attachCoverage(context, namedDraft), notices: [] };
 }
@@ -56,9 +56,9 @@ async function createImportReply(context, outline, source, signal) {
   const buildDraft = outline.geometry ? followLine : connectStops;
   const { draft, notices } = await buildDraft(context, outline, signal);
   return {
+    ...draft,
     title: outline.title || cleanText(createTitle(draft.stops), MAX_TITLE_LENGTH),
     source,
-    ...draft,
     notices: [...notices, ...outline.notices],
     parts: outline.parts ?? [],
     partIndex: outline.partIndex ?? 0,

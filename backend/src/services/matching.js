@@ -18,11 +18,6 @@ export async function runLineTask(context, taskUrl, input, { near, signal }) {
   }
 }
 
-/** Matches the encoded line `request.geometry` in the region that holds most of the points `near`. */
-export function matchGeometry(context, request, { near, signal }) {
-  return runLineTask(context, MATCH_TASK, request, { near, signal });
-}
-
 /**
  * A draft whose fixed legs follow the roads under `points`, with `isUnmatched` spans where there
  * are none. `stops` and `isCoarse` are those of `matchLineToRoads`.
@@ -30,5 +25,6 @@ export function matchGeometry(context, request, { near, signal }) {
 export async function matchLine(context, { points, stops, title, isCoarse }, { signal } = {}) {
   const request = { geometry: encodePolyline(points), stops, isCoarse };
   const near = selectEvenly(points, REGION_SAMPLE_COUNT);
-  return { title, ...(await matchGeometry(context, request, { near, signal })) };
+  const draft = await runLineTask(context, MATCH_TASK, request, { near, signal });
+  return { title, ...draft };
 }
