@@ -5,6 +5,7 @@ import { resolvePlace, searchPlaces } from '../services/places.js';
 
 // A shorter name that is one letter off is as likely another town: "Boston" is not "Bolton".
 const MIN_CORRECTED_NAME_LENGTH = 7;
+const GEOGRAPHIC_KINDS = ['town', 'lake', 'pass', 'peak'];
 
 function hasAllWords(place, name) {
   const placeWords = listSearchWords(`${place.name} ${place.detail}`);
@@ -22,8 +23,7 @@ function hasSameInitials(place, name) {
 /** Whether `name` is only a word in the name of a street or business: "Boston" in "Boston Post Road". */
 function isNamedAfter(place, name) {
   const isSingleWord = /^\p{L}+$/u.test(name);
-  const isLandform = ['town', 'lake', 'pass', 'peak'].includes(place.kind);
-  return isSingleWord && !isLandform;
+  return isSingleWord && !GEOGRAPHIC_KINDS.includes(place.kind);
 }
 
 /** `{ place, isGuess }`, or `{ suggestion }` when no match is close enough to use unasked. */
@@ -43,6 +43,27 @@ async function lookUpPlace(context, name, near) {
   const shorterName = name.split(' in ')[1] ?? name.split(' ').slice(0, -1).join(' ');
   const town = shorterName && (await resolvePlace(context, { q: shorterName, near }));
   return town?.kind === 'town' ? { place: town, isGuess: true } : { suggestion };
+}
+
+/** The places that `words` name in a row, as dictation leaves them ("hyde park eden"), or null. */
+async function splitNames(context, words, near) {
+  if (words.length === 0) return [];
+  for (let wordCount = words.length; wordCount > 0; wordCount--) {
+    const name = words.slice(0, wordCount).join(' ');
+    const place = await resolvePlace(context, { q: name, near });
+    if (!GEOGRAPHIC_KINDS.includes(place?.kind)) continue;
+    const otherNames = await splitNames(context, words.slice(wordCount), place);
+    return otherNames && [name, ...otherNames];
+  }
+  return null;
+}
+
+async function listViaNames(context, typedNames, near) {
+  const names = [];
+  for (const name of typedNames) {
+    names.push(...((await splitNames(context, name.split(' '), near)) ?? [name]));
+  }
+  return names;
 }
 
 function createPlaceError(name, suggestion) {
@@ -80,7 +101,7 @@ export async function locatePlaces(context, constraints, origin) {
     (await requireOrigin(context, origin));
   const destination = await findPlace(constraints.destination, start, { isRequired: true });
   const via = [];
-  for (const name of constraints.via) {
+  for (const name of await listViaNames(context, constraints.via, start)) {
     const previous = via.at(-1) ?? start;
     const near = interpolatePoint(previous, destination ?? previous, 0.5);
     const isFarEnd = constraints.isOutAndBack && name === constraints.via.at(-1);

@@ -4,6 +4,7 @@ import { getBounds, getBoundsCenter } from '@cavalcade/core/geometry/bounds';
 import { decodePolyline } from '@cavalcade/core/geometry/polyline';
 import { getFlaggedRanges, getRangesLengthM } from '@cavalcade/core/route/ranges';
 import { getRepeatedFraction } from './detours.js';
+import { hasLengthTarget } from './lengthTarget.js';
 
 const SPAN_FLAGS = {
   motorways: 'isMotorway',
@@ -43,9 +44,10 @@ export function listUnmetConstraints(trip, { draft, venues, unmetRequests }) {
     .filter((notice) => notice.distanceM > 0);
   const venueNotices = venues
     .filter((venue) => venue.isPositionStated && venue.positionError > MAX_UNREPORTED_ERROR)
-    .map(({ kind, name }) => ({ code: 'stopMoved', kind, placeName: name }));
-  const isRetraced =
-    trip.isLoopSaid && !trip.isOutAndBack && getRepeatedFraction(draft) > MAX_REPEATED_FRACTION;
+    .map(({ kind }) => ({ code: 'stopMoved', kind }));
+  const expectsCircuit =
+    trip.isLoop && !trip.isOutAndBack && (trip.isLoopSaid || hasLengthTarget(trip));
+  const isRetraced = expectsCircuit && getRepeatedFraction(draft) > MAX_REPEATED_FRACTION;
   return [
     isMissed(distanceM, draft.distanceM) && { code: 'distanceMissed', distanceM },
     isMissed(durationS, draft.durationS) && { code: 'durationMissed', durationS },

@@ -53,6 +53,10 @@ describe('planning', () => {
       'loop from Millbrook through Lakeside and Fairview',
       ['Millbrook', 'Lakeside', 'Fairview', 'Millbrook'],
     ],
+    [
+      'from millbrook through fairview lakeside',
+      ['Millbrook', 'Fairview', 'Lakeside', 'Millbrook'],
+    ],
     ['Millbrook to Fairview and back', ['Millbrook', 'Fairview', 'Millbrook']],
     ['one way 6 km north from Lakeside', ['Lakeside', 'Fairview']],
     ['25 km from Millbrook, coffee halfway', ['Millbrook', 'Ridge Roasters', 'Millbrook']],

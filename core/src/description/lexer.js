@@ -80,12 +80,19 @@ function readMeaning(tokens, index) {
   return { type: isInflectedWord(word) ? 'chatter' : 'unknown', endIndex: index + 1 };
 }
 
-/** "Pretty" asks for scenery, except as an adverb: "pretty short", "pretty much". */
 function resolveAmbiguity(term, next) {
+  // "Pretty" asks for scenery, except as an adverb: "pretty short", "pretty much".
   const isAdverb =
     hasType(next, 'chatter', 'haste', 'mode') ||
     hasWord(next, 'much', 'please', 'long', 'good', 'sure');
-  return hasWord(term, 'pretty') && !isAdverb ? { ...term, type: 'mode', value: 'scenic' } : term;
+  if (hasWord(term, 'pretty') && !isAdverb) return { ...term, type: 'mode', value: 'scenic' };
+  // "A place to eat" has an infinitive, but "my place to Warren" has a destination.
+  const isBeforeName =
+    hasType(next, 'unknown', 'feature', 'direction', 'article') || next?.isProperNoun;
+  if (hasWord(term, 'place to', 'spot to', 'somewhere to', 'time to') && isBeforeName) {
+    return { ...term, type: 'to' };
+  }
+  return term;
 }
 
 /** Splits `text` into terms: the longest known phrases, quantities, and single unknown words. */

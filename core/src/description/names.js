@@ -27,6 +27,7 @@ function isNameLink(terms, index) {
   const [previous, term, next] = [terms[index - 1], terms[index], terms[index + 1]];
   if (term.isHyphenated && next?.isHyphenated) return !hasType(term, 'to');
   if (!isNameWord(next)) return false;
+  if (hasType(term, 'chatter')) return hasWord(next, 'lodge', 'inn', 'hotel', 'store', 'museum');
   if (hasWord(term, 'of')) return hasWord(previous, 'isle', 'bay', 'forest', 'vale', 'lake');
   // "Stowe and Smuggler's Notch" are two places.
   const isLandform = isNameWord(terms[index + 2]) && !hasWord(terms[index + 2], 'factory', 'store');

@@ -22,6 +22,7 @@ const COMMON_MISSPELLINGS = createPhraseTable([
   { word: 'because', phrases: 'cuz, coz, cos, cause' },
   { word: 'between', phrases: 'btwn' },
   { word: 'coffee', phrases: 'coffe, cofee, cofe, coffie, coffey' },
+  { word: 'dirt', phrases: 'dirts' },
   { word: 'ferries', phrases: 'ferrys, fairies' },
   { word: 'forty', phrases: 'fourty' },
   { word: 'from', phrases: 'frm, fom, fron, fro' },

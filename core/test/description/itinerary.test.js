@@ -12,6 +12,8 @@ test.each([
   ['we start in stowe at 9 and finish in newport at 3', 'stowe', 'newport'],
   ['we leave barre at nine thirty and want to be in wells river by noon', 'barre', 'wells river'],
   ['from my house to Lake Elmore', null, 'Lake Elmore'],
+  ['from my place to Warren', null, 'Warren'],
+  ['the show is in Williston, get me there', null, 'Williston'],
   ['taking Sarah to Hardwick', null, 'Hardwick'],
   ['senic drive form stowe to newport', 'stowe', 'newport'],
 ])('reads the ends of "%s"', (text, start, destination) => {
@@ -27,6 +29,7 @@ test.each([
   'Smugglers’ Notch',
   'island pond',
   'white river junction',
+  'trapp family lodge',
   'Isle La Motte',
   'Stowe, VT',
   'Harpers Ferry',

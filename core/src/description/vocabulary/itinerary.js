@@ -71,6 +71,11 @@ export const ITINERARY_PHRASES = [
       back at the start, both ways`,
   },
   { type: 'return', phrases: 'back, return, returns, returning, home, back home, back again' },
+  {
+    type: 'goThere',
+    phrases: `get there, get me there, get us there, take me there, take us there, go there,
+      drive there, ride there, head there, route me there, guide me there`,
+  },
   { type: 'oneWay', phrases: 'one way, 1 way, oneway, point to point, a to b' },
   ...['north', 'south', 'east', 'west'].map((value) => ({
     type: 'direction',
