@@ -1,6 +1,6 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { createURL, getLinkingURL } from 'expo-linking';
+import { Linking, Platform } from 'react-native';
 
 const INVITATION_PATH = /(^|\/)d\/[^/?]+/;
 
@@ -11,6 +11,8 @@ const INVITATION_PATH = /(^|\/)d\/[^/?]+/;
 export function createLinking(publicUrl) {
   return {
     prefixes: [createURL(''), publicUrl],
+    // With scenes, which CarPlay needs, only expo-linking knows the link that launched the app.
+    getInitialURL: async () => (await Linking.getInitialURL()) ?? getLinkingURL(),
     config: {
       path: (Platform.OS === 'web' && process.env.EXPO_BASE_URL) || undefined,
       initialRouteName: 'Home',
