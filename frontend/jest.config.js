@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages ship ES modules or JSX, so Babel has to transform them.
 const UNTRANSPILED_PACKAGES = [
   'react-native',
@@ -41,6 +43,7 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.js', '!**/*.android.test.js']),
