@@ -22,12 +22,12 @@ function createFileError(location, reason) {
 }
 
 /** Yields the trimmed `cells` of each row that is not blank, with its spreadsheet `rowNumber`. */
-async function* readRecords({ filePath, encoding, delimiter }) {
+async function* readRecords({ filePath, delimiter }) {
   const parser = parse({ ...PARSER_OPTIONS, delimiter });
   const streams = [
     createReadStream(filePath),
     ...(/\.gz$/i.test(filePath) ? [createGunzip()] : []),
-    new DecodeStream({ userEncoding: encoding }),
+    new DecodeStream({ userEncoding: 'utf-8' }),
     parser,
   ];
   // A failure of any stream destroys the parser, so the loop below throws it.
@@ -74,16 +74,16 @@ function describeLayout({ columns, optionalKeys = [] }) {
   return `(${requiredKeys.map((key) => columns[key][0]).join(', ')})`;
 }
 
-async function findTable(file, layouts) {
+async function findTable(filePath, layouts) {
   for (const delimiter of DELIMITERS) {
-    for await (const record of readRecords({ ...file, delimiter })) {
+    for await (const record of readRecords({ filePath, delimiter })) {
       if (record.rowNumber > HEADER_SEARCH_ROW_COUNT) break;
       const table = layouts.map((layout) => matchLayout(layout, record)).find(Boolean);
-      if (table) return { ...file, ...table, delimiter };
+      if (table) return { filePath, ...table, delimiter };
     }
   }
   const expected = layouts.map(describeLayout).join(' or ');
-  throw createFileError(basename(file.filePath), `no header row has the columns ${expected}`);
+  throw createFileError(basename(filePath), `no header row has the columns ${expected}`);
 }
 
 async function* readRows(table) {
@@ -108,7 +108,7 @@ async function* readRows(table) {
  * punctuation. `optionalKeys` lists the columns that may be absent; their value is then ''. For a
  * format without a header, `getImpliedHeader(cells)` returns one if `cells` is a data row.
  */
-export async function openCsvFile(filePath, layouts, { encoding = 'utf-8' } = {}) {
-  const table = await findTable({ filePath, encoding }, layouts);
+export async function openCsvFile(filePath, layouts) {
+  const table = await findTable(filePath, layouts);
   return { layout: table.layout, rows: readRows(table) };
 }

@@ -1,0 +1,30 @@
+export async function hasCoverageTiles(database) {
+  return (await database.queryRow('SELECT tile_id FROM coverage_tiles LIMIT 1')) !== null;
+}
+
+/** The tiles with `tileIds`, each the union of its sources, and the names of those sources. */
+export async function selectCoverage(database, tileIds) {
+  const rows = await database.queryRows(
+    `SELECT tile_id, bit_or(cells) AS cells, array_agg(source) AS sources
+     FROM coverage_tiles WHERE tile_id = ANY($1) GROUP BY tile_id`,
+    [tileIds],
+  );
+  return {
+    tiles: new Map(rows.map((row) => [row.tileId, Buffer.from(row.cells)])),
+    sources: [...new Set(rows.flatMap((row) => row.sources))].sort(),
+  };
+}
+
+/** Adds the covered cells of `tiles` to those already stored for `source`. */
+export async function mergeCoverageTiles(database, source, tiles) {
+  await database.queryRows(
+    `INSERT INTO coverage_tiles (tile_id, source, cells)
+     SELECT tile_id, $1, cells FROM unnest($2::integer[], $3::varbit[]) AS tile (tile_id, cells)
+     ON CONFLICT (tile_id, source) DO UPDATE SET cells = coverage_tiles.cells | excluded.cells`,
+    [source, [...tiles.keys()], [...tiles.values()].map(String)],
+  );
+}
+
+export async function deleteCoverageTiles(database) {
+  await database.queryRows('DELETE FROM coverage_tiles');
+}
