@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
+import { createOrganizerEndMenu } from '../services/guidance/choices';
 
 /** Returns the function that asks before ending `session`. An organizer can end it for everyone. */
 export function useEndGuidance(session, { hasArrived }) {
@@ -23,24 +24,8 @@ export function useEndGuidance(session, { hasArrived }) {
   }
 
   function showOrganizerMenu() {
-    showMenu({
-      title: t('guidance.end.title'),
-      items: [
-        {
-          icon: 'exit-to-app',
-          label: t('guidance.end.forMe'),
-          subtitle: t('guidance.end.forMeDetail'),
-          onPress: endGuidance,
-        },
-        {
-          icon: 'flag-checkered',
-          label: t('guidance.end.forEveryone'),
-          subtitle: t('guidance.end.forEveryoneDetail'),
-          isDestructive: true,
-          onPress: () => guidance.endForEveryone().catch(showError),
-        },
-      ],
-    });
+    const endForEveryone = () => guidance.endForEveryone().catch(showError);
+    showMenu(createOrganizerEndMenu({ endForMe: endGuidance, endForEveryone }));
   }
 
   if (session.isOrganizer) return showOrganizerMenu;

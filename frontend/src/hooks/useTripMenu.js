@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
-import { describeJoinOffer, getStopName } from '../services/guidance/stopText';
+import { listProgressItems } from '../services/guidance/choices';
 import { useStopMenu } from './useStopMenu';
 import { useUnits } from './useUnits';
 
 /** Returns the function that opens the driver's actions for the guidance `summary`. */
-export function useTripMenu({ phase, canSkipStop, nextStop, joinOffer }) {
+export function useTripMenu(summary) {
+  const { phase } = summary;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { guidance } = useServices();
@@ -24,18 +25,7 @@ export function useTripMenu({ phase, canSkipStop, nextStop, joinOffer }) {
     showMenu({
       title: t('guidance.panel.options'),
       items: [
-        canSkipStop && {
-          icon: 'skip-next',
-          label: t('guidance.actions.skipStop'),
-          subtitle: getStopName(nextStop),
-          onPress: guidance.skipStop,
-        },
-        joinOffer && {
-          icon: 'call-merge',
-          label: t('guidance.actions.joinHere'),
-          subtitle: describeJoinOffer(joinOffer, units),
-          onPress: guidance.joinHere,
-        },
+        ...listProgressItems(guidance, summary, units),
         (phase === 'approaching' || phase === 'offRoute') && {
           icon: 'map-marker-right-outline',
           label: t('guidance.actions.meetAtStop'),

@@ -6,7 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
-import { driveKeys, fetchDrivePage, getDriveQueryOptions } from '../services/driveCache';
+import { driveKeys, getDriveListOptions, getDriveQueryOptions } from '../services/driveCache';
 import { selectUnsentWrites } from '../store/writes';
 import { useSavedRoute } from './routes';
 import { usePagedQuery } from './usePagedQuery';
@@ -14,12 +14,7 @@ import { useWrite } from './useWrite';
 
 /** The drives that the user or guest organizes or attends. `period` is 'upcoming' or 'past'. */
 export function useDrives(period) {
-  const services = useServices();
-  return usePagedQuery({
-    queryKey: driveKeys.getList(period),
-    queryFn: ({ pageParam, signal }) =>
-      fetchDrivePage(services, { period, cursor: pageParam, signal }),
-  });
+  return usePagedQuery(getDriveListOptions(useServices(), period));
 }
 
 /** The fields of each drive that was created without signal and is still waiting to be sent. */

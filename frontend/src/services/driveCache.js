@@ -53,3 +53,12 @@ export async function fetchDrivePage(services, { period, cursor, signal }) {
   }
   return page;
 }
+
+/** The options of the paged query of the 'upcoming' or 'past' drives, for screens and for the car. */
+export function getDriveListOptions(services, period) {
+  return {
+    queryKey: driveKeys.getList(period),
+    queryFn: ({ pageParam, signal }) =>
+      fetchDrivePage(services, { period, cursor: pageParam, signal }),
+  };
+}

@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext';
 import { useUnits } from '../../hooks/useUnits';
+import { selectGroupSummaryText } from '../../services/live/statusText';
 import {
   selectCars,
   selectConnectionStatus,
-  selectDriveStatus,
-  selectGroupCounts,
   selectIsInGroup,
   selectLiveDriveId,
 } from '../../store/live';
@@ -17,15 +16,6 @@ import { radii, shadows, sizes, spacing } from '../../theme/tokens';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
-
-function selectSummaryKey(state) {
-  const connectionStatus = selectConnectionStatus(state);
-  const cars = selectCars(state);
-  if (connectionStatus !== 'connected') return `group.bar.${connectionStatus}`;
-  if (selectDriveStatus(state) === 'planned') return 'group.bar.planned';
-  if (cars.length === 0) return 'group.bar.nobody';
-  return cars[0].gapM === null ? 'group.sharingCount' : 'group.bar.counts';
-}
 
 // Everyone wants to know where the sweep is, except the sweep, who wants the lead.
 function findRoleCar(cars) {
@@ -43,13 +33,11 @@ export default function GroupBar({ style }) {
   const units = useUnits();
   const isInGroup = useSelector(selectIsInGroup);
   const driveId = useSelector(selectLiveDriveId);
-  const summaryKey = useSelector(selectSummaryKey);
+  const summary = useSelector(selectGroupSummaryText);
   const isConnected = useSelector(selectConnectionStatus) === 'connected';
-  const counts = useSelector(selectGroupCounts);
   const roleCar = findRoleCar(useSelector(selectCars));
   if (!isInGroup) return null;
 
-  const summary = t(summaryKey, { ...counts, count: counts.aheadCount + counts.behindCount });
   return (
     <Touchable
       label={summary}

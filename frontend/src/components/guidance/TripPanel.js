@@ -7,7 +7,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useTripMenu } from '../../hooks/useTripMenu';
 import { useUnits } from '../../hooks/useUnits';
-import { getStopName } from '../../services/guidance/stopText';
+import { formatNextStop } from '../../services/guidance/stopText';
 import { fonts, radii, shadows, spacing } from '../../theme/tokens';
 import ReportButtons from '../group/ReportButtons';
 import Button from '../ui/Button';
@@ -23,14 +23,12 @@ export default function TripPanel({ summary, onEnd }) {
   const showTripMenu = useTripMenu(summary);
   const swipeUp = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(showTripMenu);
 
-  const { nextStop, remainingDurationS, remainingDwellS, remainingStopCount } = summary;
+  const { remainingDurationS, remainingDwellS } = summary;
   const hasArrived = summary.phase === 'arrived';
   const time = formatTime(Date.now() + (remainingDurationS + remainingDwellS) * 1000);
   const [clockTime, dayPeriod] = time.split(' ');
   const distance = formatDistance(summary.remainingDistanceM, units);
-  const nextStopText =
-    nextStop &&
-    t('guidance.panel.nextStop', { name: getStopName(nextStop), count: remainingStopCount });
+  const nextStopText = formatNextStop(summary);
 
   return (
     <GestureDetector gesture={swipeUp}>

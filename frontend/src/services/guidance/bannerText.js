@@ -34,21 +34,29 @@ export function getThenManeuver(summary) {
   return isStopFirst(summary) ? null : summary.thenManeuver;
 }
 
+function describeDistance({ distanceM }, units) {
+  return { distanceM, title: formatDistance(distanceM, units) };
+}
+
 function describeManeuver(summary, units) {
   const { maneuver, nextStop, destinationSide } = summary;
-  const title = formatDistance(maneuver.distanceM, units);
   if (isStopFirst(summary)) {
-    const stopTitle = formatDistance(nextStop.distanceM, units);
-    return { icon: 'map-marker', title: stopTitle, detail: getStopName(nextStop) };
+    return {
+      icon: 'map-marker',
+      ...describeDistance(nextStop, units),
+      detail: getStopName(nextStop),
+    };
   }
-  if (maneuver.type !== 'arrive') return { maneuver, title, detail: formatBannerText(maneuver) };
+  const banner = { maneuver, ...describeDistance(maneuver, units) };
+  if (maneuver.type !== 'arrive') return { ...banner, detail: formatBannerText(maneuver) };
   const values = { name: getStopName(nextStop), context: destinationSide ?? undefined };
-  return { maneuver, title, detail: i18n.t('guidance.banner.destination', values) };
+  return { ...banner, detail: i18n.t('guidance.banner.destination', values) };
 }
 
 /**
  * The banner for the guidance `summary`: `{ title, detail, isAlert }` with one picture, which is a
- * `maneuver`, or an `icon` that may be turned by `rotationDeg`.
+ * `maneuver`, or an `icon` that may be turned by `rotationDeg`. A title that is a distance comes
+ * with its `distanceM`.
  */
 export function describeBanner(summary, { session, units }) {
   const { phase, maneuver, target, position } = summary;
@@ -66,7 +74,7 @@ export function describeBanner(summary, { session, units }) {
     rotationDeg: summary.rejoinGeometry
       ? 0
       : Math.round(getBearingDeltaDeg(position.headingDeg ?? 0, target.bearingDeg)),
-    title: formatDistance(target.distanceM, units),
+    ...describeDistance(target, units),
     detail: describeTarget(summary, session),
     isAlert,
   };

@@ -18,6 +18,11 @@ export function formatStopNames(stops) {
   return i18n.t('guidance.stopList', { first: names.slice(0, -1).join(', '), last: names.at(-1) });
 }
 
+/** The next stop of the guidance `summary` with the number of stops left, or null. */
+export function formatNextStop({ nextStop, remainingStopCount: count }) {
+  return nextStop && i18n.t('guidance.panel.nextStop', { name: getStopName(nextStop), count });
+}
+
 /** What "Join from here" would do: the stops that it skips, or else where it enters the route. */
 export function describeJoinOffer({ skippedStops, progressM }, units) {
   if (skippedStops.length > 0) {

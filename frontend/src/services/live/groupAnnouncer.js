@@ -5,15 +5,10 @@ import i18n from '../../i18n/i18n';
 import { selectGroupNotices, selectGroupView } from '../../store/live';
 import { selectUnits } from '../../store/preferences';
 import { formatCarGap } from './carText';
-import { describeNotice, formatStoppedTitle } from './noticeText';
+import { describeNotice, formatStoppedTitle, getNoticeKeys } from './noticeText';
 
 // A condition that comes and goes with the signal is not announced again within this time.
 const REPEAT_AFTER_MS = 120_000;
-
-function getNoticeKeys(notice) {
-  if (notice.type === 'stopped') return notice.cars.map((car) => `stopped:${car.participantId}`);
-  return [notice.type === 'regroup' ? `regroup:${notice.stop.id}` : notice.type];
-}
 
 function formatNoticeSpeech(notice, units) {
   if (notice.type === 'stopped') {

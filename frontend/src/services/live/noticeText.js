@@ -21,6 +21,12 @@ export function formatStoppedTitle(cars) {
   return i18n.t('group.stopped.title', { count: cars.length });
 }
 
+/** Keys that stay the same while the cause of `notice`, which is not a report, lasts. */
+export function getNoticeKeys(notice) {
+  if (notice.type === 'stopped') return notice.cars.map((car) => `stopped:${car.participantId}`);
+  return [notice.type === 'regroup' ? `regroup:${notice.stop.id}` : notice.type];
+}
+
 function describeReport({ kind, distanceM }, units) {
   const title = i18n.t('group.reports.ahead', { kind: i18n.t(`group.reports.kinds.${kind}`) });
   return { icon: REPORT_ICONS[kind], title, detail: formatDistance(distanceM, units) };
