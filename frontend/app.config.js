@@ -12,6 +12,7 @@ const {
   GOOGLE_WEB_CLIENT_ID,
   GOOGLE_IOS_CLIENT_ID,
   ANDROID_MAPS_API_KEY,
+  IOS_CARPLAY,
 } = process.env;
 
 const publicUrl = new URL(PUBLIC_URL || 'http://localhost:3000');
@@ -67,7 +68,6 @@ module.exports = {
     allowBackup: false,
     // expo-task-manager schedules persisted jobs, which Android allows only with this permission.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
-    blockedPermissions: ['android.permission.RECORD_AUDIO'],
     intentFilters: [
       {
         action: 'VIEW',
@@ -93,6 +93,7 @@ module.exports = {
     ['react-native-nitro-google-signin', googleSignInOptions],
     'expo-apple-authentication',
     'expo-localization',
+    ['./plugins/withCarDisplay', { hasCarPlay: IOS_CARPLAY === 'true' }],
   ],
   extra: {
     apiUrl: publicUrl.origin,

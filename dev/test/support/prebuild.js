@@ -1,4 +1,4 @@
-import { cp, mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import plist from '@expo/plist';
 import configPlugins from 'expo/config-plugins.js';
@@ -29,6 +29,7 @@ export async function runPrebuild(env) {
       infoPlist: await readPlist('ios/Cavalcade/Info.plist'),
       entitlements: await readPlist('ios/Cavalcade/Cavalcade.entitlements'),
       appDelegate: await readText('ios/Cavalcade/AppDelegate.swift'),
+      androidFontNames: await readdir(join(directory, 'android/app/src/main/res/font')),
     };
   } finally {
     await rm(directory, { recursive: true });
