@@ -6,8 +6,20 @@ import { createRoute } from '@cavalcade/backend/services/routes';
 import { decodeLine, getPointAt } from '@cavalcade/core/geometry/line';
 import { addAttendees, changeAttendee, createSampleDrive } from '../../dev/seed/drives.js';
 import { startSimulatedDriver } from '../../dev/simulatedDrivers/simulatedDriver.js';
+import { advanceCar, startSimulatedDrive } from './simulatedDrive.js';
 
 const HISTORY_MS = 4 * 60_000;
+const VIEWER_PROGRESS_M = 4000;
+export const FRONT_CARS = [
+  { progressM: 4480, name: 'Mara', role: 'lead' },
+  { progressM: 4170 },
+  { progressM: 3900, name: 'Jo' },
+];
+export const CLOSE_GROUP = [
+  ...FRONT_CARS,
+  ...[3760, 3640, 3490, 3350, 3200, 3080].map((progressM) => ({ progressM })),
+  { progressM: 2900, name: 'Ari', role: 'sweep' },
+];
 
 /** Stores what `car` did 4 minutes ago: it stood where it is now, or it left the drive. */
 async function saveHistory(context, { drive, route, user }, car) {
@@ -36,7 +48,7 @@ async function addCar(server, { drive, route, user }, car) {
  * Starts a new drive with `cars`, each `{ progressM, name?, role?, condition? }`, where
  * `condition` is 'stopped', 'noSignal' or 'left'. `organizer` and `attendee` are free to view it.
  */
-export async function startSceneGroup({ server, seed }, cars) {
+async function startSceneGroup({ server, seed }, cars) {
   const { context } = server;
   const organizer = await server.createUser({ displayName: 'Noor' });
   const attendee = await server.createUser();
@@ -53,4 +65,20 @@ export async function startSceneGroup({ server, seed }, cars) {
   }
   const drivers = await Promise.all(driverOptions.map(startSimulatedDriver));
   return { organizer, attendee, drive, route, drivers };
+}
+
+export async function startGroup(scene, cars) {
+  const group = await startSceneGroup(scene, cars);
+  scene.page.on('close', () => group.drivers.forEach((driver) => driver.stop()));
+  return group;
+}
+
+export async function navigateInGroup(scene, cars, { viewer = 'organizer', ...options } = {}) {
+  const group = await startGroup(scene, cars);
+  const { drive, route } = group;
+  await scene.app.launch(group[viewer]);
+  await startSimulatedDrive(scene.page, { route, driveId: drive.id, isSharing: true, ...options });
+  await advanceCar(scene.page, VIEWER_PROGRESS_M);
+  await scene.page.getByRole('button', { name: /ahead|No one else/ }).waitFor();
+  return group;
 }

@@ -1,18 +1,6 @@
 import { createSceneDrive } from '../driveScenes.js';
-import { startSceneGroup } from '../groupScenes.js';
-import { advanceCar, startSimulatedDrive } from '../simulatedDrive.js';
+import { CLOSE_GROUP, FRONT_CARS, navigateInGroup, startGroup } from '../groupScenes.js';
 
-const VIEWER_PROGRESS_M = 4000;
-const FRONT_CARS = [
-  { progressM: 4480, name: 'Mara', role: 'lead' },
-  { progressM: 4170 },
-  { progressM: 3900, name: 'Jo' },
-];
-const CLOSE_GROUP = [
-  ...FRONT_CARS,
-  ...[3760, 3640, 3490, 3350, 3200, 3080].map((progressM) => ({ progressM })),
-  { progressM: 2900, name: 'Ari', role: 'sweep' },
-];
 const SPLIT_GROUP = [
   ...FRONT_CARS,
   { progressM: 2200, condition: 'noSignal' },
@@ -23,22 +11,6 @@ const STOPPED_GROUP = [
   { progressM: 3300, name: 'Maximilian Oyelaran-Whitcombe', role: 'sweep', condition: 'stopped' },
   { progressM: 0, name: 'Lena', condition: 'left' },
 ];
-
-async function startGroup(scene, cars) {
-  const group = await startSceneGroup(scene, cars);
-  scene.page.on('close', () => group.drivers.forEach((driver) => driver.stop()));
-  return group;
-}
-
-async function navigateInGroup(scene, cars, { viewer = 'organizer', ...options } = {}) {
-  const group = await startGroup(scene, cars);
-  const { drive, route } = group;
-  await scene.app.launch(group[viewer]);
-  await startSimulatedDrive(scene.page, { route, driveId: drive.id, isSharing: true, ...options });
-  await advanceCar(scene.page, VIEWER_PROGRESS_M);
-  await scene.page.getByRole('button', { name: /ahead|No one else/ }).waitFor();
-  return group;
-}
 
 async function openGroup(scene, cars, options) {
   const group = await navigateInGroup(scene, cars, options);
