@@ -1,9 +1,14 @@
+import { createLine } from '@cavalcade/core/geometry/line';
 import { decodePolyline } from '@cavalcade/core/geometry/polyline';
+import { simplifyPoints } from '@cavalcade/core/geometry/simplify';
 import { isInCorridor } from '@cavalcade/core/pack/corridor';
 import { openPack } from '@cavalcade/core/pack/format';
 import { createPackRouter } from '@cavalcade/core/pack/packRouter';
 import { setUpTestServer } from '../support/testServer.js';
 import { downloadVermontPack } from './vermontPack.js';
+
+// Comparing every point of every path with the whole route would take minutes.
+const TOLERANCE_M = 50;
 
 const server = setUpTestServer();
 let client, line, packBytes, departures;
@@ -14,12 +19,13 @@ beforeAll(async () => {
 
 /** `{ request, path }` of each departure whose path from the server stays in the corridor. */
 async function fetchCorridorRejoins() {
+  const outline = createLine(simplifyPoints(line.points, TOLERANCE_M));
   const rejoins = [];
   for (const request of departures) {
     const { ok, body: path } = await client.post('/directions/rejoin').send(request);
-    if (ok && decodePolyline(path.geometry).every((point) => isInCorridor(line, point))) {
-      rejoins.push({ request, path });
-    }
+    if (!ok) continue;
+    const points = simplifyPoints(decodePolyline(path.geometry), TOLERANCE_M);
+    if (points.every((point) => isInCorridor(outline, point))) rejoins.push({ request, path });
   }
   return rejoins;
 }

@@ -1,19 +1,17 @@
-const POLYNOMIAL = 0xedb88320;
+const ODD_MULTIPLIER = 0x5bd1e995;
 
-const REMAINDERS = Int32Array.from({ length: 256 }, (_, byte) => {
-  let remainder = byte;
-  for (let bit = 0; bit < 8; bit++) {
-    remainder = remainder & 1 ? POLYNOMIAL ^ (remainder >>> 1) : remainder >>> 1;
+/**
+ * A 32-bit checksum of `bytes`. It takes four bytes a step, because a CRC's step for each byte is
+ * slow in a phone's interpreter. Each step is invertible, so a change within one word always shows.
+ */
+export function computeChecksum(bytes) {
+  const wordCount = Math.ceil(bytes.length / Int32Array.BYTES_PER_ELEMENT);
+  const words = new Int32Array(wordCount);
+  new Uint8Array(words.buffer).set(bytes);
+  let hash = bytes.length;
+  for (let index = 0; index < wordCount; index++) {
+    hash = Math.imul(hash ^ words[index], ODD_MULTIPLIER);
+    hash ^= hash >>> 15;
   }
-  return remainder;
-});
-
-/** The CRC-32 of `bytes`, as zlib computes it. */
-export function computeCrc32(bytes) {
-  const byteCount = bytes.length;
-  let crc = -1;
-  for (let index = 0; index < byteCount; index++) {
-    crc = REMAINDERS[(crc ^ bytes[index]) & 0xff] ^ (crc >>> 8);
-  }
-  return ~crc >>> 0;
+  return hash >>> 0;
 }

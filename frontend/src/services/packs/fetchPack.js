@@ -1,15 +1,7 @@
+import { joinBytes } from '@cavalcade/core/pack/joinBytes';
+
 // The timeout covers the whole body, which can take minutes on a weak signal.
 const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
-
-function joinChunks(chunks, byteCount) {
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 async function readBody(response, onProgress) {
   const byteCount = Number(response.headers.get('Content-Length'));
@@ -18,7 +10,7 @@ async function readBody(response, onProgress) {
   let receivedByteCount = 0;
   for (;;) {
     const { done: isDone, value: chunk } = await reader.read();
-    if (isDone) return joinChunks(chunks, receivedByteCount);
+    if (isDone) return joinBytes(chunks);
     chunks.push(chunk);
     receivedByteCount += chunk.length;
     // A proxy that encodes the reply drops or changes its length.

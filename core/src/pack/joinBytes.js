@@ -1,0 +1,10 @@
+/** One new Uint8Array that holds the bytes of all `parts`, in order. */
+export function joinBytes(parts) {
+  const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
