@@ -1,15 +1,10 @@
 import { getBounds } from '@cavalcade/core/geometry/bounds';
-import { EQUATOR_LENGTH_M, projectPoint } from '@cavalcade/core/map/mercator';
+import { formatPoint } from './mercator.js';
 
 const INSERT_BATCH_SIZE = 5000;
 const CANDIDATE_COUNT = 40;
 // Sections are ordered by their boxes, so the nearest line is among the first few.
 const NEARBY_SECTION_COUNT = 8;
-
-function formatPoint(point) {
-  const { x, y } = projectPoint(point);
-  return `(${Math.round(x * EQUATOR_LENGTH_M)},${Math.round(y * EQUATOR_LENGTH_M)})`;
-}
 
 function formatBox({ south, west, north, east }) {
   return `${formatPoint({ lat: south, lon: west })},${formatPoint({ lat: north, lon: east })}`;

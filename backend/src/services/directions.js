@@ -1,11 +1,14 @@
 import { InputError } from '@cavalcade/core/errors';
 import { getStopMarker } from '@cavalcade/core/route/stops';
 import { attachCoverage } from './coverage.js';
+import { listRatedRoads } from './ratedRoads.js';
 import { nameStops } from './stopNames.js';
 
 const DIRECTIONS_TASK = new URL('../roadData/tasks/directions.js', import.meta.url);
 const LOOP_TASK = new URL('../roadData/tasks/loop.js', import.meta.url);
 const REJOIN_TASK = new URL('../roadData/tasks/rejoin.js', import.meta.url);
+const SCENIC_MODES = ['scenic', 'loop'];
+const SCENIC_DETOUR_MARGIN_M = 25_000;
 
 async function completeDraft(context, draft) {
   return attachCoverage(context, { ...draft, stops: await nameStops(context, draft.stops) });
@@ -14,14 +17,20 @@ async function completeDraft(context, draft) {
 /** The draft for `request`, which satisfies `directionsRequestSchema`. */
 export async function planRoute(context, request, { signal } = {}) {
   const near = request.stops.map(getStopMarker);
-  const draft = await context.roadData.runTask(DIRECTIONS_TASK, request, { near, signal });
+  const ratedRoads = SCENIC_MODES.includes(request.mode)
+    ? await listRatedRoads(context, near, SCENIC_DETOUR_MARGIN_M)
+    : [];
+  const input = { ...request, ratedRoads };
+  const draft = await context.roadData.runTask(DIRECTIONS_TASK, input, { near, signal });
   return completeDraft(context, draft);
 }
 
 /** The loop draft for `request`, which satisfies `loopRequestSchema`. */
 export async function planLoop(context, request, { signal } = {}) {
   const near = getStopMarker(request.start);
-  const draft = await context.roadData.runTask(LOOP_TASK, request, { near, signal });
+  const ratedRoads = await listRatedRoads(context, [near], request.targetDistanceM / Math.PI);
+  const input = { ...request, ratedRoads };
+  const draft = await context.roadData.runTask(LOOP_TASK, input, { near, signal });
   return completeDraft(context, draft);
 }
 

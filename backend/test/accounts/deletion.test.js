@@ -9,6 +9,7 @@ import {
   joinAsGuest,
   joinDrive,
 } from '../support/drives.js';
+import { insertCuratedRoad } from '../support/roads.js';
 import { signInByEmail } from '../support/signIn.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createImage, createVehicle, uploadPhoto } from '../support/vehicles.js';
@@ -54,6 +55,8 @@ async function addPrivateData(user) {
     .expect(201);
   const report = { id: randomUUID(), kind: 'hazard', ...ORIGIN, progressM: 0, routeVersion: 1 };
   await user.client.post(`/routes/${route.id}/reports`).send(report).expect(201);
+  const roadId = await insertCuratedRoad(server.context);
+  await user.client.put(`/roads/${roadId}/review`).send({ stars: 5, text: MARKER }).expect(200);
   return { vehicle, route };
 }
 

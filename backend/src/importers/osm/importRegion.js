@@ -3,6 +3,7 @@ import { mkdir, rm } from 'node:fs/promises';
 import { upsertRegion } from '../../db/regions.js';
 import { listRegions, toRegion, writeRegionGraph } from '../../roadData/regions.js';
 import { importPlaces } from '../places/importPlaces.js';
+import { importDiscoveredRoads } from '../roads/importDiscoveredRoads.js';
 import { buildTiles } from '../tiles/buildTiles.js';
 import { buildGraph } from './buildGraph.js';
 
@@ -11,8 +12,8 @@ function deleteRegionFiles(region) {
 }
 
 /**
- * Adds or replaces the region `name` with the graph, tiles and places of `extract`. An earlier
- * import stays in use until the new one is complete, and also if the new one fails.
+ * Adds or replaces the region `name` with the graph, tiles, places and best roads of `extract`. An
+ * earlier import stays in use until the new one is complete, and also if the new one fails.
  */
 export async function importRegion(context, { name, extract }) {
   const { config, database } = context;
@@ -27,6 +28,7 @@ export async function importRegion(context, { name, extract }) {
     await database.runTransaction(async () => {
       await upsertRegion(database, row);
       await importPlaces(context, { extract, region });
+      await importDiscoveredRoads(context, { graph, region });
     });
   } catch (error) {
     await deleteRegionFiles(region);

@@ -1,0 +1,65 @@
+import { decodePolyline } from '@cavalcade/core/geometry/polyline';
+import { selectEvenly } from '@cavalcade/core/geometry/sampling';
+import { idSchema } from '@cavalcade/core/schemas/common';
+import { STAR_VALUES } from '@cavalcade/core/schemas/road';
+import { z } from 'zod';
+import { selectOwnReviews, selectStarCounts } from '../db/reviews.js';
+import { selectRoad, selectRoadRegions, selectRoads } from '../db/roads.js';
+import { createNotFoundError } from '../errors.js';
+import { attachCoverage } from './coverage.js';
+import { runLineTask } from './matching.js';
+import { createPage, decodeCursor } from './pagination.js';
+import { createSearchFilter } from './roadSearch.js';
+import { nameStops } from './stopNames.js';
+
+const DRAFT_TASK = new URL('../roadData/tasks/roadDraft.js', import.meta.url);
+const REGION_SAMPLE_COUNT = 50;
+const sortKeySchema = z.object({ sortValue: z.number(), id: idSchema });
+
+export async function requireRoad(context, roadId) {
+  const road = await selectRoad(context.database, roadId);
+  if (!road) throw createNotFoundError('The road');
+  return road;
+}
+
+/** A page of roads for `query`, which satisfies `roadListQuerySchema`. */
+export async function listRoads(context, { q = '', lat, lon, cursor, limit, ...filter }) {
+  const near = lat === undefined ? null : { lat, lon };
+  const rows = await selectRoads(
+    context.database,
+    { ...filter, near, ...(await createSearchFilter(context, q, near)) },
+    { after: decodeCursor(cursor, sortKeySchema), limit: limit + 1 },
+  );
+  const page = createPage(rows, limit, ({ sortValue, id }) => ({ sortValue, id }));
+  return { ...page, items: page.items.map(({ sortValue: _sortValue, ...road }) => road) };
+}
+
+export async function listRoadRegions(context) {
+  return { items: await selectRoadRegions(context.database), nextCursor: null };
+}
+
+/** `actor` may be null. `starCounts[0]` is the number of one-star reviews. */
+export async function getRoad(context, actor, roadId) {
+  const road = await requireRoad(context, roadId);
+  const counts = await selectStarCounts(context.database, roadId);
+  const [myReview = null] = await selectOwnReviews(context.database, actor?.userId, [roadId]);
+  const starCounts = STAR_VALUES.map(
+    (stars) => counts.find((entry) => entry.stars === stars)?.count ?? 0,
+  );
+  return { ...road, starCounts, myReview };
+}
+
+/** The whole road as a draft of fixed legs, in the better legal direction from `origin`. */
+export async function getRoadDraft(context, roadId, { origin }, { signal } = {}) {
+  const { name, parts, curated } = await requireRoad(context, roadId);
+  const near = selectEvenly(parts.flatMap(decodePolyline), REGION_SAMPLE_COUNT);
+  const input = { parts, origin, isCoarse: curated };
+  const draft = await runLineTask(context, DRAFT_TASK, input, { near, signal });
+  return attachCoverage(context, {
+    ...draft,
+    title: name,
+    mode: 'scenic',
+    source: curated ? 'curated' : 'manual',
+    stops: await nameStops(context, draft.stops),
+  });
+}
