@@ -46,6 +46,16 @@ export const pointQuerySchema = z.object({
   lon: createQueryNumberSchema(lonSchema),
 });
 
+export const boundsQuerySchema = z
+  .string()
+  .transform((text) => text.split(','))
+  .pipe(z.tuple([lonSchema, latSchema, lonSchema, latSchema].map(createQueryNumberSchema)))
+  .transform(([west, south, east, north]) => ({ south, west, north, east }))
+  .refine(
+    ({ south, west, north, east }) => west <= east && south <= north,
+    'must be west,south,east,north',
+  );
+
 export const pageQuerySchema = z.object({
   limit: createQueryNumberSchema(z.int().min(1).max(MAX_PAGE_SIZE)).default(DEFAULT_PAGE_SIZE),
   cursor: z.string().max(500).optional(),

@@ -1,0 +1,95 @@
+import { expandBounds, getBounds } from '@cavalcade/core/geometry/bounds';
+import { dateTimeSchema, idSchema } from '@cavalcade/core/schemas/common';
+import { max as getLatestDate } from 'date-fns';
+import { z } from 'zod';
+import {
+  selectEvent,
+  selectEventsByDate,
+  selectEventsByDistance,
+  selectLaterDates,
+} from '../db/events.js';
+import { createNotFoundError, HttpError } from '../errors.js';
+import { buildTermQuery, createTokens } from '../places/terms.js';
+import { splitWords } from '../places/words.js';
+import { createPage, decodeCursor } from './pagination.js';
+
+const WORLD_BOUNDS = { south: -90, west: -180, north: 90, east: 180 };
+// A large circle is wider on its poleward side than `expandBounds` assumes.
+const CIRCLE_BOUNDS_FACTOR = 1.1;
+const SEARCH_STEPS_M = [50_000, 250_000];
+const MAX_SEARCH_RADIUS_M = 1_000_000;
+const LATER_DATE_COUNT = 4;
+
+const sortKeySchema = z.object({
+  startsAt: dateTimeSchema.transform((text) => new Date(text)),
+  id: idSchema,
+  distanceM: z.int32().nullable(),
+});
+
+function limitToRadius(filter, radiusM) {
+  const { origin, bounds } = filter;
+  const circleBounds = expandBounds(getBounds([origin]), radiusM * CIRCLE_BOUNDS_FACTOR);
+  const sharedBounds = {
+    south: Math.max(bounds.south, circleBounds.south),
+    west: Math.max(bounds.west, circleBounds.west),
+    north: Math.min(bounds.north, circleBounds.north),
+    east: Math.min(bounds.east, circleBounds.east),
+  };
+  return { ...filter, radiusM, bounds: sharedBounds };
+}
+
+function buildFilter(context, actor, query) {
+  const { lat, lon, sort, radiusM, bounds, kind, from, to, q, hasReminder } = query;
+  if (hasReminder && !actor?.userId) {
+    throw new HttpError(403, 'accountRequired', 'hasReminder requires the token of a user');
+  }
+  const termClauses = createTokens(splitWords(q)).map((token) => buildTermQuery([token]));
+  const filter = {
+    origin: lat === undefined ? null : { lat, lon },
+    bounds: bounds ?? WORLD_BOUNDS,
+    from: getLatestDate([context.getNow(), from ?? 0]),
+    to: to && new Date(to),
+    kind,
+    termQuery: termClauses.join(' & ') || null,
+    reminderUserId: hasReminder ? actor.userId : null,
+    // Otherwise one weekly meet would fill the nearest page or the map.
+    isNextOfSeries: !hasReminder && (sort === 'distance' || Boolean(bounds)),
+  };
+  return radiusM ? limitToRadius(filter, radiusM) : filter;
+}
+
+/** Searches growing circles, so that a page rarely needs the distance of every event. */
+async function findNearestEvents(database, filter, page) {
+  const radiiM = SEARCH_STEPS_M.map((stepM) => (page.after?.distanceM ?? 0) + stepM);
+  for (const radiusM of radiiM) {
+    if (radiusM >= (filter.radiusM ?? MAX_SEARCH_RADIUS_M)) break;
+    const events = await selectEventsByDistance(database, limitToRadius(filter, radiusM), page);
+    if (events.length === page.limit) return events;
+  }
+  return selectEventsByDistance(database, filter, page);
+}
+
+/** A page of the events that have not ended. `actor` is null without a token. */
+export async function listEvents(context, actor, query) {
+  const filter = buildFilter(context, actor, query);
+  const page = { after: decodeCursor(query.cursor, sortKeySchema), limit: query.limit + 1 };
+  const findEvents = query.sort === 'distance' ? findNearestEvents : selectEventsByDate;
+  const events = await findEvents(context.database, filter, page);
+  return createPage(events, query.limit, ({ startsAt, id, distanceM }) => ({
+    startsAt,
+    id,
+    distanceM,
+  }));
+}
+
+export async function requireEvent(context, eventId) {
+  const event = await selectEvent(context.database, eventId);
+  if (!event) throw createNotFoundError('The event');
+  return event;
+}
+
+export async function getEvent(context, eventId) {
+  const event = await requireEvent(context, eventId);
+  const range = { now: context.getNow(), limit: LATER_DATE_COUNT };
+  return { ...event, laterDates: await selectLaterDates(context.database, eventId, range) };
+}
