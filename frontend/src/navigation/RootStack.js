@@ -13,6 +13,7 @@ import DriveInviteScreen from '../screens/DriveInviteScreen';
 import DrivingSettingsScreen from '../screens/DrivingSettingsScreen';
 import EmailSignInScreen from '../screens/EmailSignInScreen';
 import EventDetailScreen from '../screens/EventDetailScreen';
+import EventMapScreen from '../screens/EventMapScreen';
 import GarageScreen from '../screens/GarageScreen';
 import GroupScreen from '../screens/GroupScreen';
 import ImportScreen from '../screens/ImportScreen';
@@ -76,6 +77,7 @@ export default function RootStack() {
         <Stack.Screen name="RoadDetail" component={RoadDetailScreen} />
         <Stack.Screen name="MyReviews" component={MyReviewsScreen} />
         <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+        <Stack.Screen name="EventMap" component={EventMapScreen} />
         <Stack.Screen name="Conditions" component={ConditionsScreen} />
         <Stack.Screen
           name="Navigation"

@@ -49,7 +49,7 @@ function createFakeApp(fake) {
       createPageSchema(routeSummarySchema).parse({ items: fake.routes, nextCursor: null }),
     );
   });
-  app.get(['/drives', '/recordings'], (_request, response) =>
+  app.get(['/drives', '/recordings', '/reminders'], (_request, response) =>
     response.json({ items: [], nextCursor: null }),
   );
   return app;

@@ -17,6 +17,7 @@ export function killServices(services) {
   services.live.dispose?.();
   services.guidance.dispose?.();
   services.planner.dispose?.();
+  services.notifier.dispose();
   services.stopMonitoring();
   services.session.closeSession();
 }
