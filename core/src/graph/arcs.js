@@ -1,5 +1,3 @@
-import { getBearingDeltaDeg } from '../geometry/bearing.js';
-
 // A node is a junction and an edge is the road between two nodes. An arc is an edge in one
 // direction: `edge * 2` runs along the edge's points and `edge * 2 + 1` against them.
 
@@ -60,8 +58,9 @@ export function getNodeArcs(graph, node) {
 
 /** Change of direction from the end of `fromArc` to the start of `toArc`. Positive is right. */
 export function getTurnAngleDeg(graph, fromArc, toArc) {
-  const arrivalDeg = graph.arcBearingsDeg[reverseArc(fromArc)] + 180;
-  return getBearingDeltaDeg(arrivalDeg, graph.arcBearingsDeg[toArc]);
+  // The bearings are integers, whose remainder is far cheaper than that of getBearingDeltaDeg.
+  const backwardDeg = graph.arcBearingsDeg[reverseArc(fromArc)];
+  return ((graph.arcBearingsDeg[toArc] - backwardDeg + 360) % 360) - 180;
 }
 
 /** The point of `position` (`{ arc, offsetM }`) as a position that faces the other way. */

@@ -20,16 +20,23 @@ export function findDeadEndArcs(sections) {
   return flags;
 }
 
+/** The dead-end arc that ends at `node`, or null. */
+function findDeadEndEntry({ arcDeadEndFlags, nodeArcOffsets, outgoingArcs }, node) {
+  for (let index = nodeArcOffsets[node]; index < nodeArcOffsets[node + 1]; index++) {
+    const arc = reverseArc(outgoingArcs[index]);
+    if (arcDeadEndFlags[arc]) return arc;
+  }
+  return null;
+}
+
 /** The dead-end arcs that lead to one of `arcs`. A search for those needs no other dead end. */
 export function findDeadEndApproaches(graph, arcs) {
   const approaches = new Set();
-  const findEntry = (node) =>
-    Array.from(getNodeArcs(graph, node), reverseArc).find((arc) => graph.arcDeadEndFlags[arc]);
   for (const arc of arcs) {
-    let entry = findEntry(getArcTail(graph, arc));
-    while (entry !== undefined && !approaches.has(entry)) {
+    let entry = findDeadEndEntry(graph, getArcTail(graph, arc));
+    while (entry !== null && !approaches.has(entry)) {
       approaches.add(entry);
-      entry = findEntry(getArcTail(graph, entry));
+      entry = findDeadEndEntry(graph, getArcTail(graph, entry));
     }
   }
   return approaches;

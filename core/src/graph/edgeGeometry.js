@@ -58,7 +58,10 @@ export function getPositionPoint(graph, { arc, offsetM }) {
 /** The point of `node`. */
 export function getNodePoint(graph, node) {
   const arc = graph.outgoingArcs[graph.nodeArcOffsets[node]];
-  return getPositionPoint(graph, { arc, offsetM: 0 });
+  const edge = getArcEdge(arc);
+  const { edgePointOffsets } = graph;
+  const pointIndex = isBackwardArc(arc) ? edgePointOffsets[edge + 1] - 1 : edgePointOffsets[edge];
+  return getPoint(graph, pointIndex);
 }
 
 /** The points of `arc` from `startM` to `endM`, in driving order. */

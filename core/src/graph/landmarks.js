@@ -1,9 +1,12 @@
 import FlatQueue from 'flatqueue';
 import { RADIANS_PER_DEGREE } from '../geometry/distance.js';
 import { getArcEdge, getArcHead, getEdgeArcs } from './arcs.js';
+import { EDGE_FLAG, hasEdgeFlag } from './attributes.js';
 import { getNodePoint } from './edgeGeometry.js';
 
 export const LANDMARK_COUNT = 8;
+/** Time on a motorway counts this much. The tables include it, which halves a long search. */
+export const MOTORWAY_TIME_FACTOR = 1.1;
 // Islands need landmarks of their own. A smaller component is searched quickly without any.
 const MIN_COMPONENT_NODE_COUNT = 1000;
 
@@ -76,9 +79,10 @@ export function buildLandmarks(sections) {
   const nodesByComponent = groupLargeComponents(sections).map((nodes) =>
     findOutermostNodes(sections, nodes),
   );
-  const edgeDurationsS = sections.edgeLengthsM.map((_, edge) =>
-    Math.min(...getEdgeArcs(edge).map((arc) => sections.arcDurationsS[arc])),
-  );
+  const edgeDurationsS = sections.edgeLengthsM.map((_, edge) => {
+    const durationS = Math.min(...getEdgeArcs(edge).map((arc) => sections.arcDurationsS[arc]));
+    return durationS * (hasEdgeFlag(sections, edge, EDGE_FLAG.motorway) ? MOTORWAY_TIME_FACTOR : 1);
+  });
   return {
     landmarkDurationsS: buildCostTable(sections, nodesByComponent, edgeDurationsS),
     landmarkDistancesM: buildCostTable(sections, nodesByComponent, sections.edgeLengthsM),

@@ -1,9 +1,9 @@
 import { getArcEdge, getArcHead, getTurnAngleDeg, reverseArc } from '../graph/arcs.js';
 import { EDGE_FLAG, getArcClass, hasArcFlag, ROAD_CLASS } from '../graph/attributes.js';
+import { MOTORWAY_TIME_FACTOR } from '../graph/landmarks.js';
 
 // Every cost is in seconds. The shortest mode converts distance at this speed.
 const REFERENCE_SPEED_MPS = 15;
-const MOTORWAY_FACTOR = 1.1;
 // The shortest mode would otherwise cut through car parks and yards.
 const SHORTEST_SERVICE_FACTOR = 2;
 const SHORTEST_TURN_FACTOR = 0.1;
@@ -66,7 +66,7 @@ function createDurationMetric({ arcDurationsS, edgeFlags, landmarkDurationsS }) 
     landmarkScale: 1,
     turnFactor: 1,
     getBaseCost: (arc, edge) =>
-      arcDurationsS[arc] * (edgeFlags[edge] & EDGE_FLAG.motorway ? MOTORWAY_FACTOR : 1),
+      arcDurationsS[arc] * (edgeFlags[edge] & EDGE_FLAG.motorway ? MOTORWAY_TIME_FACTOR : 1),
   };
 }
 

@@ -6,7 +6,7 @@ import {
   isArcDrivable,
   reverseArc,
 } from '../graph/arcs.js';
-import { LANDMARK_COUNT } from '../graph/landmarks.js';
+import { LANDMARK_COUNT, MOTORWAY_TIME_FACTOR } from '../graph/landmarks.js';
 import { isOpenMainRoad } from './costModel.js';
 
 const MAX_PENALTY_ARC_COUNT = 2000;
@@ -15,7 +15,7 @@ const MAX_PENALTY_ARC_COUNT = 2000;
  * Returns `getLandmarkBound(node)`, a lower bound of the cost between `node` and `targets` in
  * either direction, without penalties. It follows from the triangle inequality with the landmarks.
  */
-export function createLandmarkBound(graph, { landmarkCosts, landmarkScale }, targets) {
+function createLandmarkBound(graph, { landmarkCosts, landmarkScale }, targets) {
   const lowCosts = new Float64Array(LANDMARK_COUNT).fill(Infinity);
   const highCosts = new Float64Array(LANDMARK_COUNT);
   for (const target of targets) {
@@ -37,6 +37,16 @@ export function createLandmarkBound(graph, { landmarkCosts, landmarkScale }, tar
     }
     return bound * landmarkScale;
   };
+}
+
+/** Returns a function of a node: a lower bound of the driving time between it and `targets`. */
+export function createDurationBound(graph, targets) {
+  const landmarkScale = 1 / MOTORWAY_TIME_FACTOR;
+  return createLandmarkBound(
+    graph,
+    { landmarkCosts: graph.landmarkDurationsS, landmarkScale },
+    targets,
+  );
 }
 
 /**

@@ -1,15 +1,15 @@
 import { getDistanceM } from '../geometry/distance.js';
-import { createLine, decodeLine } from '../geometry/line.js';
+import { decodeLine, sliceLine } from '../geometry/line.js';
 import { decodePolyline, encodePolyline } from '../geometry/polyline.js';
-import { getArcHead, getArcLengthM, getArcTail, isArcDrivable } from '../graph/arcs.js';
 import { EDGE_FLAG, hasArcFlag } from '../graph/attributes.js';
 import { findLowerBound } from '../graph/binarySearch.js';
+import { getPositionPoint } from '../graph/edgeGeometry.js';
 import { NODE_TOLERANCE_M } from '../graph/snapping.js';
 import { UNMATCHED_SPEED_MPS } from '../route/lineDraft.js';
-import { traceLine } from './lineTracing.js';
 import { MAX_MEDIAN_WIDTH_M } from './maneuvers/compoundTurns.js';
 import { isConnector } from './maneuvers/findManeuvers.js';
-import { reversePath } from './paths.js';
+import { matchPlannedLine } from './matching/matchLine.js';
+import { listPathSteps, reversePath, trimUndrivenArcs } from './paths.js';
 
 // A kept leg holds only a line. Its overlap is the path under the part next to a rebuilt leg, as
 // far as one maneuver can reach. Maneuvers there depend on both legs, so they are found again.
@@ -26,52 +26,42 @@ export function releaseShortLegs(legs) {
   });
 }
 
-function traceOverlap(graph, points) {
-  const line = createLine(points);
-  const matches = [];
-  for (const match of traceLine(graph, line, ON_ROAD_TOLERANCE_M, MAX_OVERLAP_M)) {
-    const isConnected =
-      matches.length === 0
-        ? match.progressM === 0
-        : getArcTail(graph, match.arc) === getArcHead(graph, matches.at(-1).arc) &&
-          match.offsetM === 0;
-    if (!isConnected) break;
-    matches.push(match);
-    const endM = match.progressM + getArcLengthM(graph, match.arc) - match.offsetM;
-    const isInManeuver =
-      hasArcFlag(graph, match.arc, EDGE_FLAG.roundabout) || isConnector(graph, match.arc);
-    if (endM - match.progressM > MAX_MEDIAN_WIDTH_M && !isInManeuver) break;
-  }
-  if (matches.length === 0) return null;
-  const last = matches.at(-1);
-  const remainingM = Math.min(
-    getArcLengthM(graph, last.arc) - last.offsetM,
-    line.lengthM - last.progressM,
-    MAX_MEDIAN_WIDTH_M,
-  );
+function isBetweenManeuvers(graph, { arc, startM, endM }) {
+  const isInManeuver = hasArcFlag(graph, arc, EDGE_FLAG.roundabout) || isConnector(graph, arc);
+  return endM - startM > MAX_MEDIAN_WIDTH_M && !isInManeuver;
+}
+
+/** The overlap at the start of `path`, or null unless `path` starts at `point`. */
+function cutOverlap(graph, path, point) {
+  const steps = listPathSteps(graph, trimUndrivenArcs(graph, path));
+  const [first] = steps;
+  const startPoint = getPositionPoint(graph, { arc: first.arc, offsetM: first.startM });
+  if (getDistanceM(startPoint, point) > ON_ROAD_TOLERANCE_M) return null;
+  const last = steps.find((step) => isBetweenManeuvers(graph, step)) ?? steps.at(-1);
   return {
-    arcs: matches.map((match) => match.arc),
-    startOffsetM: matches[0].offsetM,
+    arcs: steps.slice(0, steps.indexOf(last) + 1).map((step) => step.arc),
+    startOffsetM: first.startM,
     // Ending between two nodes leaves no doubt about which maneuvers the overlap holds.
-    endOffsetM: last.offsetM + remainingM / 2,
+    endOffsetM: last.startM + Math.min(last.endM - last.startM, MAX_MEDIAN_WIDTH_M) / 2,
   };
 }
 
-function keepIfDrivable(graph, path) {
-  return path?.arcs.every((arc) => isArcDrivable(graph, arc)) ? path : null;
-}
-
-/** `{ point, overlap }` at the start of the kept `leg`. `overlap` is null off the road graph. */
+/** `{ point, overlap }` at the start of the kept `leg`. `overlap` is absent off the road graph. */
 export function locateLegStart(graph, leg) {
-  const points = decodePolyline(leg.geometry);
-  return { point: points[0], overlap: keepIfDrivable(graph, traceOverlap(graph, points)) };
+  const line = decodeLine(leg.geometry);
+  const [point] = line.points;
+  const [{ path }] = matchPlannedLine(graph, sliceLine(line, 0, MAX_OVERLAP_M));
+  return { point, overlap: path && cutOverlap(graph, path, point) };
 }
 
-/** `{ point, overlap }` at the end of the kept `leg`. `overlap` is null off the road graph. */
+/** `{ point, overlap }` at the end of the kept `leg`. `overlap` is absent off the road graph. */
 export function locateLegEnd(graph, leg) {
-  const points = decodePolyline(leg.geometry).reverse();
-  const path = traceOverlap(graph, points);
-  return { point: points[0], overlap: keepIfDrivable(graph, path && reversePath(graph, path)) };
+  const line = decodeLine(leg.geometry);
+  const point = line.points.at(-1);
+  const lastPoints = sliceLine(line, line.lengthM - MAX_OVERLAP_M, line.lengthM);
+  const { path } = matchPlannedLine(graph, lastPoints).at(-1);
+  const reversedOverlap = path && cutOverlap(graph, reversePath(graph, path), point);
+  return { point, overlap: reversedOverlap && reversePath(graph, reversedOverlap) };
 }
 
 /** `leg` with the maneuvers of `overlapLeg`, which covers its start or, if `isAtEnd`, its end. */

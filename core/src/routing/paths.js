@@ -41,6 +41,20 @@ export function joinPaths(paths) {
   return { arcs, firstIndexes };
 }
 
+/** `path` without a first or last arc that it only touches at a node. */
+export function trimUndrivenArcs(graph, path) {
+  const trimmed = { ...path };
+  if (trimmed.arcs.length > 1 && path.startOffsetM === getArcLengthM(graph, path.arcs[0])) {
+    trimmed.arcs = trimmed.arcs.slice(1);
+    trimmed.startOffsetM = 0;
+  }
+  if (trimmed.arcs.length > 1 && path.endOffsetM === 0) {
+    trimmed.arcs = trimmed.arcs.slice(0, -1);
+    trimmed.endOffsetM = getArcLengthM(graph, trimmed.arcs.at(-1));
+  }
+  return trimmed;
+}
+
 /** `path` in the opposite direction. */
 export function reversePath(graph, { arcs, startOffsetM, endOffsetM }) {
   return {

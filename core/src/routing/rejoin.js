@@ -1,5 +1,5 @@
 import { decodeLine } from '../geometry/line.js';
-import { getArcEdge, getArcLengthM, isArcDrivable } from '../graph/arcs.js';
+import { getArcEdge, getArcLengthM, isArcDrivable, reverseArc } from '../graph/arcs.js';
 import { getEdgeComponent } from '../graph/components.js';
 import { assembleDraft } from '../route/assembleDraft.js';
 import { getRouteOptions } from '../route/options.js';
@@ -49,6 +49,21 @@ function findTargets(graph, line, options) {
   };
 }
 
+/** `query` without the targets and turns that lie beyond `closure`. The car can be on that road. */
+function applyClosure(graph, query, closure) {
+  const [barrier] = closure ? locateCar(graph, closure, () => true) : [];
+  if (!barrier) return query;
+  const { targets, costModel } = query;
+  function getTurnCost(fromArc, toArc) {
+    const isClosed = fromArc === barrier.arc || toArc === reverseArc(barrier.arc);
+    return isClosed ? Infinity : costModel.getTurnCost(fromArc, toArc);
+  }
+  return {
+    targets: targets.filter((target) => target.arc !== barrier.arc),
+    costModel: { ...costModel, getTurnCost },
+  };
+}
+
 function describePaths(graph, paths, location) {
   const legs = buildLegs(graph, paths);
   const stops = Array.from({ length: legs.length + 1 }, () => location);
@@ -60,6 +75,7 @@ function describePaths(graph, paths, location) {
  * The way by road from `request.location`, leaving in `request.headingDeg` if it is known, to the
  * nearest point of the polyline `request.targetGeometry`, arriving in that line's direction. The
  * line starts at the route progress `request.targetStartM`; a single point has no direction.
+ * The path does not pass the optional `request.closure`.
  * Returns `{ geometry, distanceM, durationS, maneuvers, spans, targetProgressM }`, or null.
  */
 export function findRejoinPath(graph, request) {
@@ -73,6 +89,7 @@ export function findRejoinPath(graph, request) {
     mode,
     uTurnCostS: JUNCTION_U_TURN_COST_S,
   });
+  const query = applyClosure(graph, { targets, costModel }, request.closure);
 
   // If the car's own road is not connected in the map, the nearest connected one serves.
   const component = getEdgeComponent(graph, getArcEdge(targets[0].arc));
@@ -80,10 +97,10 @@ export function findRejoinPath(graph, request) {
   for (const isEdgeAccepted of roadFilters) {
     const positions = locateCar(graph, { location, headingDeg }, isEdgeAccepted);
     const sources = positions.flatMap((start) => [start, ...listUTurnSources(graph, start)]);
-    const result = findBestPath(graph, { sources, targets, costModel });
+    const result = findBestPath(graph, { ...query, sources });
     if (!result) continue;
     const paths = [sources[result.sourceIndex].leadPath, result.path].filter(Boolean);
-    const targetProgressM = targetStartM + targets[result.targetIndex].progressM;
+    const targetProgressM = targetStartM + query.targets[result.targetIndex].progressM;
     return { ...describePaths(graph, paths, location), targetProgressM };
   }
   return null;

@@ -6,16 +6,9 @@ import {
   getStateArc,
   hasRestrictions,
 } from '../graph/restrictions.js';
+import { groupItems } from '../groupItems.js';
 import { createHeuristic } from './heuristic.js';
 import { NO_PARENT, startSearchTree } from './searchTree.js';
-
-function groupIndexesByArc(positions) {
-  const indexesByArc = new Map();
-  positions.forEach(({ arc }, index) => {
-    indexesByArc.set(arc, [...(indexesByArc.get(arc) ?? []), index]);
-  });
-  return indexesByArc;
-}
 
 /** A-star over arcs, so that turns have costs and restrictions. A state's cost is at its arc's end. */
 class PathSearch {
@@ -28,7 +21,7 @@ class PathSearch {
     this.costLimit = maxCost;
     this.tree = startSearchTree(graph);
     this.estimateCost = createHeuristic(graph, costModel, targets);
-    this.targetIndexesByArc = groupIndexesByArc(targets);
+    this.targetIndexesByArc = groupItems(targets.keys(), (index) => targets[index].arc);
     this.deadEndApproaches = findDeadEndApproaches(graph, this.targetIndexesByArc.keys());
     this.sourceIndexesByState = new Map();
     this.arrivals = targets.map(() => null);
@@ -38,14 +31,14 @@ class PathSearch {
     return (this.costModel.getArcCost(arc) * lengthM) / getArcLengthM(this.graph, arc);
   }
 
-  /** Records the targets on `arc` beyond `startM`, which `origin` reaches at `startCost`. */
-  reachTargets(arc, startM, startCost, origin) {
+  /** Records the targets on `arc` beyond `startM`, which the given state reaches at `startCost`. */
+  reachTargets(arc, startM, startCost, { state, parent, sourceIndex }) {
     for (const index of this.targetIndexesByArc.get(arc)) {
       const { offsetM, cost: targetCost = 0 } = this.targets[index];
       if (offsetM < startM) continue;
       const cost = startCost + this.getPartialCost(arc, offsetM - startM) + targetCost;
       if (cost >= (this.arrivals[index]?.cost ?? Infinity)) continue;
-      this.arrivals[index] = { ...origin, cost };
+      this.arrivals[index] = { state, parent, sourceIndex, cost };
       this.costLimit = Math.min(this.costLimit, cost + this.costMargin);
     }
     if (this.arrivals.every(Boolean)) {
@@ -89,7 +82,7 @@ class PathSearch {
       const arcCost = costModel.getArcCost(arc);
       if (arcCost === Infinity) continue;
       const startCost = tree.costs[parent] + costModel.getTurnCost(fromArc, arc);
-      if (isTarget) this.reachTargets(arc, 0, startCost, { state, parent });
+      if (isTarget) this.reachTargets(arc, 0, startCost, { state, parent, sourceIndex: null });
       if (tree.isImprovement(state, startCost + arcCost)) {
         tree.addState(state, parent, startCost + arcCost, this.estimateCost(arc));
       }
@@ -98,7 +91,8 @@ class PathSearch {
 
   createResult(arrival, targetIndex) {
     if (!arrival || arrival.cost > this.costLimit) return null;
-    const states = [...this.tree.listStates(arrival.parent), arrival.state];
+    const states = this.tree.listStates(arrival.parent);
+    states.push(arrival.state);
     const sourceIndex = arrival.sourceIndex ?? this.sourceIndexesByState.get(states[0]);
     const path = {
       arcs: states.map((state) => getStateArc(this.graph, state)),

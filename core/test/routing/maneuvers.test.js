@@ -34,6 +34,28 @@ describe('street junctions', () => {
     expect(findTurns(crossroads, { ways }, 'AC')).toMatchObject([{ modifier: 'left' }]);
   });
 
+  test.each([
+    ['D', 'BCD'],
+    ['F', 'BEF'],
+  ])('names the road to %s in a kept leg where two roads start alike', (lastStop, roadName) => {
+    const map = `
+                D
+      B---------C-----E
+      |               F
+      1
+      |
+      |
+      A
+    `;
+    const ways = nameWays({ AB: {}, BCD: {}, BEF: {} });
+    const network = buildGraphFromAscii(map, { ways, gridSizeM: 10 });
+    const [, keptLeg] = planThrough(network, `A1${lastStop}`).legs;
+
+    const draft = planThrough(network, `A1${lastStop}`, { legs: [null, keptLeg] });
+
+    expect(listTurns(draft)).toMatchObject([{ modifier: 'right', roadName }]);
+  });
+
   test('announces going straight on where the main road turns off', () => {
     const ways = {
       ABC: { name: 'Main Street' },
@@ -185,6 +207,31 @@ describe('roundabouts', () => {
     const draft = planThrough(buildRoundabout({ extraWays: { edcb: {} } }), '31');
 
     expect(listTurns(draft)).toMatchObject([{ type: 'roundabout', exitNumber: 2 }]);
+  });
+
+  test('gives one maneuver where a short piece of road duplicates part of the ring', () => {
+    const smallMap = `
+          1
+
+          c
+
+        d   bx
+            e      2
+
+          a
+
+          3
+    `;
+    const ways = {
+      aebcda: { junction: 'roundabout', maxspeed: '5' },
+      exb: { highway: 'trunk' },
+      e2: {},
+      '3a': {},
+      c1: {},
+    };
+    const network = buildGraphFromAscii(smallMap, { ways, gridSizeM: 4 });
+
+    expect(listTurns(planThrough(network, '31'))).toMatchObject([{ type: 'roundabout' }]);
   });
 
   test('gives one maneuver when a stop lies on the ring', () => {

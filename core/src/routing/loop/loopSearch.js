@@ -2,7 +2,7 @@ import { getBearingDeg, getBearingDeltaDeg } from '../../geometry/bearing.js';
 import { getArcEdge, getArcLengthM, getArcsLengthM } from '../../graph/arcs.js';
 import { getNodePoint } from '../../graph/edgeGeometry.js';
 import { weightCostModel } from '../costModel.js';
-import { growPathTree, listBranchArcs } from '../scenic/pathTree.js';
+import { growPathTree } from '../scenic/pathTree.js';
 import { listViaArcs, listViaPaths } from '../scenic/viaPaths.js';
 import { getLengthDefect, getLoopDefect, getRoadValue, hasUTurn } from './loopQuality.js';
 
@@ -42,10 +42,10 @@ function growLoopTree(plan, positions, { usedArcs, maxLengthM, isBackward }) {
   const tree = growPathTree(plan.graph, positions, {
     costModel: weightCostModel(plan.costModel, getArcFactor),
     getEdgeValue: (edge) => getRoadValue(plan, edge, usedEdges.has(edge)),
-    isInRange: (branch) => (branch.parent?.lengthM ?? 0) <= maxLengthM,
+    isInRange: (_node, _durationS, parentLengthM) => parentLengthM <= maxLengthM,
     isBackward,
   });
-  plan.branchCount += tree.size;
+  plan.branchCount += tree.settledBranches.length;
   return tree;
 }
 
@@ -80,15 +80,14 @@ function completeLoop(plan, { firstArcs, lastArcs, keptLengthM }, reachM) {
   return loop ?? NO_LOOP;
 }
 
-/** The branch of about `lengthM` on good roads that ends in the direction `bearingDeg`. */
-function findOutboundBranch(plan, lengthM, bearingDeg) {
-  const tree = growLoopTree(plan, plan.positions, { usedArcs: [], maxLengthM: lengthM });
+/** The branch of `tree` of about `lengthM` on good roads that ends in the direction `bearingDeg`. */
+function findOutboundBranch(plan, tree, lengthM, bearingDeg) {
   let best = { branch: null, error: Infinity };
-  for (const branch of tree.values()) {
-    const actualDeg = getBearingDeg(plan.start, getNodePoint(plan.graph, branch.node));
-    const error =
-      Math.abs(getBearingDeltaDeg(bearingDeg, actualDeg)) / 90 +
-      (Math.abs(branch.lengthM - lengthM) - branch.value) / lengthM;
+  for (const branch of tree.settledBranches) {
+    const roadError = (Math.abs(tree.lengthsM[branch] - lengthM) - tree.values[branch]) / lengthM;
+    if (roadError >= best.error) continue;
+    const actualDeg = getBearingDeg(plan.start, getNodePoint(plan.graph, tree.nodes[branch]));
+    const error = Math.abs(getBearingDeltaDeg(bearingDeg, actualDeg)) / 90 + roadError;
     if (error < best.error) best = { branch, error };
   }
   return best.branch;
@@ -100,12 +99,14 @@ function attemptLoop(plan, attemptIndex, reachM) {
   const sideDeg = plan.getRandom() < 0.5 ? -OUTBOUND_ANGLE_DEG : OUTBOUND_ANGLE_DEG;
   const bearingDeg = plan.bearingDeg + sideDeg + (plan.getRandom() - 0.5) * spreadDeg;
   const lengthM = reachM * getRandomFraction(plan, OUTBOUND_FRACTION);
-  const farthest = findOutboundBranch(plan, lengthM, bearingDeg);
+  const tree = growLoopTree(plan, plan.positions, { usedArcs: [], maxLengthM: lengthM });
+  let branch = findOutboundBranch(plan, tree, lengthM, bearingDeg);
   // The end of a branch often has no way on, so the loop turns off before it.
-  let branch = farthest;
-  while (branch.parent?.lengthM > farthest.lengthM * TURN_OFF_FRACTION) branch = branch.parent;
-  const firstArcs = listBranchArcs(branch).reverse();
-  return completeLoop(plan, { firstArcs, lastArcs: [], keptLengthM: branch.lengthM }, reachM);
+  const turnOffM = tree.lengthsM[branch] * TURN_OFF_FRACTION;
+  while (tree.lengthsM[tree.parents[branch]] > turnOffM) branch = tree.parents[branch];
+  const firstArcs = tree.listArcs(branch).reverse();
+  const keptLengthM = tree.lengthsM[branch];
+  return completeLoop(plan, { firstArcs, lastArcs: [], keptLengthM }, reachM);
 }
 
 /** `loop` with a random part replaced by the way that best completes the target length. */

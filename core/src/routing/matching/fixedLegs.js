@@ -1,8 +1,8 @@
 import { getPathLengthM } from '../../geometry/distance.js';
 import { decodePolyline, encodePolyline } from '../../geometry/polyline.js';
-import { getArcLengthM } from '../../graph/arcs.js';
 import { UNMATCHED_SPEED_MPS } from '../../route/lineDraft.js';
 import { buildLegs } from '../legs.js';
+import { trimUndrivenArcs } from '../paths.js';
 import { getDistinctPoints } from './distinctPoints.js';
 
 function createDrawnLeg(drawnPoints) {
@@ -28,25 +28,12 @@ function splitAfter(items, isLast) {
   return groups;
 }
 
-// A sample on a junction lies on every road there, and one that is not driven would add a turn.
-function trimUndrivenArcs(graph, path) {
-  const trimmed = { ...path };
-  if (trimmed.arcs.length > 1 && path.startOffsetM === getArcLengthM(graph, path.arcs[0])) {
-    trimmed.arcs = trimmed.arcs.slice(1);
-    trimmed.startOffsetM = 0;
-  }
-  if (trimmed.arcs.length > 1 && path.endOffsetM === 0) {
-    trimmed.arcs = trimmed.arcs.slice(0, -1);
-    trimmed.endOffsetM = getArcLengthM(graph, trimmed.arcs.at(-1));
-  }
-  return trimmed;
-}
-
 // Consecutive road pieces are built together, so that a turn at their boundary is found.
 function buildPieceLegs(graph, pieces) {
   const runs = splitAfter(pieces, (index) => !pieces[index].path || !pieces[index + 1].path);
   return runs.flatMap((run) => {
     if (!run[0].path) return createDrawnLeg(run[0].points);
+    // A sample on a junction lies on every road there, and one that is not driven would add a turn.
     const paths = run.map((piece) => trimUndrivenArcs(graph, piece.path));
     return buildLegs(graph, paths);
   });

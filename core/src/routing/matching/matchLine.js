@@ -14,6 +14,7 @@ import { selectSamples } from './samples.js';
 // `offsetWeight` is the cost of a meter between a sample and its road. Cutting a corner saves at
 // most twice the offset that it causes, so with a greater weight the match keeps to the line.
 const EXACT_LINE = { radiusM: 50, spacingM: 2, offsetWeight: 10 };
+const PLANNED_LINE = { ...EXACT_LINE, radiusM: 15 };
 const RECORDED_LINE = { radiusM: 50, spacingM: 30, offsetWeight: 3 };
 const COARSE_LINE = { radiusM: 150, spacingM: 150, offsetWeight: 3 };
 
@@ -29,15 +30,21 @@ function isExactLine(graph, line) {
   return exactProbes.length >= probes.length * MIN_EXACT_FRACTION;
 }
 
-function createMatcher(graph, line, isCoarse) {
-  const fineProfile = isExactLine(graph, line) ? EXACT_LINE : RECORDED_LINE;
-  const profile = isCoarse ? COARSE_LINE : fineProfile;
+function createMatcher(graph, profile) {
   return {
     ...profile,
     graph,
     costModel: createMatchingCostModel(graph),
     findCandidates: createCandidateFinder(graph, profile.radiusM),
   };
+}
+
+/** The pieces (see `buildPieces`) under `points`, which are part of a leg of a route on `graph`. */
+export function matchPlannedLine(graph, points) {
+  const line = createLine(points);
+  const matcher = createMatcher(graph, PLANNED_LINE);
+  const samples = selectSamples(line, [0, line.lengthM], matcher.spacingM);
+  return buildPieces(matcher, matchSamples(matcher, samples));
 }
 
 /**
@@ -52,7 +59,8 @@ export function matchLineToRoads(graph, { points, stops, isCoarse = false }) {
     throw new InputError('lineTooShort', 'points must hold at least 2 distinct points');
   }
   const lineStops = stops ?? [line.points[0], line.points.at(-1)];
-  const matcher = createMatcher(graph, line, isCoarse);
+  const fineProfile = isExactLine(graph, line) ? EXACT_LINE : RECORDED_LINE;
+  const matcher = createMatcher(graph, isCoarse ? COARSE_LINE : fineProfile);
 
   const samples = selectSamples(line, locateStopsOnLine(line, lineStops), matcher.spacingM);
   const legs = buildFixedLegs(graph, buildPieces(matcher, matchSamples(matcher, samples)));

@@ -17,9 +17,13 @@ function createStep(graph, previousMatch, match) {
     endsAtStop: sample.isStop,
     sampledM: sample.stepM,
   };
-  if (path) return { ...step, path: { ...path, arcs: [...path.arcs] } };
-  const [start, end] = [getMatchPoint(graph, previousMatch), getMatchPoint(graph, match)];
-  return { ...step, points: [start, ...sample.skippedPoints, end] };
+  if (path) {
+    step.path = { ...path, arcs: [...path.arcs] };
+  } else {
+    const [start, end] = [getMatchPoint(graph, previousMatch), getMatchPoint(graph, match)];
+    step.points = [start, ...sample.skippedPoints, end];
+  }
+  return step;
 }
 
 function isContinuation(piece, step) {

@@ -13,8 +13,6 @@ const MOTORWAY_FACTOR = 2.5;
 const TOWN_ROAD_FACTOR = 1.2;
 const COUNTRY_LANE_FACTOR = 1.3;
 const SIDE_STREET_FACTOR = 4;
-// Few roads score above one half, so the cost falls steeply at first.
-const SCORE_EXPONENT = 3;
 // Leaving a road for a few bends and coming straight back is not worth two turns.
 const TURN_SURCHARGE = 4;
 const UNCHOSEN_ARC_FACTOR = 200;
@@ -57,7 +55,9 @@ function getRoadKindFactor(graph, edge) {
 export function createScenicCostModel(graph, costModel, getScore, minFactor) {
   function getArcFactor(arc) {
     const edge = getArcEdge(arc);
-    const scoreFactor = minFactor + (1 - minFactor) * (1 - getScore(edge)) ** SCORE_EXPONENT;
+    const deficit = 1 - getScore(edge);
+    // Few roads score above one half, so the cost falls with the cube. `**` is much slower.
+    const scoreFactor = minFactor + (1 - minFactor) * (deficit * deficit * deficit);
     return getRoadKindFactor(graph, edge) * scoreFactor;
   }
   const getTurnCost = (fromArc, toArc) =>

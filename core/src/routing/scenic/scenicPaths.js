@@ -1,6 +1,5 @@
 import { getArcEdge, reversePosition } from '../../graph/arcs.js';
-import { createCostModel } from '../costModel.js';
-import { createLandmarkBound } from '../heuristic.js';
+import { createDurationBound } from '../heuristic.js';
 import { listPathSteps, sumPathSteps } from '../paths.js';
 import { connectAnchors } from '../stopSequence.js';
 import { growPathTree } from './pathTree.js';
@@ -47,8 +46,8 @@ function chooseSectionArcs(graph, { steps, sources, targets }, costModels, getEd
   }
 
   function growTree(costModel, roots, goals, isBackward) {
-    const getMinRemainingS = createLandmarkBound(graph, createCostModel(graph, {}), goals);
-    const isInRange = ({ node, durationS }) => durationS + getMinRemainingS(node) <= maxDurationS;
+    const getMinRemainingS = createDurationBound(graph, goals);
+    const isInRange = (node, durationS) => durationS + getMinRemainingS(node) <= maxDurationS;
     return growPathTree(graph, roots, { costModel, getEdgeValue, isInRange, isBackward });
   }
 

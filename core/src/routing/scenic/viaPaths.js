@@ -1,11 +1,20 @@
 import { getArcHead, getArcLengthM, reverseArc } from '../../graph/arcs.js';
-import { listBranchArcs, PENALTY_TOLERANCE } from './pathTree.js';
+import { NO_BRANCH, ROOT_BRANCH } from './branches.js';
+import { PENALTY_TOLERANCE } from './pathTree.js';
 
-/** Length of the road after `backward`'s node on which both trees agree. */
-function measurePlateauM(forwardTree, backward) {
+/** Whether `otherTree` also uses the last arc of `branch` in `tree`. */
+function isArcShared(tree, branch, otherTree) {
+  const parent = tree.parents[branch];
+  if (parent === ROOT_BRANCH) return false;
+  const otherBranch = otherTree.findBranch(tree.nodes[parent]);
+  return otherBranch !== NO_BRANCH && otherTree.arcs[otherBranch] === tree.arcs[branch];
+}
+
+/** Length of the road after the node of the branch `backward` on which both trees agree. */
+function measurePlateauM(forwardTree, backwardTree, backward) {
   let end = backward;
-  while (end.parent && forwardTree.get(end.parent.node)?.arc === end.arc) end = end.parent;
-  return backward.lengthM - end.lengthM;
+  while (isArcShared(backwardTree, end, forwardTree)) end = backwardTree.parents[end];
+  return backwardTree.lengthsM[backward] - backwardTree.lengthsM[end];
 }
 
 /**
@@ -15,28 +24,32 @@ function measurePlateauM(forwardTree, backward) {
 export function listViaPaths(forwardTree, backwardTree) {
   const viaPaths = [];
   let minPenalty = Infinity;
-  for (const forward of forwardTree.values()) {
-    const backward = backwardTree.get(forward.node);
-    if (!backward || backward.arc === reverseArc(forward.arc)) continue;
-    const isListed = forward.parent && backwardTree.get(forward.parent.node)?.arc === forward.arc;
-    if (isListed) continue;
-    minPenalty = Math.min(minPenalty, forward.penalty + backward.penalty);
+  for (const forward of forwardTree.settledBranches) {
+    const backward = backwardTree.findBranch(forwardTree.nodes[forward]);
+    if (backward === NO_BRANCH) continue;
+    const isUTurn = backwardTree.arcs[backward] === reverseArc(forwardTree.arcs[forward]);
+    // A path along a shared arc is already listed for the node before that arc.
+    if (isUTurn || isArcShared(forwardTree, forward, backwardTree)) continue;
+    const penalty = forwardTree.penalties[forward] + backwardTree.penalties[backward];
+    minPenalty = Math.min(minPenalty, penalty);
     viaPaths.push({
+      forwardTree,
+      backwardTree,
       forward,
       backward,
-      penalty: forward.penalty + backward.penalty,
-      lengthM: forward.lengthM + backward.lengthM,
-      durationS: forward.durationS + backward.durationS,
-      value: forward.value + backward.value,
-      plateauM: measurePlateauM(forwardTree, backward),
+      penalty,
+      lengthM: forwardTree.lengthsM[forward] + backwardTree.lengthsM[backward],
+      durationS: forwardTree.durationsS[forward] + backwardTree.durationsS[backward],
+      value: forwardTree.values[forward] + backwardTree.values[backward],
+      plateauM: measurePlateauM(forwardTree, backwardTree, backward),
     });
   }
   return viaPaths.filter((viaPath) => viaPath.penalty <= minPenalty + 2 * PENALTY_TOLERANCE);
 }
 
 /** The arcs of `viaPath` in driving order. */
-export function listViaArcs({ forward, backward }) {
-  return [...listBranchArcs(forward).reverse(), ...listBranchArcs(backward)];
+export function listViaArcs({ forwardTree, backwardTree, forward, backward }) {
+  return forwardTree.listArcs(forward).reverse().concat(backwardTree.listArcs(backward));
 }
 
 /** The shortest distance after which `arcs` return to a node; Infinity if they never do. */
