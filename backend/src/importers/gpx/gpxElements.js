@@ -4,6 +4,8 @@ import { SaxesParser } from 'saxes';
 
 const MAX_DEPTH = 100;
 const CDATA_OR_BARE_AMPERSAND = /<!\[CDATA\[.*?(?:\]\]>|$)|&(?!#?\w+;)/gs;
+const CDATA_OR_MEASUREMENT =
+  /(<!\[CDATA\[.*?(?:\]\]>|$))|<(ele|time|speed|course|hdop|sat|gpxtpx:\w+)>[\w.:+-]*<\/\2>/gs;
 
 function createNotGpxError() {
   return new InputError('gpxNotGpx', 'The file is not GPX: its root element must be <gpx>');
@@ -20,7 +22,13 @@ function createMalformedError(cause, line) {
 
 // A name such as "Bed & Breakfast", typed into the file by hand, has only one meaning.
 function escapeBareAmpersands(xml) {
+  if (!xml.includes('&')) return xml;
   return xml.replace(CDATA_OR_BARE_AMPERSAND, (match) => (match === '&' ? '&amp;' : match));
+}
+
+// Measurements are most of a recorded track's elements, and removing one is cheaper than parsing it.
+function removeMeasurements(xml) {
+  return xml.replace(CDATA_OR_MEASUREMENT, '$1');
 }
 
 // Exporters choose their own prefixes, and some never declare them.
@@ -31,9 +39,10 @@ function getLocalName(tag) {
 /**
  * Streams the elements below the `<gpx>` root of `bytes` to `onOpen(name, attributes, line)` and
  * `onClose(text)`. Names have no namespace prefix. Throws an `InputError` that names the
- * cause if `bytes` is not a complete GPX document.
+ * cause if `bytes` is not a complete GPX document. With `skipsMeasurements`, elements such as
+ * `<ele>` and `<time>` may be left out.
  */
-export function readGpxElements(bytes, { onOpen, onClose }) {
+export function readGpxElements(bytes, { onOpen, onClose, skipsMeasurements }) {
   const xml = decodeBuffer(bytes, { defaultEncoding: 'utf-8' }).trim();
   if (!xml) throw new InputError('gpxEmpty', 'The GPX file is empty');
   if (!xml.startsWith('<')) throw createNotGpxError();
@@ -72,7 +81,7 @@ export function readGpxElements(bytes, { onOpen, onClose }) {
     if (depth > 0) onClose(text);
   });
 
-  parser.write(escapeBareAmpersands(xml));
+  parser.write(escapeBareAmpersands(skipsMeasurements ? removeMeasurements(xml) : xml));
   isAtEnd = true;
   parser.close();
 }

@@ -112,6 +112,6 @@ export function parseGpx(bytes, { isTimed = true } = {}) {
     else if (isTimed || current.name !== 'trkpt') readField(current, fieldName, text);
   }
 
-  readGpxElements(bytes, { onOpen: handleOpen, onClose: handleClose });
+  readGpxElements(bytes, { onOpen: handleOpen, onClose: handleClose, skipsMeasurements: !isTimed });
   return gpx;
 }
