@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { routeKeys } from '../../src/services/routeCache';
+import { screen } from '@testing-library/react-native';
+import { getAccountPath } from '../../src/database/accountFiles';
+import { deleteDirectory } from '../../src/database/fileSystem';
 import { pressControl } from '../support/controls';
 import { saveDrive, saveRidgeRoute, startNavigation, TURN_M } from '../support/driving';
 import { getPack, renameStop, waitForPackStatus } from '../support/packs';
@@ -74,13 +75,26 @@ describe('a subscriber with a ready pack', () => {
   });
 
   test('starts from the route in the pack when no other copy is stored', async () => {
-    app.services.queryClient.removeQueries({ queryKey: routeKeys.details });
-    await act(async () => {});
     app.killApp();
+    await deleteDirectory(getAccountPath(user.id, 'queries'));
 
     const { services } = await startWithoutSignal();
 
     expect(services.guidance.getRoute()).toEqual(route);
+  });
+
+  test('is guided back by the stale pack to a newer version of the route', async () => {
+    app.killApp();
+    await renameStop(user, route);
+    app = await renderApp({ server, screenName: 'RouteDetail', params });
+    await screen.findByText('Bakery');
+    app.killApp();
+    const { car } = await startWithoutSignal();
+
+    await car.missTurn();
+
+    await screen.findByTestId('map-line-rejoin');
+    expect(car.getSummary()).toMatchObject({ routeVersion: 2, rejoinStatus: 'following' });
   });
 
   test('deletes the pack from Downloads', async () => {
@@ -110,7 +124,7 @@ describe('an attendee whose organizer has edited a stop', () => {
   test('acceptance check 9: sees the pack as stale', async () => {
     await renderApp({ server, ...driveOptions });
 
-    expect(await screen.findByText('Your download is out of date')).toBeVisible();
+    expect(await screen.findByText('Download out of date')).toBeVisible();
   });
 
   test('updates the pack from the prompt on Drives', async () => {

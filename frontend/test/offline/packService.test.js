@@ -140,6 +140,18 @@ describe('a first download', () => {
   });
 
   test('waits for the queued save of its route', async () => {
+    await services.writeQueue.queueWrite({
+      method: 'PUT',
+      path: `/routes/${route.id}`,
+      body: route,
+    });
+
+    services.packs.queueDownload(route);
+
+    expect(getStatus()).toBe('queued');
+  });
+
+  test('completes for a route that was saved without signal', async () => {
     route = { ...route, id: randomUUID() };
     network.isOnline = false;
     await services.writeQueue.sendWrite({ method: 'POST', path: '/routes', body: route });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsFreeUser } from '../../hooks/useIsFreeUser';
 import { usePackActions } from '../../hooks/usePackActions';
 import { usePackDownload } from '../../hooks/usePackDownload';
 import { getPackStatus, selectPack } from '../../store/packs';
@@ -19,9 +20,10 @@ export default function DownloadButton({ route }) {
   const downloadPack = usePackDownload();
   const { cancelDownload, deletePack } = usePackActions();
   const pack = useSelector((state) => selectPack(state, route.id));
+  const isFreeUser = useIsFreeUser();
   const startDownload = () => downloadPack(route);
 
-  if (!pack) {
+  if (!pack || isFreeUser) {
     const label = t('offline.download');
     return (
       <IconButton variant="square" icon="tray-arrow-down" label={label} onPress={startDownload} />

@@ -20,6 +20,7 @@ export default function PackCard({ pack, isLocked }) {
   const { deletePack } = usePackActions();
   const { routeId, title, distanceM, file } = pack;
   const status = getPackStatus(pack);
+  const canDelete = Boolean(file) || status === 'failed';
   const badge = isLocked
     ? { icon: 'lock-outline', tone: 'neutral', label: t('offline.lapsed.badge') }
     : { ...STATUS_STYLES[status], label: t(`offline.status.${status}`) };
@@ -37,12 +38,14 @@ export default function PackCard({ pack, isLocked }) {
         style={styles.summary}
         onPress={() => openPackRoute(routeId)}
         action={
-          <IconButton
-            variant="plain"
-            icon="trash-can-outline"
-            label={t('offline.deleteLabel', { title })}
-            onPress={() => deletePack(pack)}
-          />
+          canDelete && (
+            <IconButton
+              variant="plain"
+              icon="trash-can-outline"
+              label={t('offline.deleteLabel', { title })}
+              onPress={() => deletePack(pack)}
+            />
+          )
         }
       >
         <Badge {...badge} style={styles.badge} />

@@ -7,49 +7,44 @@ import { cacheRoute, isRouteCached } from './routeVersions';
 
 const DAMAGED_DOWNLOAD = { status: 'failed', error: { code: 'invalidPack' } };
 
+/** Throws unless this version of the app can navigate with the pack in `bytes`. */
+function decodeContents(bytes) {
+  const pack = openPack(bytes);
+  return { ...pack, planRejoin: createPackRouter(pack) };
+}
+
 /** The pack files of `accountId`. The pack that was used last stays in memory. */
 export function createPackLibrary({ store, queryClient }, accountId) {
-  /** `{ file, contents, router }`; the last two are promises. */
+  /** `{ file, contentsPromise }` */
   let loaded = null;
 
   const getPack = (routeId) => selectPack(store.getState(), routeId);
 
-  async function readContents({ routeId, file }) {
+  function markDamaged({ routeId, download }) {
+    store.dispatch(updatePack({ routeId, file: null, download: download ?? DAMAGED_DOWNLOAD }));
+  }
+
+  async function readContents(routeId, file) {
     try {
-      return openPack(await readPackFile(accountId, routeId));
+      return decodeContents(await readPackFile(accountId, routeId));
     } catch {
       // A missing, unreadable or corrupt file has one remedy: downloading it again.
-      const pack = getPack(routeId);
-      if (pack?.file !== file) return null;
-      const download = pack.download ?? DAMAGED_DOWNLOAD;
-      store.dispatch(updatePack({ routeId, file: null, download }));
+      if (getPack(routeId)?.file === file) markDamaged(getPack(routeId));
       return null;
     }
   }
 
-  function loadEntry(routeId) {
-    const pack = getPack(routeId);
-    if (!pack?.file) return null;
-    if (loaded?.file !== pack.file) loaded = { file: pack.file, contents: readContents(pack) };
-    return loaded;
-  }
-
-  /** Resolves to the result of `openPack`, or to null. A damaged pack becomes failed. */
+  /** Resolves to `{ readRoute, readTile, planRejoin }`, or to null. A damaged pack becomes failed. */
   async function loadContents(routeId) {
-    return loadEntry(routeId)?.contents ?? null;
-  }
-
-  /** Resolves to the result of `createPackRouter`, or to null. */
-  async function loadRouter(routeId) {
-    const entry = loadEntry(routeId);
-    if (!entry) return null;
-    entry.router ??= entry.contents.then((contents) => contents && createPackRouter(contents));
-    return entry.router;
+    const file = getPack(routeId)?.file;
+    if (!file) return null;
+    if (loaded?.file !== file) loaded = { file, contentsPromise: readContents(routeId, file) };
+    return loaded.contentsPromise;
   }
 
   /** Verifies `bytes`, and only then replaces the stored pack of `routeId` with them. */
   async function storePack(routeId, bytes) {
-    const route = openPack(bytes).readRoute();
+    const route = decodeContents(bytes).readRoute();
     await writePackFile(accountId, routeId, bytes).catch((error) => {
       throw new InputError('packStorage', `Cannot write ${bytes.length} bytes: ${error.message}`);
     });
@@ -73,5 +68,5 @@ export function createPackLibrary({ store, queryClient }, accountId) {
     }
   }
 
-  return { loadContents, loadRouter, storePack, deletePack, restoreRoutes };
+  return { loadContents, storePack, deletePack, restoreRoutes };
 }

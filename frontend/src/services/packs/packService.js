@@ -43,7 +43,7 @@ export function createPackService(services) {
       // On a full disk the stored list falls behind, which at worst repeats a download.
       watchStore(store, selectPacks, (packs) => savePackList(accountId, packs).catch(() => {})),
       // Loading at Start keeps the delay away from a missed turn.
-      watchStore(store, selectSessionPackId, library.loadRouter),
+      watchStore(store, selectSessionPackId, library.loadContents),
     ];
   }
 
@@ -82,9 +82,9 @@ export function createPackService(services) {
 
   /** Resolves to a path back to any version of the route `routeId`, or to null. */
   async function findRejoinPath({ routeId }, request) {
-    const planRejoin = await library.loadRouter(routeId);
-    if (!planRejoin) return null;
-    const { path, isOutsideCorridor } = planRejoin(request);
+    const contents = await library.loadContents(routeId);
+    if (!contents) return null;
+    const { path, isOutsideCorridor } = contents.planRejoin(request);
     store.dispatch(setIsOutsideCorridor(isOutsideCorridor));
     return path;
   }
