@@ -3,8 +3,10 @@ CREATE TABLE coverage_tiles (
   tile_id integer NOT NULL,
   source text NOT NULL,
   cells bit(2500) NOT NULL,
+  updated_at timestamptz NOT NULL DEFAULT clock_timestamp(),
   PRIMARY KEY (tile_id, source)
 );
+CREATE INDEX ON coverage_tiles (updated_at);
 
 -- `id` joins the state's FIPS code and the station id, which is unique only within a state.
 CREATE TABLE traffic_stations (

@@ -1,5 +1,9 @@
-export async function hasCoverageTiles(database) {
-  return (await database.queryRow('SELECT tile_id FROM coverage_tiles LIMIT 1')) !== null;
+/** Text that changes with every coverage import, or null while there is no coverage data. */
+export async function selectCoverageRevision(database) {
+  const row = await database.queryRow(
+    'SELECT max(updated_at)::text AS revision FROM coverage_tiles',
+  );
+  return row.revision;
 }
 
 /** The tiles with `tileIds`, each the union of its sources, and the names of those sources. */
@@ -20,7 +24,8 @@ export async function mergeCoverageTiles(database, source, tiles) {
   await database.queryRows(
     `INSERT INTO coverage_tiles (tile_id, source, cells)
      SELECT tile_id, $1, cells FROM unnest($2::integer[], $3::varbit[]) AS tile (tile_id, cells)
-     ON CONFLICT (tile_id, source) DO UPDATE SET cells = coverage_tiles.cells | excluded.cells`,
+     ON CONFLICT (tile_id, source) DO UPDATE
+     SET cells = coverage_tiles.cells | excluded.cells, updated_at = excluded.updated_at`,
     [source, [...tiles.keys()], [...tiles.values()].map(String)],
   );
 }

@@ -1,11 +1,12 @@
 import { buildHeatmap, findQuietestWindow } from '@cavalcade/core/conditions/popularTimes';
+import { divideLine } from '@cavalcade/core/conditions/segments';
 import { expandBounds, getBounds } from '@cavalcade/core/geometry/bounds';
-import { createLine } from '@cavalcade/core/geometry/line';
-import { decodePolyline } from '@cavalcade/core/geometry/polyline';
-import { projectOntoLine } from '@cavalcade/core/geometry/projection';
-import { selectEvenly } from '@cavalcade/core/geometry/sampling';
+import { getDistanceM } from '@cavalcade/core/geometry/distance';
+import { decodeLine } from '@cavalcade/core/geometry/line';
 import { groupItems } from '@cavalcade/core/groupItems';
+import { projectPoint } from '@cavalcade/core/map/mercator';
 import { iso1A2Code } from '@rapideditor/country-coder';
+import Flatbush from 'flatbush';
 import { selectCountedStations, selectVolumes } from '../db/traffic.js';
 import { resolveRoute } from './conditions.js';
 import { requireSubscriber } from './entitlements.js';
@@ -13,15 +14,28 @@ import { requireSubscriber } from './entitlements.js';
 const ON_ROUTE_DISTANCE_M = 150;
 const NEARBY_DISTANCE_M = 10_000;
 const MAX_NEARBY_STATION_COUNT = 3;
-// Bounds the work of measuring every station against a very long route.
-const MAX_LINE_POINT_COUNT = 5000;
+const SAMPLE_SPACING_M = 100;
+const MAX_SAMPLE_COUNT = 20_000;
+
+/** Returns a function that gives the distance from a point to the nearest of `points`. */
+function createDistanceLookup(points) {
+  const index = new Flatbush(points.length);
+  for (const { x, y } of points.map(projectPoint)) index.add(x, y);
+  index.finish();
+  return function getNearestDistanceM(point) {
+    const { x, y } = projectPoint(point);
+    return getDistanceM(point, points[index.neighbors(x, y, 1)[0]]);
+  };
+}
 
 /** The stations on `route`, or failing that the nearest few: most back roads have no counter. */
 async function findStations(database, route) {
-  const line = createLine(selectEvenly(decodePolyline(route.geometry), MAX_LINE_POINT_COUNT));
-  const bounds = expandBounds(getBounds(line.points), NEARBY_DISTANCE_M);
+  const segments = divideLine(decodeLine(route.geometry), SAMPLE_SPACING_M, MAX_SAMPLE_COUNT);
+  const points = segments.map((segment) => segment.point);
+  const getRouteDistanceM = createDistanceLookup(points);
+  const bounds = expandBounds(getBounds(points), NEARBY_DISTANCE_M);
   const nearbyStations = (await selectCountedStations(database, bounds))
-    .map((station) => ({ ...station, distanceM: projectOntoLine(line, station).distanceM }))
+    .map((station) => ({ ...station, distanceM: getRouteDistanceM(station) }))
     .filter((station) => station.distanceM <= NEARBY_DISTANCE_M)
     .sort((left, right) => left.distanceM - right.distanceM);
   const stations = nearbyStations.filter((station) => station.distanceM <= ON_ROUTE_DISTANCE_M);

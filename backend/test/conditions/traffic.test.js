@@ -69,6 +69,7 @@ describe('a traffic import', () => {
       null,
       [createDay(100), createDay('', { lane: 2 })],
     ],
+    ['reads whole numbers with a decimal point', 70, [createDay('70.0', { restrictions: '0.0' })]],
     ['reads a thousands separator', 1848, [createDay('1,848')]],
   ])('%s', async (_description, expectedVolume, days) => {
     await importDays(days);

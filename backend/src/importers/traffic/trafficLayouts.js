@@ -19,9 +19,11 @@ function createIntegerSchema(minimum, maximum) {
   return createDecimalCellSchema(z.int().min(minimum).max(maximum));
 }
 
+// Data tools write whole numbers as "12.0" in a column that has blanks.
+const wholeNumberTextSchema = z.string().overwrite((text) => text.replace(/[.,]00?$/, ''));
+
 // A blank or -1 is an hour that was not counted, which differs from an hour without vehicles.
-const countSchema = z
-  .string()
+const countSchema = wholeNumberTextSchema
   .overwrite((text) => text.replace(/(?<=^\d{1,2})[,.'\s](?=\d{3}$)/, ''))
   .regex(/^(-1|\d{0,5})$/, 'must be a whole number of vehicles or blank')
   .transform((text) => (text === '' || text === '-1' ? null : Number(text)));
@@ -36,10 +38,10 @@ function getStationId({ stateCode, stationCode }) {
   return `${stateCode}:${stationCode.toUpperCase().replace(/^0+(?=.)/, '')}`;
 }
 
-/** Older files hold unsigned millionths of a degree, in which longitude counts westward. */
+/** Older files hold millionths of a degree. Longitude may lack its sign, and is always west. */
 function toDegrees({ lat, lon }) {
-  if (lat < MICRODEGREES_PER_DEGREE) return { lat, lon };
-  return { lat: lat / MICRODEGREES_PER_DEGREE, lon: -Math.abs(lon) / MICRODEGREES_PER_DEGREE };
+  const divisor = lat < MICRODEGREES_PER_DEGREE ? 1 : MICRODEGREES_PER_DEGREE;
+  return { lat: lat / divisor, lon: -Math.abs(lon) / divisor };
 }
 
 const stationSchema = z
@@ -59,8 +61,11 @@ const dailyVolumeSchema = z
     year: createIntegerSchema(0, 2199).transform((year) => (year < 100 ? 2000 + year : year)),
     month: createIntegerSchema(1, 12),
     day: createIntegerSchema(1, 31),
-    restrictions: z.string().regex(/^0?$/, 'marks roadworks, weather, an event or a counter fault'),
-    timeIncrement: z.string().regex(/^[1-4A-L]?$/, 'must be blank, 1 to 4 or A to L'),
+    restrictions: wholeNumberTextSchema.regex(
+      /^0?$/,
+      'marks roadworks, weather, an event or a counter fault',
+    ),
+    timeIncrement: wholeNumberTextSchema.regex(/^[1-4A-L]?$/, 'must be blank, 1 to 4 or A to L'),
     ...Object.fromEntries(HOUR_NAMES.map((name) => [name, countSchema])),
   })
   .refine(({ year, month, day }) => isExists(year, month - 1, day), 'the date does not exist')
