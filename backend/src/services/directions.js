@@ -1,6 +1,7 @@
 import { InputError } from '@cavalcade/core/errors';
 import { getStopMarker } from '@cavalcade/core/route/stops';
 import { attachCoverage } from './coverage.js';
+import { runLineTask } from './matching.js';
 import { listRatedRoads } from './ratedRoads.js';
 import { nameStops } from './stopNames.js';
 
@@ -21,7 +22,7 @@ export async function planRoute(context, request, { signal } = {}) {
     ? await listRatedRoads(context, near, SCENIC_DETOUR_MARGIN_M)
     : [];
   const input = { ...request, ratedRoads };
-  const draft = await context.roadData.runTask(DIRECTIONS_TASK, input, { near, signal });
+  const draft = await runLineTask(context, DIRECTIONS_TASK, input, { near, signal });
   return completeDraft(context, draft);
 }
 
@@ -37,7 +38,11 @@ export async function planLoop(context, request, { signal } = {}) {
 /** The path back to a route. The coordinates of `request` are neither stored nor logged. */
 export async function planRejoin(context, request, { signal } = {}) {
   const near = request.location;
-  const path = await context.roadData.runTask(REJOIN_TASK, request, { near, signal });
+  const path = await context.roadData.runTask(REJOIN_TASK, request, {
+    near,
+    signal,
+    isShort: true,
+  });
   if (!path) {
     throw new InputError('rejoinNotFound', 'No known road leads from location to targetGeometry');
   }

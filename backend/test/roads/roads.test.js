@@ -208,12 +208,13 @@ describe('POST /roads/:id/draft', () => {
     expect(spans).toMatchObject([{ isUnmatched: true }]);
   });
 
-  test('draws no straight line between parts outside the road data', async () => {
-    const roadId = await addDrive({ lines: ['90000,0 90000,4000', '90000,6000 90000,9000'] });
+  test('leaves out a part that no imported road leads to', async () => {
+    const roadId = await addDrive({ lines: ['0,0 0,3000', '90000,0 90000,9000'] });
 
-    const { body } = await user.client.post(`/roads/${roadId}/draft`).expect(422);
-
-    expect(body.error.code).toBe('roadPartsUnconnected');
+    expect(await fetchDraft(roadId)).toMatchObject({
+      distanceM: expect.closeTo(3000, -1),
+      omittedPartCount: 1,
+    });
   });
 });
 

@@ -10,22 +10,19 @@ import { matchLineToRoads } from '@cavalcade/core/routing/matching/matchLine';
 const DIRECTION_TOLERANCE_FRACTION = 0.03;
 const UNMATCHED_TOLERANCE_M = 100;
 
-function matchDirection(graph, parts, isCoarse) {
-  const drafts = parts.map((points) => matchLineToRoads(graph, { points, isCoarse }));
-  const unmatchedRanges = drafts.flatMap((draft) => getFlaggedRanges(draft, 'isUnmatched'));
-  return {
-    drafts,
-    start: parts[0][0],
-    distanceM: drafts.reduce((sum, draft) => sum + draft.distanceM, 0),
-    unmatchedM: getRangesLengthM(unmatchedRanges),
-  };
+function getUnmatchedLengthM(draft) {
+  return getRangesLengthM(getFlaggedRanges(draft, 'isUnmatched'));
+}
+
+function sumDistancesM(drafts) {
+  return drafts.reduce((sum, draft) => sum + draft.distanceM, 0);
 }
 
 /** Against a one-way road the matcher either leaves the line unmatched or takes a detour. */
 function listLegalDirections(directions) {
-  const minUnmatchedM = Math.min(...directions.map((direction) => direction.unmatchedM));
+  const minUnmatchedM = Math.min(...directions.map(getUnmatchedLengthM));
   const matched = directions.filter(
-    ({ unmatchedM }) => unmatchedM <= minUnmatchedM + UNMATCHED_TOLERANCE_M,
+    (draft) => getUnmatchedLengthM(draft) <= minUnmatchedM + UNMATCHED_TOLERANCE_M,
   );
   const minDistanceM = Math.min(...matched.map((direction) => direction.distanceM));
   return matched.filter(
@@ -44,9 +41,10 @@ function findDirections(graph, request) {
 }
 
 function measureApproaches(graph, origin, directions) {
-  const drafts = directions.map(({ start }) => findDirections(graph, { stops: [origin, start] }));
+  const starts = directions.map(({ stops }) => stops[0]);
+  const drafts = starts.map((start) => findDirections(graph, { stops: [origin, start] }));
   if (drafts.some(Boolean)) return drafts.map((draft) => draft?.distanceM ?? Infinity);
-  return directions.map(({ start }) => getDistanceM(origin, start));
+  return starts.map((start) => getDistanceM(origin, start));
 }
 
 function chooseDirection(graph, origin, directions) {
@@ -55,33 +53,45 @@ function chooseDirection(graph, origin, directions) {
   return directions[distancesM.indexOf(Math.min(...distancesM))];
 }
 
-function connectParts(graph, drafts) {
+/** One draft through all of `drafts`, or null if no road leads from one of them to the next. */
+function connectDrafts(graph, drafts) {
   if (drafts.length === 1) return drafts[0];
   const stops = drafts.flatMap((draft) => draft.stops);
-  const draft = findDirections(graph, {
+  return findDirections(graph, {
     allowUnpaved: drafts.some(({ allowUnpaved }) => allowUnpaved),
     stops: completeStops(stops.map((stop) => ({ ...stop, isShapingPoint: true }))),
     legs: drafts.flatMap(({ legs }) => [null, ...legs]).slice(1),
   });
-  if (!draft) {
-    throw new InputError(
-      'roadPartsUnconnected',
-      'No imported road connects the parts of this road',
-    );
-  }
-  return draft;
+}
+
+/** The longest run of consecutive `drafts` that roads connect, preferring one on known roads. */
+function selectConnectedRun(graph, drafts) {
+  const runs = [];
+  drafts.forEach((draft, index) => {
+    if (index > 0 && connectDrafts(graph, [drafts[index - 1], draft])) runs.at(-1).push(draft);
+    else runs.push([draft]);
+  });
+  const isOnRoads = (run) => run.some(({ spans }) => spans.some((span) => !span.isUnmatched));
+  const candidates = runs.some(isOnRoads) ? runs.filter(isOnRoads) : runs;
+  return candidates.sort((left, right) => sumDistancesM(right) - sumDistancesM(left))[0];
 }
 
 /**
  * A draft with a fixed leg along each of the encoded lines `parts`, and routed legs between them.
- * Of the legal directions it takes the one that starts nearer to `origin`.
+ * Of the legal directions it takes the one that starts nearer to `origin`. `omittedPartCount` counts
+ * the parts that no imported road connects with the rest.
  */
 export default function planRoadDraft(graph, { parts, origin, isCoarse }) {
-  const forwardParts = parts.map(decodePolyline);
-  const backwardParts = forwardParts.map((points) => points.toReversed()).reverse();
-  const directions = listLegalDirections([
-    matchDirection(graph, forwardParts, isCoarse),
-    matchDirection(graph, backwardParts, isCoarse),
-  ]);
-  return connectParts(graph, chooseDirection(graph, origin, directions).drafts);
+  const matchPart = (points) => matchLineToRoads(graph, { points, isCoarse });
+  const lines = parts.map(decodePolyline);
+  const partDrafts = lines.map(matchPart);
+  const forwardDrafts = selectConnectedRun(graph, partDrafts);
+  const backwardDrafts = forwardDrafts
+    .map((draft) => matchPart(lines[partDrafts.indexOf(draft)].toReversed()))
+    .reverse();
+  const directions = [forwardDrafts, backwardDrafts]
+    .map((drafts) => connectDrafts(graph, drafts))
+    .filter(Boolean);
+  const draft = chooseDirection(graph, origin, listLegalDirections(directions));
+  return { ...draft, omittedPartCount: parts.length - forwardDrafts.length };
 }
