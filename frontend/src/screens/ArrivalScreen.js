@@ -4,6 +4,7 @@ import { formatDistance } from '@cavalcade/core/text/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import DrivenRoads from '../components/discover/DrivenRoads';
 import StopRow from '../components/guidance/StopRow';
 import CoverHeader from '../components/layout/CoverHeader';
 import Screen from '../components/layout/Screen';
@@ -31,6 +32,8 @@ export default function ArrivalScreen({ navigation }) {
   const [trip] = useState(useSelector(selectFinishedTrip));
   const streakDays = useMe().data?.streakDays ?? 0;
   const { session, stops, recordingId } = trip;
+  // Without a recording the cover is the planned route, which a trip that ended early did not cover.
+  const isCoverDriven = trip.hasArrived || Boolean(recordingId);
 
   const header = (
     <CoverHeader
@@ -66,6 +69,7 @@ export default function ArrivalScreen({ navigation }) {
           )}
         </RowGroup>
       )}
+      {isCoverDriven && <DrivenRoads geometry={trip.coverGeometry} />}
       {stops.length > 0 && (
         <Section title={t('stats.stops')}>
           <RowGroup>
