@@ -9,8 +9,14 @@ export function deleteAccountFiles(accountId) {
   return deleteDirectory(`accounts/${accountId}`);
 }
 
+/** Null if the file is missing or damaged, as one that was written just before a power loss can be. */
 export async function readJson(path) {
-  return JSON.parse(await readText(path));
+  const text = await readText(path);
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
 }
 
 export function writeJson(path, value) {

@@ -5,10 +5,11 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import AccountSync from '../components/account/AccountSync';
 import ResumePrompt from '../components/guidance/ResumePrompt';
+import RestoreFailure from '../components/layout/RestoreFailure';
 import ReminderSync from '../components/reminders/ReminderSync';
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
-import { selectIsSessionLoaded } from '../store/session';
+import { selectHasRestoreFailed, selectIsSessionLoaded } from '../store/session';
 import { fontFiles } from '../theme/fontFiles';
 import { createLinking } from './linking';
 import { navigationRef } from './navigationRef';
@@ -21,8 +22,10 @@ export default function NavigationRoot() {
   const { colors, isNight } = useTheme();
   const [areFontsLoaded, fontError] = useFonts(fontFiles);
   const isSessionLoaded = useSelector(selectIsSessionLoaded);
+  const hasRestoreFailed = useSelector(selectHasRestoreFailed);
   const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
-  if (!isSessionLoaded || !(areFontsLoaded || fontError)) return null;
+  if (!areFontsLoaded && !fontError) return null;
+  if (!isSessionLoaded) return hasRestoreFailed && <RestoreFailure />;
 
   const theme = {
     ...DefaultTheme,

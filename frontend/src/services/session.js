@@ -4,7 +4,7 @@ import { deletePreferences } from '../database/preferences';
 import { startQueryPersistence } from '../database/queryCache';
 import { deleteWriteList } from '../database/queuedWrites';
 import { selectGuidanceSession } from '../store/guidance';
-import { GUEST_ACCOUNT_ID, setSession } from '../store/session';
+import { failRestore, GUEST_ACCOUNT_ID, setSession } from '../store/session';
 
 const NO_CREDENTIALS = { token: null, userId: null, guestDrives: [] };
 // Keeps the stored value under the 2 kB that every version of the iOS keychain accepts.
@@ -20,6 +20,7 @@ export function createSession(services) {
   let credentials = NO_CREDENTIALS;
   let stopQueryPersistence = null;
   let refusedToken = null;
+  let resumeRestore = null;
 
   function publishSession({ isExpired = false } = {}) {
     const guestDrives = credentials.guestDrives.map(({ driveId, shareToken }) => ({
@@ -40,9 +41,15 @@ export function createSession(services) {
     }
   }
 
-  async function restoreSession() {
-    await openAccount((await loadCredentials()) ?? NO_CREDENTIALS);
-    publishSession();
+  /** After a failure, such as a locked or damaged keystore, it waits for `retryRestore` or `skipRestore`. */
+  async function restoreSession(readCredentials = loadCredentials) {
+    try {
+      await openAccount((await readCredentials()) ?? NO_CREDENTIALS);
+      publishSession();
+    } catch {
+      store.dispatch(failRestore());
+      await restoreSession(await new Promise((resolve) => (resumeRestore = resolve)));
+    }
   }
 
   /** Takes the `{ token, user }` reply of a sign-in request. */
@@ -125,6 +132,8 @@ export function createSession(services) {
 
   return {
     restoreSession,
+    retryRestore: () => resumeRestore(loadCredentials),
+    skipRestore: () => resumeRestore(() => NO_CREDENTIALS),
     closeSession,
     signIn,
     signOut,
