@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { spacing } from '../../theme/tokens';
+import FormScrollView from '../ui/FormScrollView';
 import ScreenFrame, { useScrollEndPadding } from './ScreenFrame';
 
 /** A scrolling screen. `header` stays fixed, while `coverHeader` scrolls with the content. */
@@ -18,15 +19,13 @@ export default function Screen({ coverHeader, onRefresh, children, ...frameProps
   const hasCover = Boolean(coverHeader);
   return (
     <ScreenFrame hasCover={hasCover} {...frameProps}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         refreshControl={refreshControl}
-        scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.md)}
       >
         {coverHeader}
         <View style={[styles.content, pagePadding, { paddingBottom }]}>{children}</View>
-      </ScrollView>
+      </FormScrollView>
       {hasCover && isScrolled && (
         <View
           style={[

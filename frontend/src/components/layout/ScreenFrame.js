@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { spacing } from '../../theme/tokens';
 import IconButton from '../ui/IconButton';
 import ScreenStatusBar from './ScreenStatusBar';
@@ -22,20 +23,25 @@ export default function ScreenFrame({ header, hasCover, footer, floatingAction, 
   const insets = useSafeAreaInsets();
   const pagePadding = usePagePadding();
   const bottomInset = useBottomInset();
+  const keyboardHeight = useKeyboardHeight();
+  const footerPadding = keyboardHeight > 0 ? spacing.md : bottomInset;
   const isOnBrand = Boolean(header) || hasCover;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <View
       style={[
         styles.page,
-        { backgroundColor: colors.page, paddingTop: isOnBrand ? 0 : insets.top },
+        {
+          backgroundColor: colors.page,
+          paddingTop: isOnBrand ? 0 : insets.top,
+          paddingBottom: keyboardHeight,
+        },
       ]}
     >
       <ScreenStatusBar isOnBrand={isOnBrand} />
       {header}
       {children}
       {footer && (
-        <View style={[styles.footer, pagePadding, { paddingBottom: bottomInset }]}>{footer}</View>
+        <View style={[styles.footer, pagePadding, { paddingBottom: footerPadding }]}>{footer}</View>
       )}
       {floatingAction && (
         <IconButton
@@ -49,7 +55,7 @@ export default function ScreenFrame({ header, hasCover, footer, floatingAction, 
           {...floatingAction}
         />
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

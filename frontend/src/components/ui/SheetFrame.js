@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useIsWideWindow } from '../../hooks/useIsWideWindow';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { radii, spacing } from '../../theme/tokens';
+import FormScrollView from './FormScrollView';
 import IconButton from './IconButton';
 import RisingView from './RisingView';
 import Scrim from './Scrim';
@@ -14,35 +16,29 @@ export default function SheetFrame({ title, footer, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideWindow();
+  const keyboardHeight = useKeyboardHeight();
+  const isCentered = useIsWideWindow() && keyboardHeight === 0;
   const surface = {
     backgroundColor: colors.page,
     marginTop: insets.top + spacing.lg,
-    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingBottom: Math.max(keyboardHeight, insets.bottom, spacing.md),
   };
   return (
     <Scrim onDismiss={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.position, isWide && styles.widePosition]}
-      >
-        <RisingView style={[styles.sheet, isWide && styles.wideSheet, surface]}>
+      <View style={[styles.position, isCentered && styles.widePosition]}>
+        <RisingView style={[styles.sheet, isCentered && styles.wideSheet, surface]}>
           <View style={styles.header}>
             <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" variant="plain" label={t('close')} onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer && <View style={styles.content}>{footer}</View>}
         </RisingView>
-      </KeyboardAvoidingView>
+      </View>
     </Scrim>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { shadows, sizes, spacing } from '../../theme/tokens';
 import Notice from './Notice';
 import RisingView from './RisingView';
@@ -13,6 +14,7 @@ const EXTENDED_DURATION_MS = 7000;
 export default function Toast({ toast, onHide }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const coveredHeight = Math.max(insets.bottom, useKeyboardHeight());
   const { message, action, isError } = toast;
 
   useEffect(() => {
@@ -28,7 +30,7 @@ export default function Toast({ toast, onHide }) {
   }
 
   return (
-    <RisingView style={[styles.position, { bottom: insets.bottom + sizes.tabBar + spacing.xxl }]}>
+    <RisingView style={[styles.position, { bottom: coveredHeight + sizes.tabBar + spacing.xxl }]}>
       <Notice
         message={message}
         tone={isError ? 'negative' : 'brand'}
