@@ -21,12 +21,14 @@ async function readBundleFiles(platform, extension) {
   return Promise.all(fileNames.map((fileName) => readFile(join(directory, fileName))));
 }
 
+async function listSources(platform) {
+  const sourceMaps = await readBundleFiles(platform, '.map');
+  return sourceMaps.flatMap((sourceMap) => JSON.parse(sourceMap).sources);
+}
+
 /** Paths of the modules in the bundle for `platform`, without those of libraries. */
 async function listOwnSources(platform) {
-  const sourceMaps = await readBundleFiles(platform, '.map');
-  return sourceMaps
-    .flatMap((sourceMap) => JSON.parse(sourceMap).sources)
-    .filter((source) => !source.includes('node_modules'));
+  return (await listSources(platform)).filter((source) => !source.includes('node_modules'));
 }
 
 test.each(['ios', 'android'])('compiles the %s bundle to Hermes bytecode', async (platform) => {
@@ -45,4 +47,14 @@ describe.each(['ios', 'android', 'web'])('the %s bundle', (platform) => {
 
     expect(sources.filter((source) => /\/(dev|test|e2e)\//.test(source))).toEqual([]);
   });
+});
+
+test.each([
+  ['ios', true],
+  ['android', true],
+  ['web', false],
+])('the %s bundle contains the car library: %s', async (platform, expected) => {
+  const sources = await listSources(platform);
+
+  expect(sources.some((source) => source.includes('react-native-auto-play'))).toBe(expected);
 });
