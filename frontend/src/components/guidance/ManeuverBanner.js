@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     ...shadows.raised,
   },
   texts: { flex: 1 },
-  figure: { fontFamily: fonts.bold, fontSize: 42, lineHeight: 50 },
-  title: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 40 },
+  figure: { fontFamily: fonts.bold, fontSize: 42 },
+  title: { fontFamily: fonts.bold, fontSize: 26, marginVertical: spacing.xs },
   detail: { fontFamily: fonts.semiBold, fontSize: 19, lineHeight: 25 },
 });

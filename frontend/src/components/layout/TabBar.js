@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   pill: { paddingHorizontal: 14, paddingVertical: spacing.xs, borderRadius: radii.pill },
-  label: { fontSize: 11, lineHeight: 14 },
+  label: { fontSize: 11 },
 });

@@ -22,7 +22,8 @@ export default function Slider({ label, valueText, fraction, onChange }) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS maps `role="slider"` to no trait, and VoiceOver could not change the value.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { textVariants } from '../../theme/tokens';
 
@@ -10,8 +10,19 @@ export default function Text({ variant = 'body', color = 'text', align, style, .
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        textVariants[variant],
+        { color: colors[color], textAlign: align },
+        style,
+        textProps.adjustsFontSizeToFit && styles.fitted,
+      ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A fixed line height never fits a box that layout has rounded down, so iOS would shrink the text
+  // to 4 points: https://github.com/react/react-native/issues/52642
+  fitted: { lineHeight: null, includeFontPadding: false },
+});

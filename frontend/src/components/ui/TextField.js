@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { fonts, radii, sizes, spacing } from '../../theme/tokens';
 import Text, { MAX_FONT_SCALE } from './Text';
 
@@ -8,6 +9,7 @@ export default function TextField({ label, hint, error, onBlur, style, ...inputP
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.routeLine : colors.fieldBorder;
+  useAnnouncement(error && `${label}. ${error}`);
 
   function handleBlur(event) {
     setIsFocused(false);
