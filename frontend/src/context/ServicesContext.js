@@ -4,10 +4,10 @@ import { Provider as StoreProvider } from 'react-redux';
 
 const ServicesContext = createContext(null);
 
-export function ServicesProvider({ services, children }) {
+export function ServicesProvider({ services, store = services.store, children }) {
   return (
     <ServicesContext value={services}>
-      <StoreProvider store={services.store}>
+      <StoreProvider store={store}>
         <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
       </StoreProvider>
     </ServicesContext>

@@ -2,7 +2,7 @@ import { getDistanceM, getPathLengthM } from '@cavalcade/core/geometry/distance'
 import { createPoint } from '@cavalcade/core/test/support/drafts';
 import { simulateDrive, START_MS } from '@cavalcade/core/test/support/locations';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { nightColors } from '../../src/theme/tokens';
 import { pressControl } from '../support/controls';
@@ -28,6 +28,7 @@ const server = setUpRealServer({ hasRegion: true });
 let user, route;
 
 beforeEach(async () => {
+  AppState.addEventListener.mockClear();
   user = await server.createUser();
   route = await saveRidgeRoute(user);
 });
@@ -45,6 +46,13 @@ function waitForDriveStatus(drive, status) {
   return waitFor(async () =>
     expect((await user.client.get(`/drives/${drive.id}`)).status).toBe(status),
   );
+}
+
+async function setAppState(state) {
+  AppState.currentState = state;
+  await act(async () => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
+  });
 }
 
 describe('starting', () => {
@@ -209,6 +217,28 @@ describe('the map', () => {
       )
       .reduce((sum, points) => sum + getPathLengthM(points), 0);
     expect(renderedLengthM).toBeLessThanOrEqual(2000);
+  });
+
+  describe('while the app is in the background', () => {
+    beforeEach(() => setAppState('background'));
+    afterEach(() => setAppState('active'));
+
+    test('does not render', async () => {
+      const cameraBefore = getMapCamera();
+
+      await car.driveTo(TURN_M + 800);
+
+      expect(getMapCamera()).toEqual(cameraBefore);
+    });
+
+    test('catches up on return', async () => {
+      const cameraBefore = getMapCamera();
+      await car.driveTo(TURN_M + 800);
+
+      await setAppState('active');
+
+      expect(getMapCamera()).not.toEqual(cameraBefore);
+    });
   });
 
   test('stays where the driver has moved it', async () => {
