@@ -75,7 +75,7 @@ function DriveDetail({ drive, driveQuery }) {
       {isActive && !drive.isOrganizer && (
         <RsvpPicker value={drive.attendance.rsvp} onChange={(rsvp) => updateAttendance({ rsvp })} />
       )}
-      {isActive && route && <CoverageSummary route={route} driveId={drive.id} />}
+      {isActive && route && <CoverageSummary route={route} />}
       <DriveItinerary drive={drive} routeQuery={routeQuery} />
       <AttendeePreview
         drive={drive}
