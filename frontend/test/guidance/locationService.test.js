@@ -11,6 +11,8 @@ jest.mock('expo-location', () => ({
   Accuracy: {},
   ActivityType: {},
   getForegroundPermissionsAsync: jest.fn(),
+  getBackgroundPermissionsAsync: async () => ({ status: 'undetermined' }),
+  requestBackgroundPermissionsAsync: async () => ({ status: 'denied' }),
   getLastKnownPositionAsync: async () => null,
   getCurrentPositionAsync: () => Promise.reject(new Error('Location services are disabled')),
   watchPositionAsync: async () => ({ remove() {} }),
@@ -48,6 +50,16 @@ test.each([
   Location.getForegroundPermissionsAsync.mockResolvedValue(response);
 
   expect(await location.getPermission()).toBe(expected);
+});
+
+test('reads the background permission as undetermined before the first request', async () => {
+  expect(await location.getBackgroundPermission()).toBe('undetermined');
+});
+
+test('reads a refused background permission as denied after the next launch', async () => {
+  await location.requestBackgroundPermission();
+
+  expect(await createLocationService().getBackgroundPermission()).toBe('denied');
 });
 
 test('has no current location while location services are off', async () => {

@@ -3,6 +3,8 @@ import * as Location from 'expo-location';
 const MAX_LAST_KNOWN_AGE_MS = 30_000;
 const MAX_LAST_KNOWN_ACCURACY_M = 100;
 const POSITION_TIMEOUT_MS = 10_000;
+// Closing Android's settings dialog brings the app to the foreground, which reads the position again.
+const POSITION_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 
 /** Converts a position of expo-location or of the browser to a fix. */
 export function convertPosition({ coords, timestamp, mocked }) {
@@ -24,9 +26,7 @@ async function readPosition() {
     maxAge: MAX_LAST_KNOWN_AGE_MS,
     requiredAccuracy: MAX_LAST_KNOWN_ACCURACY_M,
   });
-  return (
-    lastKnownPosition ?? Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
-  );
+  return lastKnownPosition ?? Location.getCurrentPositionAsync(POSITION_OPTIONS);
 }
 
 /** Resolves to a recent fix, or to null without permission, location services or a timely fix. */

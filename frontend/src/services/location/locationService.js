@@ -1,5 +1,9 @@
 import * as Location from 'expo-location';
 import { AppState } from 'react-native';
+import {
+  loadWasBackgroundRequested,
+  saveBackgroundRequested,
+} from '../../database/backgroundPermission';
 import { convertPosition, getCurrentLocation } from './currentLocation';
 import { LOCATION_TASK_NAME, setPositionsListener, stopLocationTask } from './locationTask';
 
@@ -12,6 +16,19 @@ const TRACKING_OPTIONS = {
 function convertPermission({ status, granted, ios, android }) {
   const isApproximate = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
   return granted && isApproximate ? 'approximate' : status;
+}
+
+// iOS asks only once, but after each launch expo-location reports a refusal as undetermined again.
+async function getBackgroundPermission() {
+  const { status } = await Location.getBackgroundPermissionsAsync();
+  return status === 'undetermined' && (await loadWasBackgroundRequested()) ? 'denied' : status;
+}
+
+async function requestBackgroundPermission() {
+  const { status } = await Location.requestBackgroundPermissionsAsync();
+  // On a full disk the drive still starts, and the app asks again after the next launch.
+  await saveBackgroundRequested().catch(() => {});
+  return status;
 }
 
 function startLocationTask(notification) {
@@ -64,9 +81,8 @@ export function createLocationService() {
     getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
     requestPermission: async () =>
       convertPermission(await Location.requestForegroundPermissionsAsync()),
-    getBackgroundPermission: async () => (await Location.getBackgroundPermissionsAsync()).status,
-    requestBackgroundPermission: async () =>
-      (await Location.requestBackgroundPermissionsAsync()).status,
+    getBackgroundPermission,
+    requestBackgroundPermission,
     getCurrentLocation,
     startTracking,
     stopTracking,
