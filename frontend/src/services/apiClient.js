@@ -70,6 +70,8 @@ export function createApiClient({ apiUrl, fetch, getToken, onUnauthorized, onRea
       const result = response.ok
         ? { reply: await readReply(response) }
         : { error: await readError(response) };
+      // On Android, Expo's fetch resolves an aborted body with the part that had arrived.
+      if (controller.signal.aborted) throw new Error(`The reply from ${url} is incomplete`);
       onReachability(true);
       return result;
     } catch (error) {

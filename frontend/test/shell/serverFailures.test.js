@@ -1,6 +1,7 @@
 import { createDraft } from '@cavalcade/core/test/support/drafts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { loadCredentials } from '../../src/database/credentials';
+import { createApiClient } from '../../src/services/apiClient';
 import { pressControl } from '../support/controls';
 import { setUpFakeApi } from '../support/fakeApi';
 import { renderApp } from '../support/renderApp';
@@ -101,4 +102,17 @@ describe('a refused token', () => {
 
     await waitFor(async () => expect((await loadCredentials()).token).toBeNull());
   });
+});
+
+test('rejects a reply of which only a part arrived before the timeout', async () => {
+  const fetch = async (_url, { signal }) => ({
+    ok: true,
+    text: () =>
+      new Promise((resolve) => signal.addEventListener('abort', () => resolve('<gpx><trk'))),
+  });
+  const api = createApiClient({ apiUrl: '', fetch, getToken() {}, onReachability() {} });
+
+  const reply = api.get('/gpx', { timeoutMs: 1, readReply: (response) => response.text() });
+
+  await expect(reply).rejects.toMatchObject({ code: 'network' });
 });
