@@ -4,7 +4,7 @@ import { decodePolyline, encodePolyline } from '@cavalcade/core/geometry/polylin
 import { DAY_PALETTE } from '@cavalcade/core/map/palette';
 import { createStopMarkers } from '@cavalcade/core/map/stopMarkers';
 import { createPoint } from '@cavalcade/core/test/support/drafts';
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import RouteMap from '../../src/components/map/RouteMap';
 import { useRouteLines } from '../../src/components/map/useRouteLines';
 import '../../src/i18n/i18n';
@@ -38,8 +38,8 @@ function createCars(offsetM, label = 'Driver') {
   }));
 }
 
-function countTrackedMarkers() {
-  return getNativeProps('marker').filter((marker) => marker.tracksViewChanges).length;
+function countRedraws() {
+  return getNativeProps('marker').flatMap(({ redraw }) => redraw.mock.calls).length;
 }
 
 /** Polylines whose props object is new, which means that they rendered again. */
@@ -92,31 +92,28 @@ describe('lines', () => {
 });
 
 describe('markers', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   test('gives the map a marker at each stop', () => {
     render(<TestMap markers={createStopMarkers([START, END])} />);
 
     expect(getMapMarkers()).toMatchObject([START, END]);
   });
 
-  test('does not track view changes of drawn markers that move', () => {
+  test('does not redraw markers that only move', () => {
     render(<TestMap markers={createCars(0)} />);
-    act(() => jest.runOnlyPendingTimers());
+    const initialCount = countRedraws();
 
     screen.rerender(<TestMap markers={createCars(60).reverse()} />);
 
-    expect(countTrackedMarkers()).toBe(0);
+    expect(countRedraws()).toBe(initialCount);
   });
 
-  test('tracks view changes again when labels change', () => {
+  test('redraws markers whose labels change', () => {
     render(<TestMap markers={createCars(0)} />);
-    act(() => jest.runOnlyPendingTimers());
+    const initialCount = countRedraws();
 
     screen.rerender(<TestMap markers={createCars(0, 'Mara')} />);
 
-    expect(countTrackedMarkers()).toBe(40);
+    expect(countRedraws()).toBe(initialCount + 40);
   });
 });
 
@@ -195,6 +192,18 @@ describe('gestures', () => {
     dragMarker('end', createPoint(500, 500));
 
     expect(onMarkerDragEnd).toHaveBeenCalledWith('end', createPoint(500, 500));
+  });
+
+  test.each([
+    [1, 0],
+    [2, 1],
+  ])('reports a touch with %i fingers as %i user gestures', (fingerCount, expected) => {
+    const onUserPan = jest.fn();
+    render(<TestMap onUserPan={onUserPan} />);
+
+    getNativeProps('map')[0].onTouchStart({ nativeEvent: { touches: Array(fingerCount) } });
+
+    expect(onUserPan).toHaveBeenCalledTimes(expected);
   });
 
   test('reports the viewport after a pan', () => {

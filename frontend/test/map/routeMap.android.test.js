@@ -1,5 +1,5 @@
 import { createPoint } from '@cavalcade/core/test/support/drafts';
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import RouteMap from '../../src/components/map/RouteMap';
 import '../../src/i18n/i18n';
@@ -32,10 +32,10 @@ test('rotates the puck natively', () => {
   expect(getNativeProps('marker')).toMatchObject([{ flat: true, rotation: 70 }]);
 });
 
-test('moves the puck to each new position', () => {
+test('moves the puck to each new position', async () => {
   render(<RouteMap markers={[PUCK]} />);
 
   screen.rerender(<RouteMap markers={[{ ...PUCK, ...createPoint(0, 25) }]} />);
 
-  expect(getMapMarkers()).toMatchObject([createPoint(0, 25)]);
+  await waitFor(() => expect(getMapMarkers()).toMatchObject([createPoint(0, 25)]));
 });

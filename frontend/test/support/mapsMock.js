@@ -28,13 +28,12 @@ export function Polyline(props) {
 
 export function Marker({ ref, children, ...props }) {
   const [animatedCoordinate, setAnimatedCoordinate] = useState(null);
-  useImperativeHandle(ref, () => ({
-    animateMarkerToCoordinate: (coordinate) => setAnimatedCoordinate(coordinate),
-  }));
+  const [redraw] = useState(() => jest.fn());
+  useImperativeHandle(ref, () => ({ setCoordinates: setAnimatedCoordinate, redraw }));
   return (
     <View
       testID="native-marker"
-      nativeProps={{ ...props, coordinate: animatedCoordinate ?? props.coordinate }}
+      nativeProps={{ ...props, redraw, coordinate: animatedCoordinate ?? props.coordinate }}
     >
       {children}
     </View>

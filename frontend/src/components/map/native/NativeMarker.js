@@ -1,36 +1,19 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { useTheme } from '../../../context/ThemeContext';
 import { MARKER_KINDS } from '../markerKinds';
 import MarkerView from '../MarkerView';
 import { useLayoutSize } from '../useLayoutSize';
-import { toCoordinate, toPoint } from './conversions';
+import { toPoint } from './conversions';
+import { useMarkerGlide } from './useMarkerGlide';
 
-const DRAWING_TIME_MS = 400;
-
-/** Android copies a tracked marker to a bitmap continuously, so track only after `appearance` changes. */
-function useIsDrawing(appearance) {
+/** Android shows a bitmap of the marker, and `tracksViewChanges` misses a change that keeps its size. */
+function useRedraw(markerRef, appearance) {
   const appearanceKey = JSON.stringify(appearance);
-  const [drawnKey, setDrawnKey] = useState(null);
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnKey(appearanceKey), DRAWING_TIME_MS);
-    return () => clearTimeout(timer);
-  }, [appearanceKey]);
-  return drawnKey !== appearanceKey;
-}
-
-/**
- * Returns the `coordinate` prop, which stays fixed for a marker that native animations move. Apple
- * Maps discards a move that arrives during an animation, so its markers do not glide.
- */
-function useGlide(markerRef, { lat, lon, glideMs }) {
-  const isGliding = glideMs > 0 && Platform.OS === 'android';
-  const [initialCoordinate] = useState(() => toCoordinate({ lat, lon }));
-  useEffect(() => {
-    if (isGliding) markerRef.current.animateMarkerToCoordinate(toCoordinate({ lat, lon }), glideMs);
-  }, [markerRef, isGliding, lat, lon, glideMs]);
-  return isGliding ? initialCoordinate : toCoordinate({ lat, lon });
+    markerRef.current.redraw();
+  }, [markerRef, appearanceKey]);
 }
 
 function NativeMarker({
@@ -48,11 +31,11 @@ function NativeMarker({
   const { isNight } = useTheme();
   const { boxSize, zIndex, glideMs } = MARKER_KINDS[appearance.kind];
   const markerRef = useRef(null);
-  const coordinate = useGlide(markerRef, { lat, lon, glideMs });
+  const coordinate = useMarkerGlide(markerRef, { lat, lon, glideMs });
   const [size, handleLayout] = useLayoutSize();
   const width = size?.width ?? boxSize;
   const hasHeading = appearance.kind === 'puck' && headingDeg != null;
-  const isDrawing = useIsDrawing([appearance, hasHeading, width, isNight]);
+  useRedraw(markerRef, [appearance, hasHeading, width, isNight]);
   // Google Maps rotates a flat marker itself. On Apple Maps the view has to turn.
   const viewHeadingDeg = Platform.OS === 'android' ? 0 : headingDeg - mapHeadingDeg;
 
@@ -68,7 +51,7 @@ function NativeMarker({
       opacity={opacity}
       zIndex={zIndex}
       draggable={isDraggable}
-      tracksViewChanges={isDrawing}
+      tracksViewChanges={false}
       stopPropagation
       onPress={() => onPress(id)}
       onDragEnd={(event) => onDragEnd(id, toPoint(event.nativeEvent.coordinate))}

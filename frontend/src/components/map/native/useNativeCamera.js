@@ -48,8 +48,10 @@ export function useNativeCamera({ camera, layout, onUserPan, onViewportChange })
     // Android dereferences its map when the padding is set, so the map has to exist first.
     mapPadding: isReady ? layout.padding : undefined,
     onMapReady: () => setIsReady(true),
-    // Only Google Maps reports `isGesture`, which also covers zooming.
     onPanDrag: handleGesture,
+    // Apple Maps does not report `isGesture`, so its zooming shows only in the touches.
+    onDoublePress: handleGesture,
+    onTouchStart: ({ nativeEvent }) => nativeEvent.touches.length > 1 && handleGesture(),
     onRegionChangeStart: (_region, details) => details?.isGesture && handleGesture(),
     onRegionChangeComplete: handleRegionChangeComplete,
   };
