@@ -16,7 +16,8 @@ function isAscending(indexes) {
   return indexes.every((value, index) => index === 0 || value >= indexes[index - 1]);
 }
 
-function validateLeg(leg, legIndex, legPoints, previousPoint) {
+/** Throws `invalidLegs` unless `leg`, which decodes to `legPoints`, can follow `previousPoint`. */
+export function validateLeg(leg, legIndex, legPoints, previousPoint) {
   const lastIndex = legPoints.length - 1;
   if (lastIndex < 1) throw createLegError(legIndex, 'must have at least 2 points');
   if (legPoints.some((point) => Math.abs(point.lat) > 90 || Math.abs(point.lon) > 180)) {

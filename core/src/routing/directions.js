@@ -1,4 +1,5 @@
-import { assembleDraft } from '../route/assembleDraft.js';
+import { decodePolyline } from '../geometry/polyline.js';
+import { assembleDraft, validateLeg } from '../route/assembleDraft.js';
 import { createAnchors } from './anchors.js';
 import { createCostModel } from './costModel.js';
 import {
@@ -48,6 +49,9 @@ function findRunPaths(graph, request, run) {
 
 /** Computes the legs of `run` into `legs`, and corrects the maneuvers of the kept legs beside it. */
 function fillRun(graph, request, legs, { firstIndex, lastIndex }) {
+  for (const index of [firstIndex - 1, lastIndex]) {
+    if (legs[index]) validateLeg(legs[index], index, decodePolyline(legs[index].geometry));
+  }
   const before = legs[firstIndex - 1] && locateLegEnd(graph, legs[firstIndex - 1]);
   const after = legs[lastIndex] && locateLegStart(graph, legs[lastIndex]);
   const paths = findRunPaths(graph, request, { firstIndex, lastIndex, before, after });
