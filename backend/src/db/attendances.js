@@ -13,9 +13,11 @@ const SELECT_ATTENDEES = `
   JOIN drives ON drives.id = attendances.drive_id
   LEFT JOIN users ON users.id = attendances.user_id`;
 
+/** Does nothing if `actor` already has an attendance on the drive. */
 export async function insertAttendance(database, driveId, actor, rsvp) {
   await database.queryRows(
-    'INSERT INTO attendances (drive_id, user_id, guest_id, rsvp) VALUES ($1, $2, $3, $4)',
+    `INSERT INTO attendances (drive_id, user_id, guest_id, rsvp) VALUES ($1, $2, $3, $4)
+     ON CONFLICT DO NOTHING`,
     [driveId, actor.userId, actor.guestId, rsvp],
   );
 }
@@ -61,10 +63,48 @@ export function selectAttendee(database, driveId, { attendeeId, participantId })
 }
 
 /** Includes removed attendees. The order follows the random participant id. */
-export function selectAttendees(database, driveIds) {
+export function selectAttendees(database, driveId) {
   return database.queryRows(
-    `${SELECT_ATTENDEES} WHERE drives.id = ANY($1) ORDER BY attendances.participant_id`,
+    `${SELECT_ATTENDEES} WHERE drives.id = $1 ORDER BY attendances.participant_id`,
+    [driveId],
+  );
+}
+
+/** `{ driveId, going, maybe, no }` of each of `driveIds`. */
+export function selectRsvpCounts(database, driveIds) {
+  return database.queryRows(
+    `SELECT drive_id, count(*) FILTER (WHERE rsvp = 'going')::integer AS going,
+       count(*) FILTER (WHERE rsvp = 'maybe')::integer AS maybe,
+       count(*) FILTER (WHERE rsvp = 'no')::integer AS "no"
+     FROM attendances WHERE drive_id = ANY($1) AND NOT is_removed GROUP BY drive_id`,
     [driveIds],
+  );
+}
+
+/**
+ * For each of `driveIds` that `actor` attends: the actor, the organizer, and the first `nameCount`
+ * attendees by name who are going and whose name `resolveListLabel` shows to the actor.
+ */
+export function selectFeaturedAttendees(database, driveIds, actor, nameCount) {
+  return database.queryRows(
+    `${SELECT_ATTENDEES}
+     WHERE attendances.id = ANY(ARRAY(
+       SELECT featured.id FROM attendances viewer JOIN drives ON drives.id = viewer.drive_id,
+       LATERAL (
+         SELECT viewer.id
+         UNION ALL
+         SELECT id FROM attendances WHERE drive_id = drives.id AND user_id = drives.organizer_id
+         UNION ALL
+         (SELECT subject.id FROM attendances subject LEFT JOIN users ON users.id = subject.user_id
+          WHERE subject.drive_id = drives.id AND subject.rsvp = 'going' AND NOT subject.is_removed
+            AND coalesce(users.display_name, subject.guest_name) <> ''
+            AND (viewer.user_id = drives.organizer_id OR subject.is_name_visible
+              OR subject.user_id IN (SELECT subject_id FROM approvals WHERE viewer_id = $2))
+          ORDER BY coalesce(users.display_name, subject.guest_name) COLLATE "C" LIMIT $5)
+       ) AS featured
+       WHERE drives.id = ANY($1) AND NOT viewer.is_removed
+         AND (viewer.user_id = $2 OR (viewer.guest_id = $3 AND drives.id = $4))))`,
+    [driveIds, actor.userId, actor.guestId, actor.driveId, nameCount],
   );
 }
 

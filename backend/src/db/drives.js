@@ -73,6 +73,11 @@ export async function lockDrive(database, driveId) {
   await database.queryRows('SELECT id FROM drives WHERE id = $1 FOR NO KEY UPDATE', [driveId]);
 }
 
+/** Like `lockDrive`, except that holders of this lock do not wait for each other. */
+export async function lockDriveShared(database, driveId) {
+  await database.queryRows('SELECT id FROM drives WHERE id = $1 FOR SHARE', [driveId]);
+}
+
 export function selectDrive(database, driveId) {
   return database.queryRow(`${SELECT_DRIVES} WHERE drives.id = $1`, [driveId]);
 }

@@ -52,6 +52,16 @@ export function incrementRouteVersion(database, routeId, expectedVersion, update
   );
 }
 
+/** `{ id, version, updatedAt }` of one version of a route; the latest if `version` is absent. */
+export function selectRouteVersionHeader(database, routeId, version) {
+  return database.queryRow(
+    `SELECT routes.id, versions.version, versions.created_at AS updated_at
+     FROM routes JOIN route_versions versions ON versions.route_id = routes.id
+     WHERE routes.id = $1 AND versions.version = coalesce($2, routes.version)`,
+    [routeId, version],
+  );
+}
+
 /** One version of a route; the latest if `version` is absent. */
 export function selectRouteVersion(database, routeId, version) {
   return database.queryRow(

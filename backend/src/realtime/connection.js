@@ -2,7 +2,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { handleClientEvent } from './clientEvents.js';
 import { registerParticipant } from './participantStates.js';
 import { waitUntilCurrent } from './room.js';
-import { invalidateRoom } from './roomSync.js';
+import { syncRoom } from './roomSync.js';
 import { emitSnapshot } from './snapshot.js';
 import { describeSocketError } from './socketErrors.js';
 
@@ -23,8 +23,8 @@ async function joinRoom(room, socket) {
   const { participantId } = socket.data;
   await waitUntilCurrent(room);
   if (!room.attendees.has(participantId)) {
-    // The attendee may have joined through another server whose notification is still on its way.
-    invalidateRoom(room);
+    // A new attendee changes nothing for the others, so their deliveries go on during this read.
+    await syncRoom(room);
     await waitUntilCurrent(room);
   }
   if (!socket.connected || !room.attendees.has(participantId)) {

@@ -4,6 +4,9 @@ import { broadcastPositions } from './positions.js';
 import { broadcastPresence } from './presence.js';
 import { getNowMs } from './room.js';
 
+// Each announcement is one message to every socket, so a larger room batches them once a tick.
+const MAX_UNBATCHED_SOCKET_COUNT = 30;
+
 /** Empties the set `participantIds` and returns the states that it named. */
 function takeStates(room, participantIds) {
   const states = [...participantIds].flatMap((id) => room.states.get(id) ?? []);
@@ -11,12 +14,17 @@ function takeStates(room, participantIds) {
   return states;
 }
 
+/** Broadcasts who has connected, left or returned since the previous call. */
+export function announceParticipants(room) {
+  const changedIds = takeStates(room, room.unannouncedIds).map((state) => state.participantId);
+  broadcastPresence(room, changedIds);
+}
+
 /**
  * Merges `states` from a socket, another server or the database into `room`. The newest state of
  * a participant wins, so the order in which they arrive does not matter.
  */
 export function mergeStates(room, states) {
-  const changedIds = [];
   const withdrawnStates = [];
   for (const state of states) {
     const { participantId } = state;
@@ -24,11 +32,11 @@ export function mergeStates(room, states) {
     if (!room.attendees.has(participantId)) continue;
     if (previous && previous.updatedAtMs >= state.updatedAtMs) continue;
     room.states.set(participantId, state);
-    if (previous?.hasLeft !== state.hasLeft) changedIds.push(participantId);
+    if (previous?.hasLeft !== state.hasLeft) room.unannouncedIds.add(participantId);
     if (state.position) room.unsentIds.add(participantId);
     else if (previous?.position) withdrawnStates.push(state);
   }
-  broadcastPresence(room, changedIds);
+  if (room.sockets.size <= MAX_UNBATCHED_SOCKET_COUNT) announceParticipants(room);
   broadcastPositions(room, withdrawnStates);
 }
 

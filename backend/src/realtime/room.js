@@ -17,6 +17,7 @@ export function createRoom({ context, io }, driveId) {
     sockets: new Set(),
     connectionCount: 0,
 
+    unannouncedIds: new Set(),
     unsentIds: new Set(),
     unrelayedIds: new Set(),
     unsavedIds: new Set(),

@@ -1,5 +1,9 @@
 import { recordDriveActivity } from '../services/driveLifecycle.js';
-import { relayChangedStates, saveChangedStates } from './participantStates.js';
+import {
+  announceParticipants,
+  relayChangedStates,
+  saveChangedStates,
+} from './participantStates.js';
 import { broadcastChangedPositions } from './positions.js';
 import { getNowMs, waitUntilCurrent } from './room.js';
 import { syncRoom } from './roomSync.js';
@@ -20,6 +24,7 @@ async function recordActivity(room) {
 
 async function runTick(room) {
   await waitUntilCurrent(room);
+  announceParticipants(room);
   broadcastChangedPositions(room);
   relayChangedStates(room);
   if (getNowMs(room) < room.nextSyncAtMs) return;

@@ -24,18 +24,19 @@ function measureRoadDistanceM(graph, points) {
   return totalM;
 }
 
+function createWorkerPool(maxThreads) {
+  const filename = new URL('./worker.js', import.meta.url).href;
+  return new Piscina({ filename, minThreads: 0, maxThreads, idleTimeout: Infinity });
+}
+
 /**
  * Gives access to the imported regions, and runs searches on them in worker threads. The list of
  * regions is read on each use, so a running server sees an import at once.
  */
 export async function openRoadData(context) {
   const loadGraph = createGraphCache(context.logger);
-  const pool = new Piscina({
-    filename: new URL('./worker.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: context.config.workerCount,
-    idleTimeout: Infinity,
-  });
+  const mainPool = createWorkerPool(context.config.workerCount);
+  const shortTaskPool = createWorkerPool(1);
 
   /** The bounds of neighboring regions overlap, so the one with the nearest roads is chosen. */
   async function findRegion(near) {
@@ -49,12 +50,14 @@ export async function openRoadData(context) {
 
   /**
    * Runs the default export `(graph, input)` of the module at `taskUrl`. `graph` is that of the
-   * region at `near`, a point or an array of points, and null outside every region.
+   * region at `near`, a point or an array of points, and null outside every region. A task that
+   * `isShort` runs on a thread of its own, so it never waits behind an import or a long search.
    */
-  async function runTask(taskUrl, input, { near, signal } = {}) {
+  async function runTask(taskUrl, input, { near, signal, isShort } = {}) {
     const region = near ? await findRegion(near) : null;
     const sharedRegion = region && { ...region, buffer: (await loadGraph(region)).buffer };
     const task = { taskUrl: String(taskUrl), input, region: sharedRegion };
+    const pool = isShort ? shortTaskPool : mainPool;
     const { result, inputError } = await pool.run(task, { signal });
     if (inputError) throw new InputError(inputError.code, inputError.message, inputError.details);
     return result;
@@ -64,6 +67,6 @@ export async function openRoadData(context) {
     listRegions: () => listRegions(context),
     findRegion,
     runTask,
-    close: () => pool.destroy(),
+    close: () => Promise.all([mainPool.destroy(), shortTaskPool.destroy()]),
   };
 }

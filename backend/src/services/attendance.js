@@ -5,7 +5,7 @@ import {
   selectActiveDriveIds,
   updateAttendanceRow,
 } from '../db/attendances.js';
-import { lockDrive } from '../db/drives.js';
+import { lockDriveShared } from '../db/drives.js';
 import { HttpError } from '../errors.js';
 import { publishEvent } from './domainEvents.js';
 import {
@@ -51,11 +51,23 @@ function getRoleChanges(attendee, { role, rsvp }) {
   return { role, offeredRole: null };
 }
 
-async function applyChanges(context, attendee, changes) {
+async function mergeChanges(context, attendee, changes) {
   if (changes.vehicleId) await requireOwnedVehicle(context, attendee.userId, changes.vehicleId);
-  const updatedAttendee = { ...attendee, ...changes, ...getRoleChanges(attendee, changes) };
+  return { ...attendee, ...changes, ...getRoleChanges(attendee, changes) };
+}
+
+async function applyChanges(context, attendee, changes) {
+  const updatedAttendee = await mergeChanges(context, attendee, changes);
   await saveAttendee(context, updatedAttendee);
   return toAttendanceReply(updatedAttendee);
+}
+
+// No event is published: a live drive reads a new attendee when that attendee connects.
+async function addAttendee(context, actor, driveId, input) {
+  await insertAttendance(context.database, driveId, actor, input.rsvp);
+  const attendee = await mergeChanges(context, await findAttendee(context, actor, driveId), input);
+  await updateAttendanceRow(context.database, attendee);
+  return toAttendanceReply(attendee);
 }
 
 /** Adds `actor`, who holds the drive's link, to the drive. Joining again updates the attendance. */
@@ -63,14 +75,14 @@ export async function joinDrive(context, actor, driveId, input) {
   if (actor.guestId && actor.driveId !== driveId) {
     throw new HttpError(403, 'accountRequired', 'The guest token belongs to another drive');
   }
-  await lockDrive(context.database, driveId);
+  // A join writes only the caller's own attendance, and a whole club can join at once.
+  await lockDriveShared(context.database, driveId);
   const drive = await findDrive(context, driveId);
   if (!drive) throw createCancelledError();
   const attendee = await findAttendee(context, actor, driveId);
   assertJoinable(drive, attendee);
   if (attendee) return applyChanges(context, attendee, input);
-  await insertAttendance(context.database, driveId, actor, input.rsvp);
-  return applyChanges(context, await findAttendee(context, actor, driveId), input);
+  return addAttendee(context, actor, driveId, input);
 }
 
 export async function updateAttendance(context, actor, driveId, changes) {

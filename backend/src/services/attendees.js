@@ -36,7 +36,7 @@ function compareListItems(first, second) {
 /** The attendee list as `actor` may see it. Only the organizer sees removed attendees. */
 export async function getAttendeeList(context, actor, driveId) {
   const { attendee: viewer } = await requireAttendee(context, actor, driveId);
-  const attendees = await selectAttendees(context.database, [driveId]);
+  const attendees = await selectAttendees(context.database, driveId);
   const items = attendees
     .filter((attendee) => viewer.isOrganizer || !attendee.isRemoved)
     .map((attendee) => toListItem(viewer, attendee));

@@ -20,7 +20,7 @@ export function findDrive(context, driveId) {
 
 /** The drive's current attendees, with names and user ids that must not reach a client. */
 export async function listAttendees(context, driveId) {
-  const attendees = await selectAttendees(context.database, [driveId]);
+  const attendees = await selectAttendees(context.database, driveId);
   return attendees.filter((attendee) => !attendee.isRemoved);
 }
 

@@ -1,10 +1,11 @@
 import { attendanceSchema } from '@cavalcade/core/schemas/drive';
-import { selectAttendees } from '../db/attendances.js';
+import { selectFeaturedAttendees, selectRsvpCounts } from '../db/attendances.js';
 import { findDrive } from './driveAccess.js';
 import { resolveListLabel } from './labels.js';
 import { getShareUrl } from './shareLinks.js';
 
 const MAX_GOING_NAME_COUNT = 3;
+const NO_COUNTS = { going: 0, maybe: 0, no: 0 };
 
 const PREVIEW_FIELDS = {
   isOrganizer: false,
@@ -22,12 +23,6 @@ export function toAttendanceReply(attendee) {
 function isActor(attendee, actor) {
   if (actor.userId) return attendee.userId === actor.userId;
   return attendee.guestId === actor.guestId && attendee.driveId === actor.driveId;
-}
-
-function countByRsvp(attendees) {
-  const counts = { going: 0, maybe: 0, no: 0 };
-  for (const attendee of attendees) counts[attendee.rsvp] += 1;
-  return counts;
 }
 
 function listGoingNames(viewer, attendees) {
@@ -52,15 +47,20 @@ function getViewerFields(viewer, attendees) {
 
 /** `drives` as `actor` may see them. Someone who does not attend, or a null `actor`, gets previews. */
 export async function buildDriveReplies(context, actor, drives) {
+  const { database } = context;
   const driveIds = drives.map((drive) => drive.id);
-  const rows = await selectAttendees(context.database, driveIds);
+  const countRows = await selectRsvpCounts(database, driveIds);
+  const countsByDriveId = new Map(countRows.map(({ driveId, ...counts }) => [driveId, counts]));
+  const featuredAttendees = actor
+    ? await selectFeaturedAttendees(database, driveIds, actor, MAX_GOING_NAME_COUNT)
+    : [];
   return drives.map(({ organizerId, ...drive }) => {
-    const attendees = rows.filter((row) => row.driveId === drive.id && !row.isRemoved);
-    const viewer = actor && attendees.find((attendee) => isActor(attendee, actor));
+    const attendees = featuredAttendees.filter((attendee) => attendee.driveId === drive.id);
+    const viewer = attendees.find((attendee) => isActor(attendee, actor));
     return {
       ...drive,
       shareUrl: getShareUrl(context.config, drive.shareToken),
-      counts: countByRsvp(attendees),
+      counts: countsByDriveId.get(drive.id) ?? NO_COUNTS,
       ...(viewer ? getViewerFields(viewer, attendees) : PREVIEW_FIELDS),
     };
   });

@@ -1,18 +1,19 @@
 import { createFileName } from '@cavalcade/core/text/fileName';
 import QRCode from 'qrcode';
-import { renderRouteGpx } from '../exporters/routeGpx.js';
 import { describeRouteSheet } from '../exporters/routeSheet.js';
 import { renderTemplate } from '../templates/renderTemplate.js';
 import { renderCoverSvg } from './covers.js';
 import { getLocalUnits } from './localUnits.js';
 import { getShareUrl } from './shareLinks.js';
 
+const WRITE_GPX_TASK = new URL('../roadData/tasks/writeGpx.js', import.meta.url);
 const COVER_SIZE = { width: 280, height: 220 };
 
 /** `{ fileName, content }` of the GPX file of `route`, named after `drive` if one is given. */
-export function createGpxFile(route, drive) {
+export async function createGpxFile(context, route, drive) {
   const { title } = drive ?? route;
-  return { fileName: createFileName(title, 'gpx'), content: renderRouteGpx(route, title) };
+  const content = await context.roadData.runTask(WRITE_GPX_TASK, { route, title });
+  return { fileName: createFileName(title, 'gpx'), content };
 }
 
 // A route that belongs to no drive has no link to share, so its code leads to its start.

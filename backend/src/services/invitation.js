@@ -3,34 +3,19 @@ import { buildTimetable } from '@cavalcade/core/route/timing';
 import { formatDate, formatDateTime, formatTime } from '@cavalcade/core/text/dateTime';
 import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
 import { tzName } from '@date-fns/tz';
-import { LRUCache } from 'lru-cache';
+import { createAsyncCache } from '../asyncCache.js';
 import { renderTemplate } from '../templates/renderTemplate.js';
 import { renderCoverPng, renderCoverSvg } from './covers.js';
 import { getSharedDrive } from './drives.js';
 import { getLocalUnits } from './localUnits.js';
-import { loadRoute } from './routes.js';
+import { getRouteVersionKey, loadRoute } from './routes.js';
 
 const COVER_SIZE = { width: 420, height: 270 };
 const COVER_CACHE_OPTIONS = { max: 100, ttl: 10 * 60_000 };
 
 // A whole club opens one link at once, so each route version's cover is drawn only once.
-function createCoverCache(renderCover, size) {
-  async function renderDriveCover({ context, drive }) {
-    const route = await loadRoute(context, drive.routeId, drive.routeVersion);
-    return renderCover(context, { geometry: route.coverGeometry, stops: route.stops, ...size });
-  }
-  return new LRUCache({
-    ...COVER_CACHE_OPTIONS,
-    fetchMethod: (_key, _staleCover, options) => renderDriveCover(options.context),
-  });
-}
-
-const svgCovers = createCoverCache(renderCoverSvg, COVER_SIZE);
-const pngCovers = createCoverCache(renderCoverPng);
-
-function fetchCover(cache, context, drive) {
-  return cache.fetch(`${drive.routeId}/${drive.routeVersion}`, { context: { context, drive } });
-}
+const fetchSvgCover = createAsyncCache(COVER_CACHE_OPTIONS);
+const fetchPngCover = createAsyncCache(COVER_CACHE_OPTIONS);
 
 function describeTimetable({ startsAt, timeZone }, route, units) {
   const startDate = formatDate(startsAt, timeZone);
@@ -69,7 +54,10 @@ function describeInvitation(config, { drive, route }) {
 /** The HTML page behind the share link of `drive`. Like every preview it holds no names. */
 export async function renderInvitationPage(context, drive) {
   const invitation = await getSharedDrive(context, null, drive);
-  const coverSvg = await fetchCover(svgCovers, context, drive);
+  const { route } = invitation;
+  const coverSvg = await fetchSvgCover(getRouteVersionKey(route), () =>
+    renderCoverSvg(context, { geometry: route.coverGeometry, stops: route.stops, ...COVER_SIZE }),
+  );
   return renderTemplate('invitation.njk', {
     ...describeInvitation(context.config, invitation),
     coverSvg,
@@ -77,6 +65,9 @@ export async function renderInvitationPage(context, drive) {
 }
 
 /** The PNG picture that chat apps show with the share link of `drive`. */
-export function renderInvitationPicture(context, drive) {
-  return fetchCover(pngCovers, context, drive);
+export async function renderInvitationPicture(context, drive) {
+  const route = await loadRoute(context, drive.routeId, drive.routeVersion);
+  return fetchPngCover(getRouteVersionKey(route), () =>
+    renderCoverPng(context, { geometry: route.coverGeometry, stops: route.stops }),
+  );
 }

@@ -4,9 +4,10 @@ import { selectEvenly } from '@cavalcade/core/geometry/sampling';
 
 const MATCH_TASK = new URL('../roadData/tasks/matchGeometry.js', import.meta.url);
 const REGION_SAMPLE_COUNT = 50;
-const TASK_TIMEOUT_MS = 20_000;
+// The app waits 45 s for a reply.
+const TASK_TIMEOUT_MS = 40_000;
 
-/** Runs a worker task on a user's line, whose cost the size limits alone do not bound. */
+/** Runs a worker task on a user's line or stops, whose cost the size limits alone do not bound. */
 export async function runLineTask(context, taskUrl, input, { near, signal }) {
   const timeoutSignal = AbortSignal.timeout(TASK_TIMEOUT_MS);
   const taskSignal = AbortSignal.any([timeoutSignal, signal].filter(Boolean));
@@ -14,7 +15,7 @@ export async function runLineTask(context, taskUrl, input, { near, signal }) {
     return await context.roadData.runTask(taskUrl, input, { near, signal: taskSignal });
   } catch (error) {
     if (!timeoutSignal.aborted) throw error;
-    throw new InputError('importTimedOut', `The line was not processed in ${TASK_TIMEOUT_MS} ms`);
+    throw new InputError('routeTimedOut', `The route was not processed in ${TASK_TIMEOUT_MS} ms`);
   }
 }
 

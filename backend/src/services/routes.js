@@ -7,6 +7,8 @@ import { createDraftFromLine } from '@cavalcade/core/route/lineDraft';
 import { getRouteOptions } from '@cavalcade/core/route/options';
 import { getAnnouncedStops } from '@cavalcade/core/route/stops';
 import { routeSummarySchema } from '@cavalcade/core/schemas/route';
+import { createAsyncCache } from '../asyncCache.js';
+import { selectCoverageRevision } from '../db/coverage.js';
 import {
   deleteRouteRow,
   incrementRouteVersion,
@@ -16,8 +18,10 @@ import {
   selectOwnedRoute,
   selectRouteSummaries,
   selectRouteVersion,
+  selectRouteVersionHeader,
 } from '../db/routes.js';
 import { createNotFoundError, HttpError } from '../errors.js';
+import { waitForOwnIteration } from '../eventLoop.js';
 import { attachCoverage } from './coverage.js';
 import { publishEvent } from './domainEvents.js';
 import { createPage, decodeCursor } from './pagination.js';
@@ -25,7 +29,14 @@ import { isAttendingRoute, listRouteDrives } from './routeDrives.js';
 
 const MAX_ROUTE_DISTANCE_M = 40_000_000;
 const MAX_ROUTE_DURATION_S = 365 * 24 * 3600;
+const MAX_CACHED_JSON_LENGTH = 50_000_000;
 const sortKeySchema = routeSummarySchema.pick({ updatedAt: true, id: true });
+
+// A version never changes, and every attendee of a drive requests the same one.
+const fetchCachedRoute = createAsyncCache({
+  maxSize: MAX_CACHED_JSON_LENGTH,
+  sizeCalculation: (route) => JSON.stringify(route).length,
+});
 
 function buildDraft(input) {
   if (input.legs) return assembleDraft(input);
@@ -56,12 +67,30 @@ export async function requireOwnedRoute(context, userId, routeId) {
   return route;
 }
 
-/** A whole route without its owner's id; the latest unless `version` is given. Checks no access. */
-export async function loadRoute(context, routeId, version) {
-  const row = await selectRouteVersion(context.database, routeId, version);
+/** A cache key for a version of a route. A client can give a new route the id of a deleted one. */
+export function getRouteVersionKey({ id, version, updatedAt }) {
+  return `${id}/${version}/${updatedAt.getTime()}`;
+}
+
+async function assembleRoute(context, { id, version }) {
+  const row = await selectRouteVersion(context.database, id, version);
   if (!row) throw createNotFoundError('The route');
   const { options, ...fields } = row;
   return attachCoverage(context, { ...fields, ...assembleDraft({ ...fields, ...options }) });
+}
+
+/**
+ * A whole route without its owner's id; the latest unless `version` is given. Checks no access.
+ * Callers share the result and must not change it.
+ */
+export async function loadRoute(context, routeId, version) {
+  const header = await selectRouteVersionHeader(context.database, routeId, version);
+  if (!header) throw createNotFoundError('The route');
+  const key = `${getRouteVersionKey(header)}/${await selectCoverageRevision(context.database)}`;
+  const route = await fetchCachedRoute(key, () => assembleRoute(context, header));
+  // The caller goes on to serialize or measure the route, and a whole drive can call at once.
+  await waitForOwnIteration();
+  return route;
 }
 
 /** A whole route, for its owner or an attendee of a drive on it. */

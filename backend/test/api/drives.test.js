@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { driveSchema } from '@cavalcade/core/schemas/drive';
 import { endInactiveDrives, recordDriveActivity } from '../../src/services/driveLifecycle.js';
 import {
+  approveViewer,
   createDrive,
   fetchDrive,
   getTimeInMinutes,
@@ -252,5 +253,42 @@ describe('an ended drive whose route is edited', () => {
 
   test('hides the later version from an attendee', async () => {
     await attendee.client.get(`/routes/${drive.routeId}?version=2`).expect(404);
+  });
+});
+
+describe('the names of those going', () => {
+  async function createClubDrive(inputsByName) {
+    const drive = await createAttendedDrive();
+    const membersByName = {};
+    for (const displayName of ['Dee', 'Cal', 'Bo', 'Al']) {
+      membersByName[displayName] = await server.createUser({ displayName });
+      await joinDrive(membersByName[displayName], drive, inputsByName[displayName]);
+    }
+    return { drive, membersByName };
+  }
+
+  test('are the first three for the organizer', async () => {
+    const { drive } = await createClubDrive({ Bo: { rsvp: 'maybe' } });
+
+    const { goingNames } = await fetchDrive(organizer, drive);
+
+    expect(goingNames).toEqual(['Al', 'Cal', 'Dee']);
+  });
+
+  test('leave out hidden names for an attendee', async () => {
+    const { drive } = await createClubDrive({ Dee: { isNameVisible: true } });
+
+    const { goingNames } = await fetchDrive(attendee, drive);
+
+    expect(goingNames).toEqual(['Dee', 'Jo', 'Mara']);
+  });
+
+  test('include someone who approved the attendee', async () => {
+    const { drive, membersByName } = await createClubDrive({});
+    await approveViewer(drive, { viewer: attendee, subject: membersByName.Dee });
+
+    const { goingNames } = await fetchDrive(attendee, drive);
+
+    expect(goingNames).toEqual(['Dee', 'Jo', 'Mara']);
   });
 });

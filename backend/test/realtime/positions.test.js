@@ -255,3 +255,14 @@ describe('misbehaving clients', () => {
     expect(await driver.disconnected).toBe('io server disconnect');
   });
 });
+
+test('a latecomer is announced in a drive so large that arrivals are batched', async () => {
+  const connectGuest = async () =>
+    connectClient(server, await joinAsGuest(server, fixture.drive), fixture.drive);
+  await Promise.all(Array.from({ length: 30 }, connectGuest));
+
+  const { participantId } = await connectLatecomer();
+
+  const participant = await viewer.waitUntil(() => viewer.findParticipant(participantId));
+  expect(participant).toMatchObject({ label: 'Driver', hasLeft: false });
+});

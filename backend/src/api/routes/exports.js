@@ -18,7 +18,8 @@ export function createExportsRouter(context) {
   }
 
   async function sendGpxFile(request, response) {
-    const { fileName, content } = createGpxFile(await loadRequestedRoute(request), request.drive);
+    const route = await loadRequestedRoute(request);
+    const { fileName, content } = await createGpxFile(context, route, request.drive);
     response.attachment(fileName).type(GPX_MEDIA_TYPE).send(content);
   }
 

@@ -3,12 +3,7 @@ import { packListSchema } from '@cavalcade/core/schemas/pack';
 import { Router } from 'express';
 import { listPackRecords, replacePackRecords } from '../../services/packRecords.js';
 import { buildOfflinePack } from '../../services/packs.js';
-import {
-  createDisconnectSignal,
-  createRateLimit,
-  createWriteHandler,
-  getIdParameter,
-} from '../handlers.js';
+import { createRateLimit, createWriteHandler, getIdParameter } from '../handlers.js';
 import { getBearerToken, requireActor, requireUser } from '../middleware/authentication.js';
 
 const DOWNLOAD_LIMIT = { name: 'packs', maxCount: 60, windowS: 600 };
@@ -18,9 +13,7 @@ export function createPacksRouter(context) {
   const limitRate = createRateLimit(context, DOWNLOAD_LIMIT);
 
   router.get('/routes/:id/offline-pack', requireActor, limitRate, async (request, response) => {
-    const routeId = getIdParameter(request);
-    const signal = createDisconnectSignal(response);
-    const bytes = await buildOfflinePack(context, request.actor, routeId, { signal });
+    const bytes = await buildOfflinePack(context, request.actor, getIdParameter(request));
     response.set('Cache-Control', 'no-store').type(PACK_MEDIA_TYPE).send(bytes);
   });
 

@@ -1,0 +1,5 @@
+import { drawCoverSvg } from '../../exporters/coverSvg.js';
+
+export default function drawCover(_graph, { regions, cover }) {
+  return drawCoverSvg(regions, cover);
+}

@@ -1,0 +1,5 @@
+import { renderRouteGpx } from '../../exporters/routeGpx.js';
+
+export default function writeGpx(_graph, { route, title }) {
+  return renderRouteGpx(route, title);
+}
