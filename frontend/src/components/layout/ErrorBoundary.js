@@ -11,15 +11,17 @@ export default class ErrorBoundary extends Component {
   }
 
   render() {
-    if (!this.state.hasError) return this.props.children;
+    const { isInteractive = true, children } = this.props;
+    if (!this.state.hasError) return children;
+    const action = {
+      label: i18n.t('crash.action'),
+      onPress: () => this.setState({ hasError: false }),
+    };
     return (
       <FailureScreen
         title={i18n.t('crash.title')}
         message={i18n.t('crash.message')}
-        action={{
-          label: i18n.t('crash.action'),
-          onPress: () => this.setState({ hasError: false }),
-        }}
+        action={isInteractive && action}
       />
     );
   }
