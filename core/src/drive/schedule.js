@@ -18,7 +18,8 @@ export function getTimeZone(point) {
 /** The local date-time of the instant `dateTime` in `timeZone`. */
 export function toLocalDateTime(dateTime, timeZone) {
   const [hour, minute, dayPeriod] = formatTime(dateTime, timeZone).split(/[: ]/);
-  const hourOfDay = (Number(hour) % 12) + (dayPeriod === 'PM' ? 12 : 0);
+  // An iPhone that is set to 24-hour time formats without a day period, whatever the locale.
+  const hourOfDay = (Number(hour) % (dayPeriod ? 12 : 24)) + (dayPeriod === 'PM' ? 12 : 0);
   return `${getLocalDate(dateTime, timeZone)}T${String(hourOfDay).padStart(2, '0')}:${minute}`;
 }
 

@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import {
   fromLocalDateTime,
   getDaysUntilStart,
@@ -19,6 +20,21 @@ describe.each([
 
   test('is recovered from its instant', () => {
     expect(toLocalDateTime(instant, timeZone)).toBe(localDateTime);
+  });
+});
+
+describe('on a device that formats in 24-hour time', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('an afternoon stays in the afternoon', () => {
+    const { DateTimeFormat } = Intl;
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (locale, options) => new DateTimeFormat(locale, { ...options, hourCycle: 'h23' }),
+      );
+
+    expect(toLocalDateTime('2027-10-10T12:30:00Z', 'Europe/Berlin')).toBe('2027-10-10T14:30');
   });
 });
 
