@@ -1,7 +1,14 @@
+const { existsSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
+const { parseEnv } = require('node:util');
 const { version } = require('./package.json');
 
 const BRAND_COLOR = '#17356b';
 const DEFAULT_APP_ID = 'app.cavalcade.mobile';
+const ENV_FILE_PATH = join(__dirname, '../.env');
+
+// Xcode and Gradle evaluate this file too, without the environment of an npm script.
+const fileSettings = existsSync(ENV_FILE_PATH) ? parseEnv(readFileSync(ENV_FILE_PATH, 'utf8')) : {};
 
 const {
   PUBLIC_URL,
@@ -13,7 +20,7 @@ const {
   GOOGLE_IOS_CLIENT_ID,
   ANDROID_MAPS_API_KEY,
   IOS_CARPLAY,
-} = process.env;
+} = { ...fileSettings, ...process.env };
 
 const publicUrl = new URL(PUBLIC_URL || 'http://localhost:3000');
 
@@ -23,7 +30,9 @@ const locationOptions = {
   locationAlwaysAndWhenInUsePermission:
     'Cavalcade keeps guiding you while your phone is locked, only until you end the drive.',
   locationAlwaysPermission: false,
-  motionUsagePermission: false,
+  // expo-location links CoreMotion, so the App Store refuses an upload without this text.
+  motionUsagePermission:
+    'Cavalcade’s location library supports motion activity, but the app never asks for it or reads it.',
   isIosBackgroundLocationEnabled: true,
   isAndroidBackgroundLocationEnabled: true,
   isAndroidForegroundServiceEnabled: true,

@@ -27,6 +27,7 @@ describe('the iOS project', () => {
   test.each([
     ['NSLocationWhenInUseUsageDescription', 'guide you along the route'],
     ['NSLocationAlwaysAndWhenInUseUsageDescription', 'while your phone is locked'],
+    ['NSMotionUsageDescription', 'never asks for it'],
     ['NSCameraUsageDescription', 'garage'],
     ['NSPhotoLibraryUsageDescription', 'garage'],
   ])('explains %s', (key, expectedText) => {
