@@ -52,16 +52,16 @@ function canSpeakNotice(state) {
 
 /**
  * Emits what the driver should hear about the road ahead. It runs once for each event, so a batch
- * or a gap leaves no backlog. `eventIntervalS` is the expected time until the next event.
+ * or a gap leaves no backlog. `intervals` are those of `promptManeuver`.
  */
-export function announceRoadAhead(transition, eventIntervalS) {
+export function announceRoadAhead(transition, intervals) {
   const { state, route } = transition;
   const activeCourse = getActiveCourse(state, route);
   if (!activeCourse?.track.match || activeCourse.track.isReversing) return;
   const { progressM, isRejoin } = activeCourse;
   if (state.phase === 'waiting' && progressM === 0) return;
 
-  promptManeuver(transition, activeCourse, eventIntervalS);
+  promptManeuver(transition, activeCourse, intervals);
   if (isRejoin) return;
   announceDestinationSide(transition, progressM);
   if (canSpeakNotice(state)) announceStop(transition, progressM);

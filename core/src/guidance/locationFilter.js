@@ -39,6 +39,7 @@ function normalizeLocation(location, recentFixes) {
     fix.headingDeg ??= motion.headingDeg;
   }
   if (isStationary(fix)) fix.headingDeg = null;
+  fix.isSpeedDerived = fix.speedMps !== location.speedMps;
   return fix;
 }
 

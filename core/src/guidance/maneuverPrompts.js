@@ -7,8 +7,10 @@ const CHIME_LEAD_S = 3;
 const CHIME_TOLERANCE_MS = 200;
 const HEADSET_LEAD_S = 2;
 const MERGE_INTERVAL_S = 10;
-// With less time than this to the turn, the prompt is spoken at once and has no chime.
+// The time that a driver needs between a prompt and its turn.
 const MIN_REACTION_S = 3;
+// In a run of close turns, the chime of the next prompt plays this long before the current turn.
+const EARLY_CHIME_S = 2;
 // An advance prompt is left out unless it precedes the imminent one by this time.
 const MIN_STAGE_INTERVAL_S = 12;
 
@@ -28,12 +30,12 @@ export function findThenManeuver(course, index, speedMps) {
   return isClose ? nextManeuver : null;
 }
 
-function findDueStage(state, distanceM, eventIntervalS) {
+function findDueStage(state, distanceM, fixIntervalS) {
   const { speedMps } = state.fix;
   const { spokenStage } = state.maneuverPrompt;
   if (spokenStage === 'imminent' || isStationary(state.fix)) return null;
-  // With sparse events a prompt starts early, because the next event would be too late for it.
-  const lookAheadS = CHIME_LEAD_S + Math.max(0, eventIntervalS - 1);
+  // With sparse fixes a prompt starts early, because the next fix would be too late for it.
+  const lookAheadS = CHIME_LEAD_S + Math.max(0, fixIntervalS - 1);
   const distanceAfterChimeM = distanceM - lookAheadS * speedMps;
   const untilImminentS = (distanceAfterChimeM - getPromptDistanceM(IMMINENT, state)) / speedMps;
   if (untilImminentS <= 0) return 'imminent';
@@ -48,7 +50,8 @@ function createManeuverPrompt(state, { course, progressM }, index) {
     state.maneuverPrompt?.mergedIndex === index &&
     course.maneuvers[index].progressM - progressM < MERGE_INTERVAL_S * speedMps &&
     !findThenManeuver(course, index, speedMps);
-  return { index, spokenStage: isMerged ? 'imminent' : null, chime: null, mergedIndex: null };
+  const chime = state.maneuverPrompt?.chime ?? null;
+  return { index, spokenStage: isMerged ? 'imminent' : null, chime, mergedIndex: null };
 }
 
 function speakManeuver(transition, { course, progressM, isRejoin }, stage) {
@@ -62,17 +65,45 @@ function speakManeuver(transition, { course, progressM, isRejoin }, stage) {
   emitPrompt(transition, 'maneuver', { stage, maneuver, distanceM, thenManeuver, isRejoin });
 }
 
-// The delay between chime and prompt is at least `eventIntervalS`, since no timer ends it.
-function hasTimeForChime(state, distanceM, eventIntervalS) {
-  const delayS = Math.max(CHIME_LEAD_S, eventIntervalS);
-  return distanceM / state.fix.speedMps >= delayS + MIN_REACTION_S;
+function playChime(transition, index, stage) {
+  const { state } = transition;
+  const chime = { index, stage, timestampMs: state.timestampMs };
+  state.maneuverPrompt = { ...state.maneuverPrompt, chime };
+  if (state.settings.chimesOn) emitEffect(transition, 'chime', { kind: 'turn' });
+}
+
+// By the end of the chime another maneuver can be next, and only that one may be spoken.
+function speakAfterChime(transition, activeCourse, dueStage) {
+  const { state } = transition;
+  const { index, chime } = state.maneuverPrompt;
+  if (state.timestampMs < chime.timestampMs + CHIME_LEAD_S * 1000 - CHIME_TOLERANCE_MS) return;
+  const stage = dueStage ?? (chime.index === index ? chime.stage : null);
+  if (stage) speakManeuver(transition, activeCourse, stage);
+  else state.maneuverPrompt = { ...state.maneuverPrompt, chime: null };
+}
+
+// No timer ends the delay after a chime, so between batches it lasts until the next event.
+function isNextEventTooLate(state, distanceM, eventIntervalS) {
+  const untilTurnS = distanceM / state.fix.speedMps;
+  return eventIntervalS > CHIME_LEAD_S && untilTurnS < eventIntervalS + MIN_REACTION_S;
+}
+
+/** Whether the turn after `index` needs a prompt, and follows too closely to chime between them. */
+function needsEarlyChime({ fix }, { course, progressM }, index) {
+  const { speedMps } = fix;
+  if (!findThenManeuver(course, index + 1, speedMps)) return false;
+  const [maneuver, nextManeuver] = course.maneuvers.slice(index, index + 2);
+  return (
+    maneuver.progressM - progressM <= EARLY_CHIME_S * speedMps &&
+    nextManeuver.progressM - maneuver.progressM < (CHIME_LEAD_S + MIN_REACTION_S) * speedMps
+  );
 }
 
 /**
- * Emits the chime or prompt that is due for the next maneuver of `activeCourse`.
- * `eventIntervalS` is the expected time until the next event.
+ * Emits the chime or prompt that is due for the next maneuver of `activeCourse`. `fixIntervalS`
+ * and `eventIntervalS` are the expected times until the next fix and the next event of any type.
  */
-export function promptManeuver(transition, activeCourse, eventIntervalS) {
+export function promptManeuver(transition, activeCourse, { fixIntervalS, eventIntervalS }) {
   const { state } = transition;
   const { course, progressM } = activeCourse;
   const index = findManeuverIndex(course, progressM);
@@ -85,16 +116,14 @@ export function promptManeuver(transition, activeCourse, eventIntervalS) {
   }
 
   const distanceM = course.maneuvers[index].progressM - progressM;
-  const stage = findDueStage(state, distanceM, eventIntervalS);
-  const { chime } = state.maneuverPrompt;
-  if (chime) {
-    const isDue = state.timestampMs >= chime.timestampMs + CHIME_LEAD_S * 1000 - CHIME_TOLERANCE_MS;
-    if (isDue) speakManeuver(transition, activeCourse, stage ?? chime.stage);
-  } else if (stage && hasTimeForChime(state, distanceM, eventIntervalS)) {
-    const { timestampMs } = state;
-    state.maneuverPrompt = { ...state.maneuverPrompt, chime: { stage, timestampMs } };
-    if (state.settings.chimesOn) emitEffect(transition, 'chime', { kind: 'turn' });
-  } else if (stage) {
+  const stage = findDueStage(state, distanceM, fixIntervalS);
+  if (state.maneuverPrompt.chime) {
+    speakAfterChime(transition, activeCourse, stage);
+  } else if (stage && isNextEventTooLate(state, distanceM, eventIntervalS)) {
     speakManeuver(transition, activeCourse, stage);
+  } else if (stage) {
+    playChime(transition, index, stage);
+  } else if (needsEarlyChime(state, activeCourse, index)) {
+    playChime(transition, index + 1, 'imminent');
   }
 }

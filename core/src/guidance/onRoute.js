@@ -1,9 +1,11 @@
+import { recordTurnaround } from './closure.js';
 import { findManeuverIndex } from './course.js';
 import { isAccurate } from './fix.js';
 import { clearLaterLeg, followLaterLeg } from './laterLeg.js';
 import { enterOffRoute, leadToRoute } from './phases.js';
 import { findSkippedStopAhead, getNextStop } from './stopStatuses.js';
 import { advanceTrack, hasLeftLine } from './track.js';
+import { recoverLaggingTrack } from './trackRecovery.js';
 import { askQuestion, emitEffect } from './transition.js';
 
 // Drivers turn round within this distance of a stop to park, or of a planned U-turn to make it.
@@ -41,6 +43,8 @@ function handleReversing(transition, step) {
 export function followRoute(transition, step) {
   const { state, route } = transition;
   state.track = advanceTrack(state.track, route.line, state.fix, step);
+  recoverLaggingTrack(transition);
+  recordTurnaround(state, state.track);
   state.progressM = state.track.progressM;
   if (hasLeftLine(state.track)) {
     enterOffRoute(transition);

@@ -1,6 +1,7 @@
 import { getDistanceM } from '../geometry/distance.js';
 import { sliceLine } from '../geometry/line.js';
 import { encodePolyline } from '../geometry/polyline.js';
+import { findClosure } from './closure.js';
 import { prepareCourse } from './course.js';
 import { createInitialStep, isMoving } from './fix.js';
 import { findRejoinTarget } from './rejoinTarget.js';
@@ -38,6 +39,7 @@ export function requestRejoinPath(transition) {
     headingDeg: state.fix.headingDeg,
     targetGeometry: encodePolyline(sliceLine(route.line, startM, endM)),
     targetStartM: startM,
+    closure: findClosure(state, route),
     ...route.options,
   };
   emitEffect(transition, 'rejoinRequest', { requestId, request });

@@ -87,6 +87,7 @@ export function switchRoute(transition, { previousRoute }) {
   state.stopSample = null;
   state.parkedSinceMs = null;
   state.lastSkip = null;
+  state.turnaroundM = null;
   if (findPreviousIndex(previousRoute, route.stops.at(-1)) === -1) state.destinationSide = null;
   emitEffect(transition, 'routeChanged', { routeVersion: state.routeVersion });
   if (getSkippableStops(state, route, state.progressM).length > 0) {

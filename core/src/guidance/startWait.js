@@ -10,6 +10,8 @@ import { emitPrompt } from './transition.js';
 const WAIT_DISTANCE_M = 150;
 const WAIT_MOVING_S = 120;
 const MEETING_AREA_RADIUS_M = 200;
+// The prompt of a turn this near the start comes late, so the opening prompt names the turn too.
+const FIRST_TURN_DISTANCE_M = 200;
 
 /** Whether `fix` is near enough to the start of `route` to need no road guidance there. */
 export function isInMeetingArea(route, fix) {
@@ -37,7 +39,7 @@ export function followStartWait(transition, step) {
   const startWait = advanceStartWait(state.startWait, track, fix, step);
   const isDeparting = step.isDriven && track.match !== null && hasCompatibleHeading(track.match);
   if (isDeparting) state.progressM = Math.max(state.progressM, track.matchedM);
-  state.track = { ...track, progressM: state.progressM, deviationS: null, isReversing: false };
+  state.track = { ...track, progressM: state.progressM, deviation: null, isReversing: false };
   state.startWait = startWait;
 
   const hasTravelled = isDeparting && track.matchedM - startWait.originM >= WAIT_DISTANCE_M;
@@ -53,7 +55,9 @@ export function followStartWait(transition, step) {
 function emitOpeningPrompt(transition, stop) {
   const distanceM = getStopDistanceM(stop, transition.state.fix);
   if (stop.kind === 'start' && distanceM <= PARKING_RADIUS_M) {
-    emitPrompt(transition, 'depart', { maneuver: transition.route.departure });
+    const { departure, maneuvers } = transition.route;
+    const thenManeuver = maneuvers[0]?.progressM <= FIRST_TURN_DISTANCE_M ? maneuvers[0] : null;
+    emitPrompt(transition, 'depart', { maneuver: departure, thenManeuver });
   } else {
     emitPrompt(transition, 'approach', { stop, distanceM });
   }

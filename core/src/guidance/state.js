@@ -20,10 +20,12 @@ export function createGuidanceState(route, settings = {}) {
 
     // `track` is set in the phases `waiting` and `onRoute`, `detour` in `approaching` and `offRoute`.
     track: null,
+    trackConfirmedAtMs: 0,
     detour: null,
     startWait: null,
     laterLeg: null,
     isWrongDirection: false,
+    turnaroundM: null,
     lastRequest: null,
 
     stopStatuses: route.stops.map(() => 'pending'),

@@ -2,7 +2,7 @@ import { getDistanceM } from '../geometry/distance.js';
 import { createLine } from '../geometry/line.js';
 import { projectOntoSegment } from '../geometry/projection.js';
 import { getStopMarker } from '../route/stops.js';
-import { getAccuracyM, isAccurate, isStationary, MAX_SHORT_GAP_S } from './fix.js';
+import { isAccurate, isStationary, MAX_SHORT_GAP_S } from './fix.js';
 import { enterWaiting } from './phases.js';
 import { findRejoinTarget } from './rejoinTarget.js';
 import { getNextStop, reachStop, setStopStatus } from './stopStatuses.js';
@@ -13,7 +13,7 @@ const PARKING_DURATION_MS = 60_000;
 // How far before its own progress a stop is eligible. A marker can lie well beside the road.
 const PASSING_LEAD_M = 50;
 const PARKING_LEAD_M = 300;
-const MAX_ERROR_IN_ACCURACIES = 3;
+const MAX_NOISY_FIX_COUNT = 4;
 
 /** Distance from `point` to the nearer of `stop` and its marker. */
 export function getStopDistanceM(stop, point) {
@@ -26,29 +26,30 @@ function isEligible(state, route, stop, leadM) {
   return stop.progressM <= state.progressM + state.track.unmatchedM + leadM;
 }
 
-// Progress is held while fixes are unmatched, so it keeps the time of the last match.
+// `lineSample` is the latest fix within 25 m of the line. A few fixes further out are taken as
+// noise and keep it. More mean that the car is beside the road, where it passes no stop.
 function createSample({ fix, track }, previousSample) {
-  const match = track?.match ?? null;
-  const toleranceM = Math.max(PASSING_RADIUS_M, getAccuracyM(fix) * MAX_ERROR_IN_ACCURACIES);
-  return {
-    lat: fix.lat,
-    lon: fix.lon,
-    timestampMs: fix.timestampMs,
-    progressM: track?.progressM ?? null,
-    matchedAtMs: match ? fix.timestampMs : (previousSample?.matchedAtMs ?? 0),
-    isOnLine: match !== null && match.offsetM < toleranceM,
-  };
+  const { lat, lon, timestampMs } = fix;
+  if (track?.match && track.match.offsetM <= PASSING_RADIUS_M) {
+    const lineSample = { progressM: track.progressM, timestampMs };
+    return { lat, lon, timestampMs, lineSample, offLineFixCount: 0 };
+  }
+  // A fix that is only held for want of a heading is not known to be off the line.
+  const isOffLine = Boolean(track?.match ?? track?.deviation);
+  const offLineFixCount = (previousSample?.offLineFixCount ?? 0) + (isOffLine ? 1 : 0);
+  const isNoise = track && previousSample && offLineFixCount <= MAX_NOISY_FIX_COUNT;
+  const lineSample = isNoise ? previousSample.lineSample : null;
+  return { lat, lon, timestampMs, lineSample, offLineFixCount };
 }
 
 function isShortGap(startMs, endMs) {
   return endMs - startMs <= MAX_SHORT_GAP_S * 1000;
 }
 
-function hasPassedAlongRoute(stop, from, to) {
-  if (from.progressM === null || to.progressM === null) return false;
+function hasPassedAlongRoute(stop, { lineSample: from }, { lineSample: to }) {
+  if (!from || !to || from === to) return false;
   const isBetween = from.progressM <= stop.progressM && stop.progressM <= to.progressM;
-  const isPlausible = from.isOnLine || to.isOnLine;
-  return isBetween && isPlausible && isShortGap(from.matchedAtMs, to.matchedAtMs);
+  return isBetween && isShortGap(from.timestampMs, to.timestampMs);
 }
 
 function hasPassed(stop, from, to) {

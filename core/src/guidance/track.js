@@ -1,4 +1,5 @@
 import { clampValue } from '../geometry/clamp.js';
+import { advanceDeviation } from './deviation.js';
 import { GPS_LOSS_S, isAccurate, isMoving, isStationary } from './fix.js';
 import { hasCompatibleHeading, matchLocationToRoute } from './matching.js';
 
@@ -6,11 +7,11 @@ export const WINDOW_BEHIND_M = 100;
 const WINDOW_MARGIN_M = 50;
 /** A shortcut can bypass this many times its own length of the route. */
 export const SHORTCUT_FACTOR = 3;
-const OFF_ROUTE_DURATION_S = 5;
 const REVERSE_DISTANCE_M = 100;
 const FORWARD_DISTANCE_M = 25;
 const MAX_SHIFT_IN_TRAVELS = 1.5;
 const MAX_SMOOTHED_INTERVAL_S = 2;
+const MAX_HELD_FIX_COUNT = 12;
 
 /** A track is the position of the car along one course, here at `progressM`. */
 export function createTrack(progressM) {
@@ -21,7 +22,8 @@ export function createTrack(progressM) {
     // The match of the last fix; null while it is over 40 m from the line.
     match: null,
     unmatchedM: 0,
-    deviationS: null,
+    heldFixCount: 0,
+    deviation: null,
     isReversing: false,
   };
 }
@@ -33,7 +35,7 @@ export function createMatchedTrack(match) {
 
 /** Whether `track` has been away from its line for long enough to count as off-route. */
 export function hasLeftLine(track) {
-  return track.deviationS >= OFF_ROUTE_DURATION_S;
+  return track.deviation?.isOffRoute ?? false;
 }
 
 // A match behind the progress is more often noise than a U-turn, so it does not hold the car back.
@@ -50,14 +52,6 @@ function getMatchWindow(track, step) {
     expectedM: getFrontM(track) + (track.isReversing ? -travelM : travelM),
     toleranceM: travelM + WINDOW_MARGIN_M,
   };
-}
-
-function getDeviationS(track, fix, step) {
-  if (!isMoving(fix) || !isAccurate(fix)) return track.deviationS;
-  if (track.deviationS === null || !step.isDriven) return track.deviationS ?? 0;
-  // One bad fix at each end of a tunnel must not add up to a departure.
-  const isGap = step.elapsedS > GPS_LOSS_S;
-  return track.deviationS + (isGap ? OFF_ROUTE_DURATION_S / 2 : step.elapsedS);
 }
 
 // One noisy fix can fit the next leg of a hairpin best. It takes several to move the track there.
@@ -85,24 +79,30 @@ function getProgressM({ progressM }, matchedM, fix, isReversing) {
 function holdTrack(track, fix, step) {
   // A walk around a car park does not widen the window.
   const hasDriven = isMoving(fix) || step.elapsedS > GPS_LOSS_S;
-  return { ...track, match: null, unmatchedM: track.unmatchedM + (hasDriven ? step.travelM : 0) };
+  const unmatchedM = track.unmatchedM + (hasDriven ? step.travelM : 0);
+  return { ...track, match: null, unmatchedM, heldFixCount: track.heldFixCount + 1 };
 }
 
 // After a gap the window can hold both directions of one road, and only a heading separates them.
+// Noise can hide the motion for some seconds, so a derived speed of 0 is not believed at once.
 function needsHeading(track, fix, step) {
+  if (fix.headingDeg !== null) return false;
   const isWindowWide = track.unmatchedM + step.travelM > WINDOW_MARGIN_M;
-  return isWindowWide && fix.headingDeg === null && !isStationary(fix);
+  const isSpeedReliable = !fix.isSpeedDerived || track.heldFixCount >= MAX_HELD_FIX_COUNT;
+  return isWindowWide && !(isStationary(fix) && isSpeedReliable);
 }
 
 /** Moves `track` along `line` to `fix`. `step` is the result of `measureStep` for that fix. */
 export function advanceTrack(track, line, fix, step) {
   const match = matchLocationToRoute(line, fix, getMatchWindow(track, step));
-  if (!match)
-    return { ...holdTrack(track, fix, step), deviationS: getDeviationS(track, fix, step) };
-  if (needsHeading(track, fix, step)) return { ...holdTrack(track, fix, step), deviationS: null };
+  if (!match) {
+    const deviation = advanceDeviation(track.deviation, fix, step);
+    return { ...holdTrack(track, fix, step), deviation };
+  }
+  if (needsHeading(track, fix, step)) return { ...holdTrack(track, fix, step), deviation: null };
 
   const matchedM = limitShiftM(track, match, step);
   const isReversing = detectReversing(track, match, fix, matchedM - track.progressM);
   const progressM = getProgressM(track, matchedM, fix, isReversing);
-  return { progressM, matchedM, match, unmatchedM: 0, deviationS: null, isReversing };
+  return { ...createTrack(progressM), matchedM, match, isReversing };
 }

@@ -1,9 +1,11 @@
 /**
  * A transition is the work in progress of one `updateGuidance` call. Its `state` is a shallow copy:
  * a step assigns top-level fields, and replaces a nested value instead of changing it.
+ * `elapsedS` is the time from the previous event to this one, at `timestampMs`.
  */
-export function createTransition(state, route) {
-  return { state: { ...state }, route, effects: [] };
+export function createTransition(state, route, timestampMs) {
+  const elapsedS = (timestampMs - state.timestampMs) / 1000;
+  return { state: { ...state, timestampMs }, route, elapsedS, effects: [] };
 }
 
 /** Adds the effect `type` with `fields` to `transition`, at its current time and progress. */

@@ -11,7 +11,7 @@ import { chooseFirstPhase, followStartWait } from './startWait.js';
 import { detectParking, detectStops } from './stopDetection.js';
 import { createTransition, emitEffect } from './transition.js';
 
-const TICK_INTERVAL_S = 1;
+const TICK_INTERVALS = { fixIntervalS: 1, eventIntervalS: 1 };
 
 function applyFix(transition, fix) {
   const { state } = transition;
@@ -57,11 +57,12 @@ function applyLocations(transition, { locations, timestampMs }) {
   state.filter = filter;
   if (fixes.length === 0) return;
 
-  const deliveryIntervalS = getDeliveryIntervalS(state.fix, fixes);
+  const fixIntervalS = getDeliveryIntervalS(state.fix, fixes);
+  const eventIntervalS = Math.min(fixIntervalS, transition.elapsedS);
   state.fixReceivedAtMs = timestampMs;
   for (const fix of fixes) applyFix(transition, fix);
   emitOffRouteChime(transition);
-  announceRoadAhead(transition, deliveryIntervalS);
+  announceRoadAhead(transition, { fixIntervalS, eventIntervalS });
   if (isRequestDue(state)) requestRejoinPath(transition);
 }
 
@@ -70,7 +71,7 @@ function applyTick(transition) {
   if (!state.fix || state.phase === 'arrived') return;
   detectGpsLoss(transition);
   detectParking(transition);
-  announceRoadAhead(transition, TICK_INTERVAL_S);
+  announceRoadAhead(transition, TICK_INTERVALS);
   const isFixOutdated = state.isGpsLost && isMoving(state.fix);
   if (!isFixOutdated && isRequestDue(state)) requestRejoinPath(transition);
 }
@@ -115,8 +116,7 @@ function getEventTimeMs({ fix, fixReceivedAtMs }, event) {
 export function updateGuidance(state, event, route) {
   const handleEvent = HANDLERS_BY_EVENT_TYPE[event.type];
   if (!handleEvent) throw new Error(`event.type must be a guidance event, received ${event.type}`);
-  const transition = createTransition(state, route);
-  transition.state.timestampMs = getEventTimeMs(state, event);
+  const transition = createTransition(state, route, getEventTimeMs(state, event));
   handleEvent(transition, event);
   return { state: transition.state, effects: transition.effects };
 }

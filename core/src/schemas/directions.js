@@ -30,4 +30,5 @@ export const rejoinRequestSchema = routeOptionsSchema.extend({
   headingDeg: bearingSchema.nullish(),
   targetGeometry: geometrySchema.max(MAX_TARGET_GEOMETRY_LENGTH),
   targetStartM: z.number().min(0),
+  closure: z.object({ location: pointSchema, headingDeg: bearingSchema }).nullish(),
 });

@@ -270,3 +270,11 @@ test('offers the return leg to a driver who turns back early on an out-and-back 
 
   expect(session.getSummary().question).toMatchObject({ stops: [{ name: 'Summit' }] });
 });
+
+test.each([10, 25, 50])('parking 70 m away with %i m of jitter is not off-route', (noiseM) => {
+  const session = createSessionAt(route, 1000);
+
+  session.parkAt([70, 1000], 60, noiseM);
+
+  expect(session.getEffects('offRoute')).toEqual([]);
+});

@@ -1,7 +1,12 @@
 import { getDistanceM } from '../../src/geometry/distance.js';
 import { createPoint } from '../support/drafts.js';
 import { GuidanceSession } from '../support/guidanceSession.js';
-import { overrideFields, simulateDrive } from '../support/locations.js';
+import {
+  overrideFields,
+  simulateDrive,
+  simulateStationaryLocations,
+  START_MS,
+} from '../support/locations.js';
 import { filterByType, getReachedStopNames, replayLocations } from '../support/replay.js';
 import { createPoints, createRoute, createStraightRoute } from '../support/routes.js';
 import {
@@ -212,4 +217,41 @@ test('draws a fix with a small error on the line', () => {
   session.driveRoute(0, 1000, { offsetM: 8 });
 
   expect(getDistanceM(session.getSummary().position, createPoint(0, 1000))).toBeLessThan(1);
+});
+
+test('a gap across the turnaround resumes on the return leg although noise hides the motion', () => {
+  const outAndBack = createOutAndBack();
+  const session = createSessionAt(outAndBack, 11_700);
+  session.advanceClock(14);
+  const locations = simulateDrive(outAndBack, { startM: 12_210, endM: 12_500 });
+
+  session.parkAt([0, 11_800], 4, 15);
+  session.sendLocations(overrideFields(locations, { speedMps: null, headingDeg: null }));
+
+  expectNear(session.state.progressM, 12_500);
+});
+
+test('a gap around a hairpin is not off-route when the speed is derived', () => {
+  const hairpinRoute = createRoute([
+    [0, 0],
+    [0, 1200],
+    [20, 1200],
+    [20, 1000],
+    [1000, 1000],
+  ]);
+  const locations = [
+    ...simulateDrive(hairpinRoute, { endM: 1000, speedMps: 4 }),
+    ...simulateStationaryLocations(createPoint(0, 1000), {
+      durationS: 3,
+      startMs: START_MS + 251_000,
+    }),
+    ...simulateDrive(hairpinRoute, { startM: 1420, endM: 1900, startMs: START_MS + 280_000 }),
+  ];
+
+  const effects = replayLocations(
+    hairpinRoute,
+    overrideFields(locations, { speedMps: null, headingDeg: null }),
+  );
+
+  expect(filterByType(effects, 'offRoute')).toEqual([]);
 });

@@ -5,6 +5,18 @@ import { createRoute, createStraightRoute } from '../support/routes.js';
 import { createSessionAt, createStopsRoute, createTurnRoute, expectNear } from './fixtures.js';
 
 const route = createTurnRoute();
+const townRoute = createRoute([
+  [0, 0],
+  [0, 2000, { turn: 'right' }],
+  [100, 2000, { turn: 'left' }],
+  [100, 2100, { turn: 'sharpRight' }],
+  [2000, 1000],
+]);
+const earlyTurnRoute = createRoute([
+  [0, 0],
+  [0, 150, { turn: 'right' }],
+  [1000, 150],
+]);
 
 function replayPrompts(drivenRoute, driveOptions, settings) {
   const effects = replayLocations(drivenRoute, simulateDrive(drivenRoute, driveOptions), settings);
@@ -49,14 +61,6 @@ describe('turn prompts', () => {
   });
 
   test('name the third of three close turns', () => {
-    const townRoute = createRoute([
-      [0, 0],
-      [0, 2000, { turn: 'right' }],
-      [100, 2000, { turn: 'left' }],
-      [100, 2100, { turn: 'sharpRight' }],
-      [2000, 1000],
-    ]);
-
     const prompts = replayPrompts(townRoute);
 
     expect(describePrompt(prompts.at(-1))).toBe('imminent left sharpRight');
@@ -80,6 +84,19 @@ describe('the turn chime', () => {
     );
     expect(filterByType(effects, 'chime').map((chime) => chime.timestampMs)).toEqual(expected);
     expect(expected).toHaveLength(4);
+  });
+
+  test.each([
+    ['three close turns', townRoute, 3],
+    ['a turn just after the start', earlyTurnRoute, 1],
+  ])('plays 3 s before each prompt of %s', (_name, drivenRoute, promptCount) => {
+    const effects = replayLocations(drivenRoute, simulateDrive(drivenRoute));
+
+    const chimes = filterByType(effects, 'chime');
+    const leadsMs = filterByType(effects, 'prompt', 'maneuver').map(
+      (prompt, index) => prompt.timestampMs - chimes[index].timestampMs,
+    );
+    expect(leadsMs).toEqual(Array(promptCount).fill(3000));
   });
 
   test('acceptance check 11: it does not play once chimes are turned off', () => {
@@ -134,6 +151,12 @@ describe('a batch of fixes', () => {
     const types = effects.map((effect) => effect.type).filter((type) => type !== 'location');
     expect(types).toEqual(['offRoute', 'onRoute']);
   });
+});
+
+test('the opening prompt names a turn that comes just after the start', () => {
+  const [prompt] = createSessionAt(earlyTurnRoute, 20).getEffects('prompt', 'depart');
+
+  expect(prompt.thenManeuver.modifier).toBe('right');
 });
 
 test('a stop is announced once before it is reached', () => {

@@ -1,3 +1,5 @@
+import { getDistanceM } from '../../src/geometry/distance.js';
+import { createPoint } from '../support/drafts.js';
 import { GuidanceSession } from '../support/guidanceSession.js';
 import { overrideFields, simulateDrive } from '../support/locations.js';
 import { filterByType, getReachedStopNames, replayLocations } from '../support/replay.js';
@@ -17,6 +19,24 @@ describe('passing a stop', () => {
     session.driveRoute(2055, 3500, options);
 
     expect(session.getStopStatus('Coffee')).toBe(expectedStatus);
+  });
+
+  test.each([undefined, 20, 50])('does not count at 26 m with the accuracy %s', (accuracyM) => {
+    const session = createSessionAt(route, 2000);
+    const locations = simulateDrive(route, { startM: 2000, endM: 3500, offsetM: 26 });
+
+    session.sendLocations(overrideFields(locations, { accuracyM }));
+
+    expect(session.getStopStatus('Coffee')).toBe('pending');
+  });
+
+  test('counts although noise puts the three nearest fixes 30 m from the road', () => {
+    const session = createSessionAt(route, 2960);
+
+    session.driveRoute(2980, 3020, { offsetM: 30 });
+    session.driveRoute(3040, 3100);
+
+    expect(session.getStopStatus('Coffee')).toBe('reached');
   });
 
   test('does not count with an accuracy worse than 50 m', () => {
@@ -140,6 +160,24 @@ describe('a stop behind a closed gate', () => {
 
     expect(session.getRequestRange().startM).toBeGreaterThan(5990);
     expectNear(session.getRequestRange().endM, 9000, 2);
+  });
+
+  test('has its road reported as closed where the driver turned back to skip it', () => {
+    const session = createSessionAt(route, 5600);
+    session.driveThrough([0, 5600], [0, 5300]);
+
+    session.dispatchEvent('skipStop');
+
+    const { closure } = session.getEffects('rejoinRequest').at(-1).request;
+    expect(getDistanceM(closure.location, createPoint(0, 5630))).toBeLessThan(5);
+  });
+
+  test('has its road left open when the driver skips it without turning back', () => {
+    const session = createDivertedSession();
+
+    session.dispatchEvent('skipStop');
+
+    expect(session.getEffects('rejoinRequest').at(-1).request.closure).toBeNull();
   });
 
   test('is the target again after undo', () => {

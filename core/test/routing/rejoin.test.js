@@ -4,7 +4,7 @@ import { findRejoinPath } from '../../src/routing/rejoin.js';
 import { buildGraphFromAscii } from '../support/asciiGraph.js';
 import { listRoadNames, listTurns, nameWays } from '../support/directions.js';
 
-const [NORTH_DEG, EAST_DEG, SOUTH_DEG] = [0, 90, 180];
+const [NORTH_DEG, EAST_DEG, SOUTH_DEG, WEST_DEG] = [0, 90, 180, 270];
 
 /** The path from the point `x` of `network` to the stretch through `targetNames`. */
 function findPathBack({ graph, points }, headingDeg, targetNames) {
@@ -105,4 +105,34 @@ test('finds no path from an unconnected island', () => {
   });
 
   expect(findPathBack(network, EAST_DEG, 'AB')).toBeNull();
+});
+
+describe('after turning back at a closed road', () => {
+  const map = `
+    E-----------F
+    |           |
+    |           |
+    |           |
+    A---x-g-s---B---C
+  `;
+  const ways = nameWays({ ABC: {}, AEFB: {} });
+  const { graph, points } = buildGraphFromAscii(map, { ways, gridSizeM: 500 });
+
+  function findPathAroundGate(targetNames) {
+    return findRejoinPath(graph, {
+      location: points.x,
+      headingDeg: WEST_DEG,
+      targetGeometry: encodePolyline([...targetNames].map((name) => points[name])),
+      targetStartM: 0,
+      closure: { location: points.g, headingDeg: EAST_DEG },
+    });
+  }
+
+  test('leads around the closure', () => {
+    expect(listRoadNames(findPathAroundGate('sBC'))).toEqual(['ABC', 'AEFB']);
+  });
+
+  test('finds no path to a stretch that lies wholly behind the closure', () => {
+    expect(findPathAroundGate('sB')).toBeNull();
+  });
 });

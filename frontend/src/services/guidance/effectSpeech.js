@@ -15,13 +15,17 @@ function lowerFirstLetter(text) {
   return text[0].toLowerCase() + text.slice(1);
 }
 
+function describeThenManeuver(thenManeuver) {
+  if (!thenManeuver) return {};
+  return { context: 'then', nextAction: lowerFirstLetter(formatAction(thenManeuver)) };
+}
+
 function describeManeuverPrompt({ stage, maneuver, thenManeuver, distanceM }, units) {
   const instruction = formatSpokenInstruction(maneuver);
   const values = {
-    context: thenManeuver ? 'then' : undefined,
     distance: formatSpokenDistance(distanceM, units),
     instruction: stage === 'imminent' ? instruction : lowerFirstLetter(instruction),
-    nextAction: thenManeuver && lowerFirstLetter(formatAction(thenManeuver)),
+    ...describeThenManeuver(thenManeuver),
   };
   const priority = stage === 'imminent' ? 'turn' : 'route';
   return createSpeech(stage, values, { priority, topic: DIRECTIONS_TOPIC });
@@ -33,7 +37,10 @@ function describePrompt(prompt, { units, session }) {
     case 'maneuver':
       return describeManeuverPrompt(prompt, units);
     case 'depart':
-      return createSpeech('depart', { instruction: formatSpokenInstruction(prompt.maneuver) });
+      return createSpeech('depart', {
+        instruction: formatSpokenInstruction(prompt.maneuver),
+        ...describeThenManeuver(prompt.thenManeuver),
+      });
     case 'approach':
       if (prompt.stop.kind === 'start') {
         const isMeeting = session.meetingPlace && prompt.distanceM > MAX_MEETING_OFFSET_M;
