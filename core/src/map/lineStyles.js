@@ -13,6 +13,7 @@ const LINE_STYLES = {
   unpaved: { colorName: 'route', width: 5, dash: [9, 5] },
   unmatched: { colorName: 'unmatched', width: 5, dash: [12, 6] },
   coverageGap: { colorName: 'coverageGap', width: 6, dash: [DOT_LENGTH_PX, 10] },
+  drivenOverlay: { colorName: 'driven', width: 9.5 },
   rejoin: { colorName: 'rejoin', width: 9, dash: [DOT_LENGTH_PX, 14] },
 };
 

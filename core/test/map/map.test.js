@@ -1,7 +1,9 @@
 import { getBounds } from '../../src/geometry/bounds.js';
 import { parseCoordinates } from '../../src/geometry/coordinates.js';
+import { createLine } from '../../src/geometry/line.js';
 import { createMovingCanvas, createStillCanvas } from '../../src/map/canvas.js';
 import { layOutCover } from '../../src/map/coverLayout.js';
+import { listOverlaySections } from '../../src/map/drivenOverlay.js';
 import { placeLabels } from '../../src/map/labels.js';
 import { projectPoint } from '../../src/map/mercator.js';
 import { splitRouteSections } from '../../src/map/routeSections.js';
@@ -142,16 +144,26 @@ describe('route sections', () => {
   const summarizeSections = (sections) => sections.map(({ kind, endM }) => `${kind} ${endM}`);
 
   test('replaces the line within a coverage gap', () => {
-    const sections = splitRouteSections(900, [{ kind: 'coverageGap', startM: 200, endM: 500 }], {});
+    const sections = splitRouteSections(900, [{ kind: 'coverageGap', startM: 200, endM: 500 }]);
 
     expect(summarizeSections(sections)).toEqual(['route 200', 'coverageGap 500', 'route 900']);
   });
 
-  test('styles the line by progress', () => {
-    const sections = splitRouteSections(900, [], { progressM: 100, legEndM: 600 });
+  test('styles the line by the current leg', () => {
+    const sections = splitRouteSections(900, [], { startM: 100, endM: 600 });
 
     expect(summarizeSections(sections)).toEqual(['driven 100', 'current 600', 'later 900']);
   });
+});
+
+test('the driven overlay leaves out a road that the leg takes again', () => {
+  const line = createLine(
+    [0, 200, 1400, 2000, 1400, 200, 0].map((northM) => createPoint(0, northM)),
+  );
+
+  const sections = listOverlaySections(line, { startM: 0, endM: 4000 });
+
+  expect(sections.map(({ startM }) => startM)).toEqual([2000, 3000]);
 });
 
 describe('stop markers', () => {

@@ -178,6 +178,7 @@ describe('on the road', () => {
 });
 
 describe('the map', () => {
+  const isOverlayId = (id) => id.startsWith('drivenOverlay');
   let car;
 
   beforeEach(async () => {
@@ -200,23 +201,22 @@ describe('the map', () => {
   });
 
   test('draws the whole route', () => {
-    const lengthM = getMapLines().reduce((sum, line) => sum + getPathLengthM(line.points), 0);
+    const lengthM = getMapLines()
+      .filter(({ id }) => !isOverlayId(id))
+      .reduce((sum, line) => sum + getPathLengthM(line.points), 0);
 
     expect(lengthM).toBeCloseTo(route.distanceM, -2);
   });
 
-  test('renders no more of the route line for a fix than the 2 km section under the car', async () => {
+  test('does not re-render the route line for the fixes of one leg', async () => {
     const propsBefore = getNativeProps('polyline');
 
-    await car.driveTo(TURN_M + 660);
+    await car.driveTo(TURN_M + 1500);
 
-    const renderedLengthM = getNativeProps('polyline')
+    const renderedIds = getNativeProps('polyline')
       .filter((props) => props.testID && !propsBefore.includes(props))
-      .map(({ coordinates }) =>
-        coordinates.map(({ latitude, longitude }) => ({ lat: latitude, lon: longitude })),
-      )
-      .reduce((sum, points) => sum + getPathLengthM(points), 0);
-    expect(renderedLengthM).toBeLessThanOrEqual(2000);
+      .map(({ testID }) => testID);
+    expect(renderedIds.filter((id) => !isOverlayId(id))).toEqual([]);
   });
 
   describe('while the app is in the background', () => {

@@ -26,7 +26,9 @@ const OVERVIEW = { bounds: getBounds([START, END]) };
 const FOLLOW = { center: createPoint(0, 0), zoom: 15, headingDeg: 40, pitchDeg: 30 };
 
 function TestMap({ route = ROUTE, progressM, ...props }) {
-  return <RouteMap lines={useRouteLines(route, { progressM })} camera={OVERVIEW} {...props} />;
+  const currentLeg = progressM ? { startM: 0, endM: 10_000 } : null;
+  const lines = useRouteLines(route, { currentLeg, progressM });
+  return <RouteMap lines={lines} camera={OVERVIEW} {...props} />;
 }
 
 function createCars(offsetM, label = 'Driver') {
@@ -65,20 +67,20 @@ describe('lines', () => {
   test('dims the driven road', () => {
     render(<TestMap progressM={1500} />);
 
-    const driven = getMapLines().find((line) => line.color === DAY_PALETTE.driven);
-    expect(getPathLengthM(driven.points)).toBeCloseTo(1500, 0);
+    const driven = getMapLines().filter((line) => line.color === DAY_PALETTE.driven);
+    expect(getPathLengthM(driven.flatMap((line) => line.points))).toBeCloseTo(1500, 0);
   });
 
-  test('redraws only the road near the driver as progress grows', () => {
-    render(<TestMap progressM={5000} />);
+  test('redraws only the last kilometer of the driven overlay as progress grows', () => {
+    render(<TestMap progressM={5500} />);
     const polylines = getNativeProps('polyline');
 
-    screen.rerender(<TestMap progressM={5030} />);
+    screen.rerender(<TestMap progressM={5530} />);
 
     const ids = listRenderedPolylines(polylines)
       .map((polyline) => polyline.testID)
       .filter(Boolean);
-    expect(ids).toEqual(['driven_4000', 'current_6000']);
+    expect(ids).toEqual(['drivenOverlay_5000']);
   });
 
   test('renders no polyline when 40 cars move', () => {

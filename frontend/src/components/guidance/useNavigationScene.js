@@ -31,7 +31,7 @@ export function useNavigationScene({
 }) {
   const { t } = useTranslation();
   const { position, progressM, currentLeg, rejoinGeometry } = summary;
-  const routeLines = useRouteLines(route, { progressM, legEndM: currentLeg.endM });
+  const routeLines = useRouteLines(route, { currentLeg, progressM });
   const groupMarkers = useGroupMarkers();
   const stopMarkers = useMemo(() => createStopMarkers(route.stops), [route]);
   const rejoinPoints = useMemo(() => decodePolyline(rejoinGeometry ?? ''), [rejoinGeometry]);

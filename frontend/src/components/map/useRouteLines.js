@@ -1,42 +1,54 @@
 import { decodeLine, sliceLine } from '@cavalcade/core/geometry/line';
+import { listOverlaySections } from '@cavalcade/core/map/drivenOverlay';
 import { listStyledRanges, splitRouteSections } from '@cavalcade/core/map/routeSections';
 import { useMemo } from 'react';
+import { useStableValue } from './useStableValue';
 
 // At driving zoom the puck hides a step of this length.
 const PROGRESS_STEP_M = 25;
 
-/** Returns `buildLines(styledRanges, progress)`, which reuses the points of unchanged sections. */
-function createLineBuilder(geometry) {
-  const line = decodeLine(geometry);
-  let previousLines = [];
-  return function buildLines(styledRanges, progress) {
-    if (line.points.length < 2) return [];
-    previousLines = splitRouteSections(line.lengthM, styledRanges, progress).map((section) => {
-      const { startM, endM } = section;
-      const previous = previousLines.find(
-        (other) => other.startM === startM && other.endM === endM,
-      );
-      return { ...section, points: previous?.points ?? sliceLine(line, startM, endM) };
-    });
-    return previousLines;
-  };
+function createMapLine(line, section) {
+  return { ...section, points: sliceLine(line, section.startM, section.endM) };
+}
+
+/** The lines that dim `leg` up to `progressM`. Only the last one changes as the car moves. */
+function useDrivenOverlay(line, leg, progressM) {
+  const wholeLines = useMemo(
+    () =>
+      (leg ? listOverlaySections(line, leg) : []).map((section) => createMapLine(line, section)),
+    [line, leg],
+  );
+  const drivenM = Math.floor(progressM / PROGRESS_STEP_M) * PROGRESS_STEP_M;
+  return useMemo(
+    () =>
+      wholeLines
+        .filter(({ startM }) => startM < drivenM)
+        .map((wholeLine) =>
+          wholeLine.endM <= drivenM
+            ? wholeLine
+            : createMapLine(line, { ...wholeLine, endM: drivenM }),
+        ),
+    [line, wholeLines, drivenM],
+  );
 }
 
 /**
- * The map lines of `route`, which may be null. With `progressM` the driven road is dimmed and the
- * road up to `legEndM` is bold.
+ * The map lines of `route`, which may be null. With `currentLeg` that leg is bold, and an overlay
+ * dims it up to `progressM`, so that progress never changes the lines of the route itself.
  */
-export function useRouteLines(route, { progressM, legEndM } = {}) {
+export function useRouteLines(route, { currentLeg, progressM = 0 } = {}) {
   const { geometry, spans, coverageGaps } = route ?? {};
-  const buildLines = useMemo(() => createLineBuilder(geometry ?? ''), [geometry]);
-  const styledRanges = useMemo(
-    () => listStyledRanges({ spans, coverageGaps }),
-    [spans, coverageGaps],
-  );
-  const steppedProgressM =
-    progressM == null ? null : Math.floor(progressM / PROGRESS_STEP_M) * PROGRESS_STEP_M;
-  return useMemo(
-    () => buildLines(styledRanges, { progressM: steppedProgressM, legEndM }),
-    [buildLines, styledRanges, steppedProgressM, legEndM],
-  );
+  const leg = useStableValue(currentLeg);
+  const line = useMemo(() => decodeLine(geometry ?? ''), [geometry]);
+  const routeLines = useMemo(() => {
+    if (line.points.length < 2) return [];
+    const sections = splitRouteSections(
+      line.lengthM,
+      listStyledRanges({ spans, coverageGaps }),
+      leg,
+    );
+    return sections.map((section) => createMapLine(line, section));
+  }, [line, spans, coverageGaps, leg]);
+  const overlayLines = useDrivenOverlay(line, leg, progressM);
+  return useMemo(() => [...routeLines, ...overlayLines], [routeLines, overlayLines]);
 }
