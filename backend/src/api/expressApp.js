@@ -1,3 +1,4 @@
+import { parse } from 'node:querystring';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
@@ -27,10 +28,16 @@ function createSecurityHeaders(config) {
   });
 }
 
+// A form or a URL template sends `lat=` for a value that it does not have.
+function parseQueryString(queryString) {
+  return Object.fromEntries(Object.entries(parse(queryString)).filter(([, value]) => value !== ''));
+}
+
 export function createExpressApp(context) {
   const { config, logger } = context;
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
+  app.set('query parser', parseQueryString);
   app.use(createRequestLog(logger));
   app.use(createSecurityHeaders(config));
   app.use(cors({ origin: config.corsOrigins, exposedHeaders: '*', maxAge: PREFLIGHT_MAX_AGE_S }));

@@ -1,5 +1,5 @@
 const REPORT_COLUMNS =
-  'id, sender_id, kind, lat, lon, progress_m, route_version, created_at, expires_at';
+  'id, drive_id, route_id, sender_id, kind, lat, lon, progress_m, route_version, created_at, expires_at';
 
 /**
  * Stores `report` and starts its sender's cooldown in one statement. Returns null if the id is
@@ -38,10 +38,7 @@ export function insertReport(database, report, { now, cooldownEndsAt }) {
 }
 
 export function selectReport(database, reportId) {
-  return database.queryRow(
-    `SELECT ${REPORT_COLUMNS}, route_id, drive_id FROM reports WHERE id = $1`,
-    [reportId],
-  );
+  return database.queryRow(`SELECT ${REPORT_COLUMNS} FROM reports WHERE id = $1`, [reportId]);
 }
 
 export function selectCooldown(database, senderId) {

@@ -20,8 +20,9 @@ export function isOwnReport(actor, report) {
 
 /** The fields of the stored `report` that other drivers may see. */
 export function toReportReply(report) {
-  const { id, kind, lat, lon, progressM, routeVersion, createdAt, expiresAt } = report;
-  return { id, kind, lat, lon, progressM, routeVersion, createdAt, expiresAt };
+  const { id, driveId, routeId, kind, lat, lon, progressM, routeVersion, createdAt, expiresAt } =
+    report;
+  return { id, driveId, routeId, kind, lat, lon, progressM, routeVersion, createdAt, expiresAt };
 }
 
 /** Explains why `report` was not inserted. A repeat of a stored report resolves to that report. */

@@ -153,7 +153,8 @@ describe('a guest token', () => {
     test('moves its attendance', async () => {
       await mergeGuest();
 
-      expect((await fetchDrive(user, drive)).attendance).toEqual(guest.attendance);
+      const expected = { ...guest.attendance, userId: user.id, guestId: null };
+      expect((await fetchDrive(user, drive)).attendance).toEqual(expected);
     });
 
     test('is revoked', async () => {

@@ -83,6 +83,8 @@ export const attendeeUpdateSchema = z
 export const attendanceSchema = z.object({
   id: idSchema,
   driveId: idSchema,
+  userId: idSchema.nullable(),
+  guestId: idSchema.nullable(),
   participantId: participantIdSchema,
   rsvp: rsvpSchema,
   vehicleId: idSchema.nullable(),

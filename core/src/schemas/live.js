@@ -39,6 +39,8 @@ export const reportInputSchema = z.object({ ...reportFields, ageS: z.number().mi
 /** A report as other drivers receive it. It never identifies its sender. */
 export const reportSchema = z.strictObject({
   ...reportFields,
+  driveId: idSchema.nullable(),
+  routeId: idSchema,
   createdAt: dateTimeSchema,
   expiresAt: dateTimeSchema,
 });

@@ -36,7 +36,7 @@ export const placeSchema = pointSchema.extend({
 export const placeQuerySchema = pointQuerySchema
   .partial()
   .extend({
-    q: createTextSchema({ maxLength: MAX_PLACE_QUERY_LENGTH }),
+    q: createTextSchema({ maxLength: MAX_PLACE_QUERY_LENGTH }).default(''),
     limit: createQueryNumberSchema(z.int().min(1).max(MAX_PLACE_COUNT)).optional(),
   })
   .refine((query) => (query.lat === undefined) === (query.lon === undefined), {
