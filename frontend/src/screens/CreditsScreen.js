@@ -40,6 +40,10 @@ export default function CreditsScreen() {
           <CreditRow source="openCellId" url="https://opencellid.org/" />
           <CreditRow source="fcc" url="https://broadbandmap.fcc.gov/" />
           <CreditRow source="fhwa" url="https://highways.dot.gov/" />
+          <CreditRow
+            source="timeZones"
+            url="https://github.com/evansiroky/timezone-boundary-builder"
+          />
         </RowGroup>
       </Section>
       <Section title={t('account.credits.design')}>
