@@ -1,3 +1,5 @@
+const TILES_PER_STATEMENT = 500;
+
 /** Text that changes with every coverage import, or null while there is no coverage data. */
 export async function selectCoverageRevision(database) {
   const row = await database.queryRow(
@@ -21,13 +23,17 @@ export async function selectCoverage(database, tileIds) {
 
 /** Adds the covered cells of `tiles` to those already stored for `source`. */
 export async function mergeCoverageTiles(database, source, tiles) {
-  await database.queryRows(
-    `INSERT INTO coverage_tiles (tile_id, source, cells)
-     SELECT tile_id, $1, cells FROM unnest($2::integer[], $3::varbit[]) AS tile (tile_id, cells)
-     ON CONFLICT (tile_id, source) DO UPDATE
-     SET cells = coverage_tiles.cells | excluded.cells, updated_at = excluded.updated_at`,
-    [source, [...tiles.keys()], [...tiles.values()].map(String)],
-  );
+  const allTileIds = [...tiles.keys()];
+  for (let start = 0; start < allTileIds.length; start += TILES_PER_STATEMENT) {
+    const tileIds = allTileIds.slice(start, start + TILES_PER_STATEMENT);
+    await database.queryRows(
+      `INSERT INTO coverage_tiles (tile_id, source, cells)
+       SELECT tile_id, $1, cells FROM unnest($2::integer[], $3::varbit[]) AS tile (tile_id, cells)
+       ON CONFLICT (tile_id, source) DO UPDATE
+       SET cells = coverage_tiles.cells | excluded.cells, updated_at = excluded.updated_at`,
+      [source, tileIds, tileIds.map((tileId) => tiles.get(tileId).toString())],
+    );
+  }
 }
 
 export async function deleteCoverageTiles(database) {

@@ -5,7 +5,8 @@ import { parseRows } from '../csvRows.js';
 import { runFileImport } from '../fileImport.js';
 import { COVERAGE_LAYOUTS } from './coverageLayouts.js';
 
-const MAX_BUFFERED_TILE_COUNT = 10_000;
+// 100 MB, which holds the whole of the United States.
+const MAX_BUFFERED_TILE_COUNT = 40_000;
 
 async function importCoverageFile(database, filePath, report) {
   const { layout, rows } = await openCsvFile(filePath, COVERAGE_LAYOUTS);
