@@ -42,6 +42,16 @@ export default [
   { name: 'conditions', show: (scene) => openConditions(scene) },
   { name: 'conditions-wide', viewports: ['1440'], show: (scene) => openConditions(scene) },
   { name: 'conditions-flags', show: (scene) => showSection(scene, 'Watch for') },
+  {
+    name: 'conditions-flag-selected',
+    async show(scene) {
+      await showSection(scene, 'Watch for');
+      await scene.page
+        .getByText(/^(Miles|Km) .* · /)
+        .first()
+        .click();
+    },
+  },
   { name: 'conditions-popular-times', show: (scene) => showSection(scene, 'Popular times') },
   { name: 'conditions-signal', show: (scene) => showSection(scene, 'Phone signal') },
   { name: 'conditions-locked', show: (scene) => openConditions(scene, { isSubscriber: false }) },
@@ -54,26 +64,34 @@ export default [
       await scene.app.pressControl('Show conditions');
     },
   },
-  { name: 'conditions-not-configured', show: (scene) => showWithForecastClient(scene, null) },
+  {
+    name: 'conditions-not-configured',
+    isSerial: true,
+    show: (scene) => showWithForecastClient(scene, null),
+  },
   {
     name: 'conditions-forecast-failed',
+    isSerial: true,
     show: (scene) =>
       showWithForecastClient(scene, { getForecasts: () => Promise.reject(new Error('timeout')) }),
   },
   {
     name: 'conditions-forecast-empty',
+    isSerial: true,
     show: (scene) =>
       showWithForecastClient(scene, { getForecasts: (points) => points.map(() => EMPTY_FORECAST) }),
   },
   {
     name: 'conditions-no-counts',
-    async show({ app, server }) {
+    async show({ app, page, server }) {
       const user = await server.createUser({ isSubscriber: true });
       const reply = await user.client
         .post('/routes')
         .send({ title: 'Lake Road', ...createDraft() });
       await app.launch(user);
       await app.openScreen('Conditions', { routeId: reply.body.id });
+      await app.waitUntilIdle();
+      await scrollToSection(page, 'Popular times');
     },
   },
   {

@@ -1,5 +1,5 @@
 import { getTimeZone } from '@cavalcade/core/drive/schedule';
-import { formatDateTime } from '@cavalcade/core/text/dateTime';
+import { formatDate } from '@cavalcade/core/text/dateTime';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import StopWeatherSection from '../components/conditions/StopWeatherSection';
 import TripQueryState from '../components/conditions/TripQueryState';
 import AppHeader from '../components/layout/AppHeader';
 import Screen from '../components/layout/Screen';
+import QueryState from '../components/ui/QueryState';
 import Section from '../components/ui/Section';
 import { CONDITIONS_KEY, useWeather } from '../queries/conditions';
 
@@ -25,16 +26,12 @@ function Conditions({ route, drive }) {
   const trip = { route, driveId: drive?.id, departureMs, timeZone };
   const weatherQuery = useWeather(trip);
   const reloadConditions = () => queryClient.invalidateQueries({ queryKey: CONDITIONS_KEY });
-  const subtitle = t('conditions.leaving', { time: formatDateTime(departureMs, timeZone) });
+  const subtitle = t('conditions.leaving', { date: formatDate(departureMs, timeZone) });
+  // A failed forecast is an ordinary reply, so this error would repeat in every section.
+  const hasLoadFailed = weatherQuery.isError && !weatherQuery.data;
 
-  return (
-    <Screen
-      header={<AppHeader title={t('conditions.title')} subtitle={subtitle} />}
-      footer={
-        <DepartureBar departureMs={departureMs} timeZone={timeZone} onChange={setDepartureMs} />
-      }
-      onRefresh={reloadConditions}
-    >
+  const renderTripSections = () => (
+    <>
       <RouteWeatherSection
         weatherQuery={weatherQuery}
         timeZone={timeZone}
@@ -47,6 +44,18 @@ function Conditions({ route, drive }) {
           {({ stops }) => <StopWeatherSection stops={stops} timeZone={timeZone} />}
         </TripQueryState>
       )}
+    </>
+  );
+
+  return (
+    <Screen
+      header={<AppHeader title={t('conditions.title')} subtitle={subtitle} />}
+      footer={
+        <DepartureBar departureMs={departureMs} timeZone={timeZone} onChange={setDepartureMs} />
+      }
+      onRefresh={reloadConditions}
+    >
+      {hasLoadFailed ? <QueryState query={weatherQuery} /> : renderTripSections()}
       <Section title={t('conditions.coverage.title')}>
         <CoverageSummary route={route} />
       </Section>

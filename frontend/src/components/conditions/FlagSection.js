@@ -57,7 +57,7 @@ export default function FlagSection({ trip }) {
   return (
     <Section
       title={t('conditions.flags.title')}
-      footnote={flagsQuery.data && t('conditions.flags.footnote')}
+      footnote={flagsQuery.data?.flags.length > 0 && t('conditions.flags.footnote')}
     >
       <TripQueryState query={flagsQuery} skeletonHeight={130}>
         {({ flags, unknownKinds }) => (
