@@ -15,7 +15,6 @@ import { driveInputSchema } from '@cavalcade/core/schemas/drive';
 import { getLocalDate } from '@cavalcade/core/text/dateTime';
 
 const DAY_MS = 24 * 3600 * 1000;
-const QUARTER_HOUR_MS = 15 * 60_000;
 const MAYBE_COUNT = 3;
 const NOTES =
   'Arrive with a full tank. Radios on channel 7. We regroup at every stop, so there is no need to chase the car in front.';
@@ -79,7 +78,7 @@ async function approveViewer(context, drive, { viewer, subject }) {
 }
 
 async function seedLiveDrive(context, { users: { organizer, driver }, members, routes }) {
-  const startsAt = new Date(Math.floor(Date.now() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS);
+  const startsAt = getMorningStart(routes.roundTrip, 0);
   const drive = await createSampleDrive(context, { organizer, route: routes.roundTrip, startsAt });
   const [sweep, friend, requester] = members;
   await addAttendees(context, drive, [driver, ...members]);

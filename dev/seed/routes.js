@@ -1,21 +1,29 @@
-import { planRoute } from '@cavalcade/backend/services/directions';
+import { planLoop, planRoute } from '@cavalcade/backend/services/directions';
 import { createRoute } from '@cavalcade/backend/services/routes';
-import { getBearingDeg } from '@cavalcade/core/geometry/bearing';
-import { getBounds, getBoundsCenter } from '@cavalcade/core/geometry/bounds';
+import { loopRequestSchema } from '@cavalcade/core/schemas/directions';
 import { directionsRequestSchema, routeInputSchema } from '@cavalcade/core/schemas/route';
 
+const ROUND_TRIP_DISTANCE_M = 90_000;
+const SHORT_LOOP_DISTANCE_M = 55_000;
+const WEST_DEG = 270;
 const STOP_DETAILS = [
-  { purpose: 'photo', dwellS: 900 },
-  { purpose: 'coffee', dwellS: 1800 },
-  { purpose: 'fuel', dwellS: 600 },
+  { name: 'overlook', purpose: 'photo', dwellS: 900 },
+  { name: 'bakery', purpose: 'coffee', dwellS: 1800 },
+  { name: 'garage', purpose: 'fuel', dwellS: 600 },
 ];
 
-/** `towns` in clockwise order, starting from the first. */
-function sortClockwise(towns) {
-  const center = getBoundsCenter(getBounds(towns));
-  const getAngleDeg = (town) =>
-    (getBearingDeg(center, town) - getBearingDeg(center, towns[0]) + 360) % 360;
-  return towns.toSorted((left, right) => getAngleDeg(left) - getAngleDeg(right));
+/** Names a generated waypoint after its town, which ends its automatic name. */
+function addStopDetails(stop) {
+  const details = STOP_DETAILS[stop.order - 1];
+  if (stop.kind !== 'waypoint' || !details) return stop;
+  const townName = stop.name.split(', ').at(-1);
+  return { ...stop, ...details, name: `${townName} ${details.name}` };
+}
+
+async function planRoundTrip(context, town, targetDistanceM) {
+  const request = { start: town, targetDistanceM, bearingDeg: WEST_DEG };
+  const draft = await planLoop(context, loopRequestSchema.parse(request));
+  return { ...draft, mode: 'scenic', stops: draft.stops.map(addStopDetails) };
 }
 
 function planScenicRoute(context, stops) {
@@ -30,21 +38,20 @@ export async function seedRoutes(context, { users, towns }) {
       { userId: users.organizer.id },
       routeInputSchema.parse({ ...draft, title }),
     );
-  const [homeTown, ...otherTowns] = sortClockwise(towns.slice(0, STOP_DETAILS.length + 1));
-  const waypoints = otherTowns.map((town, index) => ({ ...town, ...STOP_DETAILS[index] }));
+  const [homeTown, nearTown] = towns;
   const farTown = towns[Math.min(6, towns.length - 1)];
   return {
     roundTrip: await saveRoute(
       `${homeTown.name} Notch Run`,
-      await planScenicRoute(context, [homeTown, ...waypoints, homeTown]),
+      await planRoundTrip(context, homeTown, ROUND_TRIP_DISTANCE_M),
     ),
     cruise: await saveRoute(
       `${farTown.name} Coffee Cruise`,
       await planScenicRoute(context, [homeTown, farTown]),
     ),
     loop: await saveRoute(
-      `${towns[1].name} Back Roads`,
-      await planScenicRoute(context, [towns[1], ...towns.slice(4, 6), towns[1]]),
+      `${nearTown.name} Back Roads`,
+      await planRoundTrip(context, nearTown, SHORT_LOOP_DISTANCE_M),
     ),
   };
 }

@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import { createSceneApp } from './sceneApp.js';
 
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 60_000;
+const NETWORK_FAILURE_PATTERN = /Failed to load resource|Failed to fetch|WebSocket/;
 const COLOR_SCHEMES = { day: 'light', night: 'dark' };
 const VIEWPORTS = {
   320: { width: 320, height: 640, insets: { top: 20, bottom: 0 } },
@@ -12,45 +13,54 @@ const VIEWPORTS = {
   car: { width: 800, height: 480, insets: {} },
 };
 
-/** Shows `scene` in one viewport and writes a picture for each of `run.themes`. */
-export async function captureScene(scene, viewportName, run) {
-  const { insets, ...viewport } = VIEWPORTS[viewportName];
-  const browserContext = await run.browser.newContext({
-    viewport,
+async function setViewport({ page, devTools }, viewportName) {
+  const { insets, ...size } = VIEWPORTS[viewportName];
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize(size);
+}
+
+function logConsoleError(sceneName, message) {
+  if (message.type() !== 'error' || NETWORK_FAILURE_PATTERN.test(message.text())) return;
+  console.warn(`${sceneName}: ${message.text().slice(0, 500)}`);
+}
+
+/**
+ * Shows `scene` once, then resizes the page to write a picture for each viewport and theme.
+ * Returns the errors that occurred.
+ */
+export async function captureScene(scene, run) {
+  const viewportNames = scene.viewports ?? run.viewportNames;
+  const page = await run.browser.newPage({
     deviceScaleFactor: run.scale,
     colorScheme: COLOR_SCHEMES[run.themes[0]],
+    reducedMotion: 'reduce',
     locale: 'en-US',
     timezoneId: 'America/New_York',
   });
-  const page = await browserContext.newPage();
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  const pageErrors = [];
-  page.on('pageerror', (error) => pageErrors.push(error.stack));
-  page.on('console', (message) => {
-    const isNetworkFailure = /Failed to load resource|Failed to fetch|WebSocket/.test(
-      message.text(),
-    );
-    if (message.type() === 'error' && !isNetworkFailure)
-      console.warn(`${scene.name}: ${message.text().slice(0, 500)}`);
-  });
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.stack));
+  page.on('console', (message) => logConsoleError(scene.name, message));
   const app = createSceneApp(page, { appUrl: run.appUrl, apiUrl: run.server.url });
-  const getPath = (suffix) =>
-    join(run.outputDirectory, `${scene.name}.${viewportName}.${suffix}.png`);
+  const getPath = (suffix) => join(run.outputDirectory, `${scene.name}.${suffix}.png`);
   try {
-    const devTools = await browserContext.newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    const devTools = await page.context().newCDPSession(page);
+    await setViewport({ page, devTools }, viewportNames[0]);
     const cleanUp = await scene.show({ app, page, seed: run.seed, server: run.server });
     for (const theme of run.themes) {
       await page.emulateMedia({ colorScheme: COLOR_SCHEMES[theme] });
-      await app.waitUntilIdle();
-      await page.screenshot({ path: getPath(theme) });
+      for (const viewportName of viewportNames) {
+        await setViewport({ page, devTools }, viewportName);
+        await app.waitUntilIdle();
+        await page.screenshot({ path: getPath(`${viewportName}.${theme}`) });
+      }
     }
     if (typeof cleanUp === 'function') await cleanUp();
   } catch (error) {
-    pageErrors.push(error.message);
+    errors.push(error.message);
     await page.screenshot({ path: getPath('failed') });
   } finally {
-    await browserContext.close();
+    await page.close();
   }
-  return pageErrors;
+  return errors;
 }

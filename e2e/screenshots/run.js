@@ -19,6 +19,7 @@ const { values: options, positionals: groupNames } = parseArgs({
     widths: { type: 'string', default: '320,430' },
     themes: { type: 'string', default: 'day,night' },
     scale: { type: 'string', default: '1' },
+    jobs: { type: 'string', default: '3' },
     'app-url': { type: 'string' },
   },
 });
@@ -48,6 +49,16 @@ async function serveDevBuild() {
   return `http://127.0.0.1:${listener.address().port}`;
 }
 
+/** Removes and captures scenes until `queue`, which several workers share, is empty. */
+async function captureQueue(queue, run) {
+  while (queue.length > 0) {
+    const scene = queue.shift();
+    const errors = await captureScene(scene, run);
+    console.log(`${errors.length > 0 ? 'FAILED' : 'wrote'} ${scene.name}`, ...errors);
+    if (errors.length > 0) process.exitCode = 1;
+  }
+}
+
 const scenes = await loadScenes();
 const appUrl = options['app-url'] ?? (await serveDevBuild());
 const browser = await launchBrowser();
@@ -61,20 +72,18 @@ try {
     browser,
     server,
     seed: await seedDatabase(server.context, process.env.OSM_FILE),
+    viewportNames: options.widths.split(','),
     themes: options.themes.split(','),
     scale: Number(options.scale),
     outputDirectory: join(ROOT_DIRECTORY, 'screenshots'),
   };
-  for (const scene of scenes) {
-    for (const viewportName of scene.viewports ?? options.widths.split(',')) {
-      const errors = await captureScene(scene, viewportName, run);
-      console.log(
-        `${errors.length > 0 ? 'FAILED' : 'wrote'} ${scene.name}.${viewportName}`,
-        ...errors,
-      );
-      if (errors.length > 0) process.exitCode = 1;
-    }
-  }
+  const parallelScenes = scenes.filter((scene) => !scene.isSerial);
+  await Promise.all(
+    Array.from({ length: Number(options.jobs) }, () => captureQueue(parallelScenes, run)),
+  );
+  // A serial scene changes the server that all scenes share.
+  const serialScenes = scenes.filter((scene) => scene.isSerial);
+  await captureQueue(serialScenes, run);
 } finally {
   await browser.close();
   await server.close();
