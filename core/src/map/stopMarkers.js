@@ -1,7 +1,5 @@
-import { getDistanceM } from '../geometry/distance.js';
+import { isRoundTrip } from '../route/roundTrip.js';
 import { getAnnouncedStops } from '../route/stops.js';
-
-const SAME_PLACE_RADIUS_M = 50;
 
 /**
  * Map markers for `stops`: numbered pins, plus small dots with `options.hasShapingPoints`. The finish
@@ -10,9 +8,7 @@ const SAME_PLACE_RADIUS_M = 50;
 export function createStopMarkers(stops, options = {}) {
   const { isDraggable = false, hasShapingPoints = false, selectedId } = options;
   const announcedStops = getAnnouncedStops(stops);
-  const isRoundTrip =
-    stops.length > 2 && getDistanceM(stops[0], stops.at(-1)) < SAME_PLACE_RADIUS_M;
-  const markers = (isRoundTrip ? stops.slice(0, -1) : stops).map((stop, index) => {
+  const markers = (isRoundTrip({ stops }) ? stops.slice(0, -1) : stops).map((stop, index) => {
     const id = stop.id ?? `stop_${index}`;
     const marker = { id, lat: stop.lat, lon: stop.lon, isDraggable, isSelected: id === selectedId };
     if (stop.isShapingPoint) return { ...marker, kind: 'shapingPoint' };

@@ -1,12 +1,11 @@
 // A plan is `{ mode, stops, legs, ...options }`. Each function returns a new plan in which the legs
 // that the edit touches are null; the router computes those and keeps the rest.
-import { getDistanceM } from '../geometry/distance.js';
 import { decodeLine } from '../geometry/line.js';
 import { projectOntoLine } from '../geometry/projection.js';
+import { isRoundTrip } from './roundTrip.js';
 import { splitLeg } from './splitLeg.js';
 import { completeStops, getAnnouncedStops, getStopMarker } from './stops.js';
 
-const ROUND_TRIP_TOLERANCE_M = 100;
 // Beside a changed stop, only this much of an imported or added road is routed again.
 const REROUTED_LENGTH_M = 2000;
 
@@ -18,6 +17,10 @@ function getLegKey(stops, legIndex) {
 
 function findStopIndex(plan, stopId) {
   return plan.stops.findIndex((stop) => stop.id === stopId);
+}
+
+function isStartAndFinish(plan, stopId) {
+  return isRoundTrip(plan) && plan.stops[0].id === stopId;
 }
 
 function replaceItems(items, index, removedCount, newItems) {
@@ -72,14 +75,6 @@ function findNearestLeg(plan, point) {
   return nearest;
 }
 
-/** Whether `plan` finishes where it starts. */
-export function isRoundTrip({ stops }) {
-  return (
-    stops.length > 2 &&
-    getDistanceM(getStopMarker(stops[0]), getStopMarker(stops.at(-1))) < ROUND_TRIP_TOLERANCE_M
-  );
-}
-
 /** Whether every leg of `plan` is computed. */
 export function isPlanRouted(plan) {
   return plan.legs.length > 0 && plan.legs.every(Boolean);
@@ -107,17 +102,25 @@ export function insertStop(plan, stop) {
   return updateStop(moveStop(splitPlan, stopId, stop), stopId, { ...stop, isShapingPoint: false });
 }
 
-/** Changes fields of the stop `stopId`. Its legs are kept unless `changes` moves its marker. */
+/**
+ * Changes fields of the stop `stopId`. Its legs are kept unless `changes` moves its marker.
+ * The finish of a round trip takes the name and the marker of its start.
+ */
 export function updateStop(plan, stopId, changes) {
-  return replaceStops(
-    plan,
-    plan.stops.map((stop) => (stop.id === stopId ? { ...stop, ...changes } : stop)),
-  );
+  const stops = plan.stops.map((stop) => (stop.id === stopId ? { ...stop, ...changes } : stop));
+  if (!isStartAndFinish(plan, stopId)) return replaceStops(plan, stops);
+  const { name, lat, lon, markerLat, markerLon } = stops[0];
+  const finish = { ...stops.at(-1), name, lat, lon, markerLat, markerLon };
+  return replaceStops(plan, [...stops.slice(0, -1), finish]);
 }
 
 /** Moves the stop `stopId` of `plan` to the point (`lat`, `lon`). */
 export function moveStop(plan, stopId, { lat, lon }) {
-  return updateStop(protectFixedLegs(plan, stopId), stopId, {
+  let protectedPlan = protectFixedLegs(plan, stopId);
+  if (isStartAndFinish(plan, stopId)) {
+    protectedPlan = protectFixedLegs(protectedPlan, plan.stops.at(-1).id);
+  }
+  return updateStop(protectedPlan, stopId, {
     lat,
     lon,
     markerLat: lat,

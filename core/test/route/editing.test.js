@@ -36,6 +36,20 @@ function getKeptLengthKm(plan) {
   return Math.round(lengthsM.reduce((sum, lengthM) => sum + lengthM, 0) / 1000);
 }
 
+test('renames the finish of a round trip with its start', () => {
+  const plan = updateStop(returnToStart(createPlan()), 'A', { name: 'Z' });
+
+  expect(getNames(plan)).toBe('ZBCDZ');
+});
+
+test('moves the finish of a round trip with its start', () => {
+  const point = createPoint(5000, 0);
+
+  const plan = moveStop(returnToStart(createPlan()), 'A', point);
+
+  expect(plan.stops.at(-1)).toMatchObject(point);
+});
+
 test('keeps every leg when a stop is appended', () => {
   expect(getKeptLegs(appendStop(createPlan(), createPoint(500, 40_000)))).toEqual([
     true,

@@ -3,11 +3,11 @@ import {
   appendStop,
   changeRouting,
   insertStop,
-  isRoundTrip,
   moveStop,
   reversePlan,
   updateStop,
 } from '@cavalcade/core/route/editing';
+import { isRoundTrip } from '@cavalcade/core/route/roundTrip';
 import { selectionAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../context/OverlayContext';

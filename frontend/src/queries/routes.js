@@ -1,7 +1,7 @@
 import { decodePolyline } from '@cavalcade/core/geometry/polyline';
 import { assembleDraft } from '@cavalcade/core/route/assembleDraft';
 import { createCoverGeometry } from '@cavalcade/core/route/cover';
-import { getAnnouncedStops } from '@cavalcade/core/route/stops';
+import { getDistinctStops } from '@cavalcade/core/route/roundTrip';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ function createPendingRoute(body) {
     ...body,
     ...draft,
     version: (body.version ?? 0) + 1,
-    stopCount: getAnnouncedStops(draft.stops).length,
+    stopCount: getDistinctStops(draft.stops).length,
     coverGeometry: createCoverGeometry(decodePolyline(draft.geometry)),
     coverageGaps: null,
     isPending: true,

@@ -1,3 +1,4 @@
+import { getStopNumber } from '@cavalcade/core/route/roundTrip';
 import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +18,10 @@ import { spacing } from '../theme/tokens';
 function listItemsAhead(guidance, { remainingDistanceM, progressM }) {
   const stops = guidance.listStops();
   const stopItems = stops
-    .map((stop, index) => ({
+    .map((stop) => ({
       key: stop.id,
       stop,
-      number: index + 1,
+      number: getStopNumber(stops, stop.id),
       distanceM: Math.max(0, remainingDistanceM - (stops.at(-1).progressM - stop.progressM)),
     }))
     .filter(

@@ -1,4 +1,4 @@
-import { isRoundTrip } from '@cavalcade/core/route/editing';
+import { isRoundTrip } from '@cavalcade/core/route/roundTrip';
 import { MAX_TITLE_LENGTH } from '@cavalcade/core/schemas/route';
 import i18n from '../i18n/i18n';
 

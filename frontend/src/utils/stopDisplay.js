@@ -15,10 +15,11 @@ export function formatStopName(stop, stopNumber) {
 }
 
 /** A line such as "18 mi · Coffee · 30 min". A stop that is not routed yet has no distance. */
-export function formatStopFacts(stop, units) {
+export function formatStopFacts(stop, { units, isRoundTrip }) {
+  const startKey = isRoundTrip ? 'planner.stop.startAndFinish' : 'planner.stop.start';
   const distance = stop.progressM > 0 && formatDistance(stop.progressM, units);
   const facts = [
-    stop.kind === 'start' ? i18n.t('planner.stop.start') : distance,
+    stop.kind === 'start' ? i18n.t(startKey) : distance,
     stop.kind === 'destination' && i18n.t('planner.stop.finish'),
     stop.purpose && i18n.t(`planner.purposes.${stop.purpose}`),
     stop.dwellS > 0 && formatDuration(stop.dwellS),

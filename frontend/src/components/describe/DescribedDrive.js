@@ -1,6 +1,6 @@
 import { decodePolyline } from '@cavalcade/core/geometry/polyline';
 import { createCoverGeometry } from '@cavalcade/core/route/cover';
-import { getAnnouncedStops } from '@cavalcade/core/route/stops';
+import { getDistinctStops } from '@cavalcade/core/route/roundTrip';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDismissKey } from '../../hooks/useDismissKey';
@@ -50,7 +50,7 @@ export default function DescribedDrive({ draft, onEdit, onOpen }) {
         </>
       }
     >
-      <RouteStats route={{ ...draft, stopCount: getAnnouncedStops(stops).length }} />
+      <RouteStats route={{ ...draft, stopCount: getDistinctStops(stops).length }} />
       <WrapRow>
         <RouteTraits route={draft} />
       </WrapRow>

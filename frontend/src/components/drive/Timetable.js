@@ -1,3 +1,4 @@
+import { getStopNumber } from '@cavalcade/core/route/roundTrip';
 import { buildTimetable } from '@cavalcade/core/route/timing';
 import { formatDate, formatTime } from '@cavalcade/core/text/dateTime';
 import { formatDistance } from '@cavalcade/core/text/format';
@@ -37,8 +38,13 @@ export default function Timetable({ drive, route }) {
   const { visibleStops: entries, showMoreRow } = useVisibleStops(timetable);
   return (
     <RowGroup>
-      {entries.map((entry, index) => (
-        <TimetableRow key={entry.stop.id} drive={drive} entry={entry} stopNumber={index + 1} />
+      {entries.map((entry) => (
+        <TimetableRow
+          key={entry.stop.id}
+          drive={drive}
+          entry={entry}
+          stopNumber={getStopNumber(route.stops, entry.stop.id)}
+        />
       ))}
       {showMoreRow}
     </RowGroup>

@@ -1,4 +1,5 @@
-import { isPlanRouted, isRoundTrip, returnToStart } from '@cavalcade/core/route/editing';
+import { isPlanRouted, removeStop, returnToStart } from '@cavalcade/core/route/editing';
+import { isRoundTrip } from '@cavalcade/core/route/roundTrip';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,6 +58,7 @@ export default function PlannerFooter() {
   function openMenu() {
     const hasLegs = plan.stops.length > 1;
     const clearStops = (current) => ({ ...current, stops: [], legs: [] });
+    const removeFinish = (current) => removeStop(current, current.stops.at(-1).id);
     showMenu({
       title: t('planner.menu.title'),
       items: [
@@ -71,6 +73,11 @@ export default function PlannerFooter() {
             label: t('planner.menu.returnToStart'),
             onPress: () => planner.editPlan(returnToStart),
           },
+        isRoundTrip(plan) && {
+          icon: 'arrow-right',
+          label: t('planner.menu.oneWay'),
+          onPress: () => planner.editPlan(removeFinish),
+        },
         hasLegs && {
           icon: 'swap-vertical',
           label: t('planner.menu.reverse'),

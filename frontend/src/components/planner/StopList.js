@@ -1,5 +1,5 @@
 import { isPlanRouted, reorderStops } from '@cavalcade/core/route/editing';
-import { getAnnouncedStops } from '@cavalcade/core/route/stops';
+import { getDistinctStops, isRoundTrip } from '@cavalcade/core/route/roundTrip';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
@@ -19,7 +19,7 @@ export default function StopList({ onAddStop, onSelectStop }) {
   const { plan, draft } = useSelector(selectPlanner);
   const drag = useSharedValue(null);
   // The draft's stops also know their distance from the start.
-  const stops = getAnnouncedStops(isPlanRouted(plan) ? draft.stops : plan.stops);
+  const stops = getDistinctStops(isPlanRouted(plan) ? draft.stops : plan.stops);
   const { visibleStops, showMoreRow } = useVisibleStops(stops);
 
   async function startHere() {
@@ -45,6 +45,7 @@ export default function StopList({ onAddStop, onSelectStop }) {
             stop={stop}
             index={index}
             rowCount={visibleStops.length}
+            isRoundTrip={isRoundTrip(plan)}
             drag={drag}
             onMove={moveRow}
             onPress={() => onSelectStop(stop.id)}
@@ -53,7 +54,7 @@ export default function StopList({ onAddStop, onSelectStop }) {
         {showMoreRow}
       </Card>
       <Text variant="caption" color="textSecondary" align="center">
-        {t(stops.length < 2 ? 'planner.hints.add' : 'planner.hints.edit')}
+        {t(plan.stops.length < 2 ? 'planner.hints.add' : 'planner.hints.edit')}
       </Text>
     </>
   );

@@ -1,5 +1,5 @@
 import { removeStop, reorderStops } from '@cavalcade/core/route/editing';
-import { getAnnouncedStops } from '@cavalcade/core/route/stops';
+import { getDistinctStops } from '@cavalcade/core/route/roundTrip';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectPlan } from '../../store/planner';
@@ -9,7 +9,7 @@ import WrapRow from '../ui/WrapRow';
 /** Reordering without a drag, for keyboards and screen readers, and removal. */
 export default function StopOrderActions({ stop, onEdit }) {
   const { t } = useTranslation();
-  const stops = getAnnouncedStops(useSelector(selectPlan).stops);
+  const stops = getDistinctStops(useSelector(selectPlan).stops);
   const index = stops.findIndex(({ id }) => id === stop.id);
   const moveTo = (toIndex) => onEdit((plan) => reorderStops(plan, index, toIndex));
   return (

@@ -27,7 +27,7 @@ function getRowOffset(drag, index, rowHeight) {
 }
 
 /** A stop with a drag handle. All rows have one height, so an offset converts to an index. */
-export default function StopRow({ stop, index, rowCount, drag, onMove, onPress }) {
+export default function StopRow({ stop, index, rowCount, isRoundTrip, drag, onMove, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const units = useUnits();
@@ -66,7 +66,7 @@ export default function StopRow({ stop, index, rowCount, drag, onMove, onPress }
               {name}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {formatStopFacts(stop, units)}
+              {formatStopFacts(stop, { units, isRoundTrip })}
             </Text>
           </View>
         </Touchable>

@@ -1,3 +1,4 @@
+import { getDistinctStops, getStopNumber } from '@cavalcade/core/route/roundTrip';
 import { formatDistance } from '@cavalcade/core/text/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,7 @@ export default function PreviewStop({ stops, progressM, radiusM }) {
   const units = useUnits();
   const stop =
     stops.find((candidate) => candidate.progressM + radiusM >= progressM) ?? stops.at(-1);
-  const number = stops.indexOf(stop) + 1;
+  const number = getStopNumber(stops, stop.id);
   const distanceM = stop.progressM - progressM;
 
   return (
@@ -23,7 +24,7 @@ export default function PreviewStop({ stops, progressM, radiusM }) {
         <Text variant="caption" color="textSecondary">
           {distanceM > radiusM
             ? t('preview.nextStop', { distance: formatDistance(distanceM, units) })
-            : t('preview.atStop', { number, count: stops.length })}
+            : t('preview.atStop', { number, count: getDistinctStops(stops).length })}
         </Text>
         <Text role="heading" variant="heading" numberOfLines={1}>
           {formatStopName(stop, number)}

@@ -1,4 +1,4 @@
-import { getAnnouncedStops } from '@cavalcade/core/route/stops';
+import { getDistinctStops, isRoundTrip } from '@cavalcade/core/route/roundTrip';
 import { useUnits } from '../../hooks/useUnits';
 import { formatStopFacts, formatStopName } from '../../utils/stopDisplay';
 import NumberDisc from '../ui/NumberDisc';
@@ -7,8 +7,8 @@ import RowGroup from '../ui/RowGroup';
 import { useVisibleStops } from './useVisibleStops';
 
 export default function RouteStopList({ route }) {
-  const units = useUnits();
-  const { visibleStops, showMoreRow } = useVisibleStops(getAnnouncedStops(route.stops));
+  const factOptions = { units: useUnits(), isRoundTrip: isRoundTrip(route) };
+  const { visibleStops, showMoreRow } = useVisibleStops(getDistinctStops(route.stops));
   return (
     <RowGroup>
       {visibleStops.map((stop, index) => (
@@ -16,7 +16,7 @@ export default function RouteStopList({ route }) {
           key={stop.id}
           leading={<NumberDisc number={index + 1} />}
           title={formatStopName(stop, index + 1)}
-          subtitle={`${formatStopFacts(stop, units)}\n${stop.notes}`.trim()}
+          subtitle={`${formatStopFacts(stop, factOptions)}\n${stop.notes}`.trim()}
         />
       ))}
       {showMoreRow}
