@@ -34,6 +34,7 @@ CREATE INDEX ON roads (region_name);
 CREATE INDEX ON roads (((-score)::float8), curated, length_m, south, west, north, east);
 CREATE INDEX ON roads (south, west, north, east) WHERE rating_avg IS NOT NULL;
 CREATE INDEX ON roads USING gist (outline);
+CREATE INDEX ON roads USING gist (box(outline));
 CREATE INDEX ON roads USING gist (outline) WHERE curated;
 CREATE INDEX ON roads USING gist (outline) WHERE rating_avg IS NOT NULL;
 CREATE INDEX ON roads USING gin (regions) WITH (fastupdate = off);

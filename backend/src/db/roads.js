@@ -18,8 +18,12 @@ export function selectRoads(database, filter, { after, limit }) {
      FROM roads JOIN (
        SELECT id, sort_value
        FROM roads,
-         LATERAL (SELECT CASE WHEN $1::point IS NULL THEN (-score)::float8 ELSE outline <-> $1 END)
-           AS ordering (sort_value)
+         LATERAL (SELECT CASE
+           WHEN $1::point IS NULL THEN (-score)::float8
+           -- A search passes over many roads, so it takes the cheaper distance to their boxes.
+           WHEN $6::tsquery IS NOT NULL THEN box(outline) <-> $1
+           ELSE outline <-> $1
+         END) AS ordering (sort_value)
        WHERE ($2::float8 IS NULL OR (north >= $2 AND east >= $3 AND south <= $4 AND west <= $5))
          AND ($6::tsquery IS NULL OR terms @@ $6)
          AND ($7::text IS NULL OR regions @> ARRAY[$7])

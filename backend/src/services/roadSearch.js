@@ -1,4 +1,4 @@
-import { expandBounds, getBounds } from '@cavalcade/core/geometry/bounds';
+import { getBoundsAround } from '@cavalcade/core/geometry/bounds';
 import { selectRoads } from '../db/roads.js';
 import { listReadings, splitProximityPhrase } from '../places/queryReadings.js';
 import { buildTermQuery, createTokens } from '../places/terms.js';
@@ -27,5 +27,5 @@ export async function createSearchFilter(context, q, near) {
   if (!place || (place.kind !== 'town' && (await hasMatchingRoad(context, termQuery)))) {
     return { termQuery };
   }
-  return { near: place, bounds: expandBounds(getBounds([place]), PLACE_RADIUS_M) };
+  return { near: place, bounds: getBoundsAround(place, PLACE_RADIUS_M) };
 }

@@ -9,6 +9,7 @@ import {
   joinAsGuest,
   joinDrive,
 } from '../support/drives.js';
+import { createEvent } from '../support/events.js';
 import { insertCuratedRoad } from '../support/roads.js';
 import { signInByEmail } from '../support/signIn.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -57,6 +58,8 @@ async function addPrivateData(user) {
   await user.client.post(`/routes/${route.id}/reports`).send(report).expect(201);
   const roadId = await insertCuratedRoad(server.context);
   await user.client.put(`/roads/${roadId}/review`).send({ stars: 5, text: MARKER }).expect(200);
+  const event = await createEvent(server.context);
+  await user.client.put(`/events/${event.id}/reminder`).expect(200);
   return { vehicle, route };
 }
 
@@ -104,6 +107,7 @@ describe('after DELETE /me', () => {
         'attendances',
         'drives',
         'recordings',
+        'reminders',
         'reports',
         'route_versions',
         'sessions',
