@@ -1,5 +1,5 @@
-import { HOUR_MS } from '@cavalcade/core/conditions/forecast';
 import { createForecast } from '@cavalcade/core/test/support/forecasts';
+import { millisecondsInHour } from 'date-fns/constants';
 
 const HOUR_COUNT = 16 * 24;
 const WMO_CODES = { clear: 0, partlyCloudy: 2, fog: 45, rain: 61 };
@@ -12,7 +12,7 @@ function getWeatherCode({ isFoggy, isRaining, solarHour }) {
 
 /** The same day everywhere: valley fog in the morning, wind on the ridges and a shower at noon. */
 function createSampleHour({ lat, lon }, timeMs) {
-  const solarHour = (timeMs / HOUR_MS + lon / 15) % 24;
+  const solarHour = (timeMs / millisecondsInHour + lon / 15) % 24;
   // From -1 in a valley to 1 on a ridge, in bands about 15 km apart.
   const relief = Math.sin(35 * lat + 25 * lon);
   const isFoggy = relief < -0.9 && solarHour > 5 && solarHour < 11;
@@ -33,7 +33,7 @@ function createSampleHour({ lat, lon }, timeMs) {
 
 export function createFakeForecastClient() {
   async function getForecasts(points) {
-    const startMs = (Math.floor(Date.now() / HOUR_MS) - 24) * HOUR_MS;
+    const startMs = (Math.floor(Date.now() / millisecondsInHour) - 24) * millisecondsInHour;
     return points.map((point) =>
       createForecast({ startMs, hourCount: HOUR_COUNT }, (timeMs) =>
         createSampleHour(point, timeMs),

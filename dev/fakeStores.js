@@ -1,7 +1,7 @@
 import { findPlan } from '@cavalcade/core/schemas/billing';
+import { millisecondsInDay } from 'date-fns/constants';
 
-const DAY_MS = 24 * 3_600_000;
-const PLAN_DURATIONS_MS = { yearly: 365 * DAY_MS, monthly: 30 * DAY_MS };
+const PLAN_DURATIONS_MS = { yearly: 365 * millisecondsInDay, monthly: 30 * millisecondsInDay };
 
 async function readReceipt(receipt) {
   const [productId, accountId, purchasedAtMs] = receipt.split(':');

@@ -1,3 +1,4 @@
+import { sumValues } from '@cavalcade/core/sums';
 import { interpolatePosition } from './vectors.js';
 
 function sampleGrid(getValue, { center, radiusM, cellSizeM }) {
@@ -62,5 +63,5 @@ export function traceContours(getValue, area) {
 /** Outlines run counterclockwise and holes clockwise. */
 export function isHole(ring) {
   const terms = ring.slice(1).map((to, index) => (to.x - ring[index].x) * (to.y + ring[index].y));
-  return terms.reduce((sum, term) => sum + term, 0) > 0;
+  return sumValues(terms) > 0;
 }

@@ -1,4 +1,4 @@
-import { createRandom } from '@cavalcade/core/routing/random';
+import { createRandom } from '@cavalcade/core/random';
 import { buildCountryRoads, buildLanes, writeHamlets } from './countryRoads.js';
 import { createElementWriter } from './elementWriter.js';
 import { buildHighways, writePasses } from './highways.js';

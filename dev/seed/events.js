@@ -4,10 +4,10 @@ import { setEventReminder } from '@cavalcade/backend/services/reminders';
 import { importEventRows } from '@cavalcade/backend/test/support/events';
 import { eventListQuerySchema } from '@cavalcade/core/schemas/event';
 import { getLocalDate } from '@cavalcade/core/text/dateTime';
+import { millisecondsInDay } from 'date-fns/constants';
 
 // Events exist only in the US, so a region elsewhere gets its samples here.
 const FALLBACK_TOWN = { name: 'Stowe', detail: 'VT', lat: 44.4654, lon: -72.6874 };
-const DAY_MS = 24 * 3600 * 1000;
 const NEXT_WEEK_SATURDAY_INDEX = 13;
 
 // `dayOffsets` count from the Saturday of next week.
@@ -49,7 +49,7 @@ function listRows(towns, saturdayMs) {
   return SAMPLE_EVENTS.flatMap(({ dayOffsets, ...cells }, index) => {
     const { name, detail, lat, lon } = towns[index % towns.length];
     return dayOffsets.map((dayOffset) => {
-      const date = getLocalDate(saturdayMs + dayOffset * DAY_MS, 'UTC');
+      const date = getLocalDate(saturdayMs + dayOffset * millisecondsInDay, 'UTC');
       return { ...cells, date, address: '', city: name, state: detail, lat, lon };
     });
   });
@@ -59,11 +59,14 @@ function listRows(towns, saturdayMs) {
 export async function seedEvents(context, { towns, users }) {
   const usTowns = towns.filter(isInUnitedStates);
   const now = context.getNow();
-  const saturdayMs = now.getTime() + (NEXT_WEEK_SATURDAY_INDEX - now.getUTCDay()) * DAY_MS;
+  const saturdayMs =
+    now.getTime() + (NEXT_WEEK_SATURDAY_INDEX - now.getUTCDay()) * millisecondsInDay;
   const rows = listRows(usTowns.length > 0 ? usTowns : [FALLBACK_TOWN], saturdayMs);
   await importEventRows(context, rows, { source: 'Sample data' });
 
-  const query = eventListQuerySchema.parse({ from: new Date(saturdayMs - DAY_MS).toISOString() });
+  const query = eventListQuerySchema.parse({
+    from: new Date(saturdayMs - millisecondsInDay).toISOString(),
+  });
   const { items: events } = await listEvents(context, null, query);
   const autocross = events.find((event) => event.kind === 'autocross');
   await setEventReminder(context, { userId: users.organizer.id }, autocross.id, { leadS: 3600 });

@@ -1,11 +1,11 @@
 import { createRecording } from '@cavalcade/backend/services/recordings';
 import { recordingInputSchema } from '@cavalcade/core/schemas/recording';
+import { millisecondsInDay } from 'date-fns/constants';
 
-const DAY_MS = 24 * 3600_000;
 const PARKED_DURATION_S = 25 * 60;
 
 function recordRoute(context, user, route, { daysAgo, title = route.title }) {
-  const startedAtMs = context.getNow().getTime() - daysAgo * DAY_MS;
+  const startedAtMs = context.getNow().getTime() - daysAgo * millisecondsInDay;
   const input = recordingInputSchema.parse({
     title,
     track: route.geometry,

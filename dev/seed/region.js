@@ -3,6 +3,7 @@ import { importRegion } from '@cavalcade/backend/importers/osm/importRegion';
 import { getRegionName } from '@cavalcade/backend/importers/osm/regionName';
 import { listTowns } from '@cavalcade/backend/services/places';
 import { getDistanceM } from '@cavalcade/core/geometry/distance';
+import { sumValues } from '@cavalcade/core/sums';
 import { generateRegionElements, REGION_NAME } from '../region/generateRegion.js';
 
 const CANDIDATE_TOWN_COUNT = 16;
@@ -18,8 +19,7 @@ function selectTowns(allTowns) {
   for (const town of allTowns.slice(0, CANDIDATE_TOWN_COUNT)) {
     if (towns.every((other) => getDistanceM(town, other) > MIN_TOWN_SPACING_M)) towns.push(town);
   }
-  const getTotalDistanceM = (town) =>
-    towns.reduce((sum, other) => sum + getDistanceM(town, other), 0);
+  const getTotalDistanceM = (town) => sumValues(towns, (other) => getDistanceM(town, other));
   const [centralTown] = towns.toSorted(
     (left, right) => getTotalDistanceM(left) - getTotalDistanceM(right),
   );

@@ -5,8 +5,8 @@ import { importCatalog } from '@cavalcade/backend/importers/catalog/importCatalo
 import { saveReview } from '@cavalcade/backend/services/reviews';
 import { listRoads } from '@cavalcade/backend/services/roads';
 import { decodePolyline } from '@cavalcade/core/geometry/polyline';
+import { millisecondsInDay } from 'date-fns/constants';
 
-const DAY_MS = 24 * 3600_000;
 const SAMPLE_SOURCE = 'Sample data';
 const REVIEWED_ROAD_COUNT = 12;
 const MAX_REVIEW_COUNT = 9;
@@ -72,7 +72,7 @@ async function seedReviews(context, roads, reviewers) {
     for (let index = 0; index < reviewCount; index++) {
       const { id: userId } = reviewers[(roadIndex * 4 + index) % reviewers.length];
       const review = SAMPLE_REVIEWS[(roadIndex + index) % SAMPLE_REVIEWS.length];
-      const getNow = () => new Date(nowMs - (1 + roadIndex + index * 9) * DAY_MS);
+      const getNow = () => new Date(nowMs - (1 + roadIndex + index * 9) * millisecondsInDay);
       await saveReview({ ...context, getNow }, { userId }, road.id, review);
     }
   }

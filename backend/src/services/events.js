@@ -1,4 +1,4 @@
-import { expandBounds, getBounds } from '@cavalcade/core/geometry/bounds';
+import { getBoundsAround } from '@cavalcade/core/geometry/bounds';
 import { dateTimeSchema, idSchema } from '@cavalcade/core/schemas/common';
 import { max as getLatestDate } from 'date-fns';
 import { z } from 'zod';
@@ -14,7 +14,7 @@ import { splitWords } from '../places/words.js';
 import { createPage, decodeCursor } from './pagination.js';
 
 const WORLD_BOUNDS = { south: -90, west: -180, north: 90, east: 180 };
-// A large circle is wider on its poleward side than `expandBounds` assumes.
+// A large circle is wider on its poleward side than `getBoundsAround` assumes.
 const CIRCLE_BOUNDS_FACTOR = 1.1;
 const SEARCH_STEPS_M = [50_000, 250_000];
 const MAX_SEARCH_RADIUS_M = 1_000_000;
@@ -28,7 +28,7 @@ const sortKeySchema = z.object({
 
 function limitToRadius(filter, radiusM) {
   const { origin, bounds } = filter;
-  const circleBounds = expandBounds(getBounds([origin]), radiusM * CIRCLE_BOUNDS_FACTOR);
+  const circleBounds = getBoundsAround(origin, radiusM * CIRCLE_BOUNDS_FACTOR);
   const sharedBounds = {
     south: Math.max(bounds.south, circleBounds.south),
     west: Math.max(bounds.west, circleBounds.west),

@@ -1,4 +1,4 @@
-import { expandBounds, getBounds } from '@cavalcade/core/geometry/bounds';
+import { getBoundsAround } from '@cavalcade/core/geometry/bounds';
 import { formatCoordinates, parseCoordinates } from '@cavalcade/core/geometry/coordinates';
 import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import { DEFAULT_PLACE_COUNT, MAX_PLACE_QUERY_LENGTH } from '@cavalcade/core/schemas/place';
@@ -125,7 +125,7 @@ export async function findPlacesNear(
   context,
   { kind, point, radiusM, limit = DEFAULT_PLACE_COUNT },
 ) {
-  const bounds = expandBounds(getBounds([point]), radiusM);
+  const bounds = getBoundsAround(point, radiusM);
   const places = await selectNearestPlaces(context.database, { kind, point, bounds, limit });
   return places
     .map((place) => ({ ...place, distanceM: Math.round(getDistanceM(point, place)) }))

@@ -1,11 +1,11 @@
-import { HOUR_MS } from '@cavalcade/core/conditions/forecast';
 import { createDraft, createLeg, createPoint, ORIGIN } from '@cavalcade/core/test/support/drafts';
+import { millisecondsInHour } from 'date-fns/constants';
 import { createForecastClient } from '../../src/integrations/forecastClient.js';
 import { createDrive, joinAsGuest } from '../support/drives.js';
 import { NULL_WEATHER, setUpOpenMeteo } from '../support/openMeteoStandIn.js';
 import { setUpTestServer } from '../support/testServer.js';
 
-const DEPARTURE_MS = (Math.floor(Date.now() / HOUR_MS) + 24) * HOUR_MS;
+const DEPARTURE_MS = (Math.floor(Date.now() / millisecondsInHour) + 24) * millisecondsInHour;
 const WEATHER_KINDS = ['rain', 'ice', 'fog', 'crosswind'];
 const LONG_STOPS = [createPoint(0, 0), createPoint(0, 200_000)];
 const LONG_DRAFT = createDraft({ stops: LONG_STOPS, legs: [createLeg(LONG_STOPS)] });
@@ -32,7 +32,9 @@ beforeEach(() => connectForecastClient(openMeteo.url));
 
 describe('weather', () => {
   test('gives each stop the hour at which the car arrives', async () => {
-    openMeteo.getWeather = ({ timeMs }) => ({ temperature_2m: (timeMs - DEPARTURE_MS) / HOUR_MS });
+    openMeteo.getWeather = ({ timeMs }) => ({
+      temperature_2m: (timeMs - DEPARTURE_MS) / millisecondsInHour,
+    });
     const { stops } = createDraft();
     const draft = createDraft({ stops: stops.with(1, { ...stops[1], dwellS: 7200 }) });
 
@@ -90,7 +92,7 @@ describe('weather', () => {
   });
 
   test('is not available yet beyond the forecast range', async () => {
-    const departureMs = DEPARTURE_MS + 20 * 24 * HOUR_MS;
+    const departureMs = DEPARTURE_MS + 20 * 24 * millisecondsInHour;
 
     expect((await requestConditions('weather', { departureMs })).body).toEqual({
       status: 'notYet',
@@ -164,7 +166,7 @@ describe('the forecast client', () => {
   test('answers another departure time from its cache', async () => {
     await requestConditions('weather');
 
-    await requestConditions('weather', { departureMs: DEPARTURE_MS + 48 * HOUR_MS });
+    await requestConditions('weather', { departureMs: DEPARTURE_MS + 48 * millisecondsInHour });
 
     expect(openMeteo.requests).toHaveLength(1);
   });

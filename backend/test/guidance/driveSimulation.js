@@ -1,6 +1,6 @@
 import { projectOntoLine } from '@cavalcade/core/geometry/projection';
 import { prepareCourse } from '@cavalcade/core/guidance/course';
-import { createRandom } from '@cavalcade/core/routing/random';
+import { createRandom } from '@cavalcade/core/random';
 import { findRejoinPath } from '@cavalcade/core/routing/rejoin';
 import { GuidanceSession } from '@cavalcade/core/test/support/guidanceSession';
 import { filterByType } from '@cavalcade/core/test/support/replay';

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { createLine } from '@cavalcade/core/geometry/line';
 import { decodePolyline } from '@cavalcade/core/geometry/polyline';
+import { createRandom } from '@cavalcade/core/random';
 import { getFlaggedRanges } from '@cavalcade/core/route/ranges';
 import { planDirections } from '@cavalcade/core/routing/directions';
 import { matchLineToRoads } from '@cavalcade/core/routing/matching/matchLine';
-import { createRandom } from '@cavalcade/core/routing/random';
 import { renderRouteGpx } from '../../src/exporters/routeGpx.js';
 import { readGpxOutline } from '../../src/importers/gpx/readGpxOutline.js';
 import { createLineProjector } from '../../src/importers/outline/lineStops.js';

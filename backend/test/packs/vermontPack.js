@@ -3,7 +3,7 @@ import { encodePolyline } from '@cavalcade/core/geometry/polyline';
 import { projectOntoLine } from '@cavalcade/core/geometry/projection';
 import { SHORTCUT_FACTOR } from '@cavalcade/core/guidance/track';
 import { CORRIDOR_RADIUS_M } from '@cavalcade/core/pack/corridor';
-import { createRandom } from '@cavalcade/core/routing/random';
+import { createRandom } from '@cavalcade/core/random';
 import { readRegionGraph } from '../../src/roadData/regions.js';
 import { importRealRegion, VERMONT } from '../support/realRegions.js';
 import { sampleRoadPoint } from '../support/roadSamples.js';

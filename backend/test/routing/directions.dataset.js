@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { decodeLine } from '@cavalcade/core/geometry/line';
 import { getArcEdge } from '@cavalcade/core/graph/arcs';
+import { createRandom } from '@cavalcade/core/random';
 import { planDirections } from '@cavalcade/core/routing/directions';
 import { traceLine } from '@cavalcade/core/routing/lineTracing';
-import { createRandom } from '@cavalcade/core/routing/random';
 import { isSideStreet } from '@cavalcade/core/routing/scenic/scenicCosts';
 import { buildGraph } from '../../src/importers/osm/buildGraph.js';
 import { readExtract } from '../../src/importers/osm/extract.js';

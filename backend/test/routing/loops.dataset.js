@@ -1,4 +1,4 @@
-import { createRandom } from '@cavalcade/core/routing/random';
+import { createRandom } from '@cavalcade/core/random';
 import { hasSpur, measureRepeatedFraction } from '@cavalcade/core/test/support/lineMeasures';
 import { planLoop } from '../../src/services/directions.js';
 import { importRealGraph, PRINCE_EDWARD_ISLAND, VERMONT } from '../support/realRegions.js';

@@ -1,5 +1,6 @@
-import { EMPTY_FORECAST, HOUR_MS } from '@cavalcade/core/conditions/forecast';
+import { EMPTY_FORECAST } from '@cavalcade/core/conditions/forecast';
 import { createForecast } from '@cavalcade/core/test/support/forecasts';
+import { millisecondsInHour } from 'date-fns/constants';
 
 function installForecast(context, getForecast) {
   const getForecasts = (points) => Promise.all(points.map(getForecast));
@@ -8,7 +9,10 @@ function installForecast(context, getForecast) {
 
 /** Makes a running test server forecast fair weather, with fog until `fogEndMs`. */
 export function installFogForecast(context, fogEndMs) {
-  const range = { startMs: (Math.floor(Date.now() / HOUR_MS) - 12) * HOUR_MS, hourCount: 96 };
+  const range = {
+    startMs: (Math.floor(Date.now() / millisecondsInHour) - 12) * millisecondsInHour,
+    hourCount: 96,
+  };
   installForecast(context, () =>
     createForecast(range, (timeMs) => (timeMs < fogEndMs ? { visibilityM: 200 } : {})),
   );

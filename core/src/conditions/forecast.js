@@ -1,7 +1,9 @@
 // A forecast describes one place: `startMs`, and for each variable an array of hourly values from
 // that time on. Any value can be null, which means unknown.
 
-export const HOUR_MS = 3600 * 1000;
+import { millisecondsInHour } from 'date-fns/constants';
+import { sumValues } from '../sums.js';
+
 /** The hours in the weather strip of a stop, and the fewest in that of a route. */
 export const STRIP_HOUR_COUNT = 5;
 // A road stays wet, and can freeze, for about this long after precipitation.
@@ -28,7 +30,7 @@ function getSky(weatherCode) {
 function getRecentPrecipitationMm({ precipitationMm }, index) {
   if (precipitationMm[index] == null) return null;
   const amountsMm = precipitationMm.slice(Math.max(0, index + 1 - WET_ROAD_HOUR_COUNT), index + 1);
-  return amountsMm.reduce((sum, amountMm) => sum + (amountMm ?? 0), 0);
+  return sumValues(amountsMm, (amountMm) => amountMm ?? 0);
 }
 
 /** A forecast in which everything is unknown. */
@@ -48,7 +50,7 @@ export const EMPTY_FORECAST = {
 
 /** The weather that `forecast` expects at `timeMs`. Outside its range every value is null. */
 export function getWeatherAt(forecast, timeMs) {
-  const hourOffset = (timeMs - forecast.startMs) / HOUR_MS;
+  const hourOffset = (timeMs - forecast.startMs) / millisecondsInHour;
   const nearestIndex = Math.round(hourOffset);
   // Precipitation and gusts describe the hour before their timestamp.
   const periodIndex = Math.floor(hourOffset) + 1;
@@ -76,7 +78,7 @@ export function getForecastStatus(forecasts, timeMs) {
   }
   const hasEnded = ({ startMs, temperatureC }) => {
     const lastIndex = temperatureC.findLastIndex(isKnown);
-    return lastIndex >= 0 && startMs + lastIndex * HOUR_MS < timeMs;
+    return lastIndex >= 0 && startMs + lastIndex * millisecondsInHour < timeMs;
   };
   return forecasts.some(hasEnded) ? 'notYet' : 'noData';
 }

@@ -1,14 +1,15 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { getPosition } from 'suncalc';
 import { clampValue } from '../geometry/clamp.js';
 import { buildTimetable } from '../route/timing.js';
-import { getWeatherAt, HOUR_MS, STRIP_HOUR_COUNT } from './forecast.js';
+import { getWeatherAt, STRIP_HOUR_COUNT } from './forecast.js';
 import { findNearestForecast } from './trip.js';
 
 const MAX_ROUTE_HOUR_COUNT = 48;
 
 function listHourTimesMs(fromMs, count) {
-  const firstHour = Math.round(fromMs / HOUR_MS);
-  return Array.from({ length: count }, (_, index) => (firstHour + index) * HOUR_MS);
+  const firstHour = Math.round(fromMs / millisecondsInHour);
+  return Array.from({ length: count }, (_, index) => (firstHour + index) * millisecondsInHour);
 }
 
 function describeHour(forecast, point, timeMs) {
@@ -22,7 +23,9 @@ function describeHour(forecast, point, timeMs) {
 export function listRouteHours(trip, forecasts) {
   const { route, segments, departureMs } = trip;
   const tripHourCount =
-    Math.round(segments.at(-1).timeMs / HOUR_MS) - Math.round(departureMs / HOUR_MS) + 1;
+    Math.round(segments.at(-1).timeMs / millisecondsInHour) -
+    Math.round(departureMs / millisecondsInHour) +
+    1;
   const hourCount = clampValue(tripHourCount, STRIP_HOUR_COUNT, MAX_ROUTE_HOUR_COUNT);
   return listHourTimesMs(departureMs, hourCount).map((timeMs) => {
     const point = segments.find((segment) => segment.timeMs >= timeMs)?.point ?? route.stops.at(-1);

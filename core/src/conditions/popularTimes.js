@@ -1,15 +1,13 @@
 // A week is an array of 168 hourly values from Monday 00:00. Null means that nothing was counted.
 
+import { getMean } from '../sums.js';
+
 export const HOURS_PER_DAY = 24;
 const DAYS_PER_WEEK = 7;
 export const HOURS_PER_WEEK = DAYS_PER_WEEK * HOURS_PER_DAY;
 /** The hours in which people drive for pleasure. `endHour` is exclusive. */
 export const DAYTIME = { startHour: 6, endHour: 21 };
 const WINDOW_HOUR_COUNT = 3;
-
-function getMean(values) {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
 
 function averageWeeks(weeks) {
   return Array.from({ length: HOURS_PER_WEEK }, (_, index) => {

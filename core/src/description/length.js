@@ -1,7 +1,8 @@
+import { secondsInHour } from 'date-fns/constants';
 import { hasType, hasWord, listTermsBefore } from './terms.js';
 
 // Anything longer is an odometer reading or a mistake.
-const MAX_VALUE_BY_TYPE = { distance: 5_000_000, duration: 48 * 3600 };
+const MAX_VALUE_BY_TYPE = { distance: 5_000_000, duration: 48 * secondsInHour };
 
 /** Whether the quantity `term` measures the drive, unlike "leaving in 20 minutes" or "every hour". */
 function isDriveLength(terms, term) {

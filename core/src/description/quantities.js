@@ -1,14 +1,12 @@
 // Each reader returns `{ type: 'distance' | 'duration', value, endIndex }`, or null.
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { METERS_PER_KILOMETER, METERS_PER_MILE } from '../geometry/units.js';
 import { readAddedFraction, readNumber } from './numbers.js';
 import { createPhraseTable, matchPhrase } from './phraseTable.js';
 
-const MINUTE_S = 60;
-const HOUR_S = 3600;
-
 const UNITS = createPhraseTable([
-  { type: 'duration', scale: HOUR_S, phrases: 'h, hr, hrs, hour, hours, hourish' },
-  { type: 'duration', scale: MINUTE_S, phrases: 'm, min, mins, minute, minutes' },
+  { type: 'duration', scale: secondsInHour, phrases: 'h, hr, hrs, hour, hours, hourish' },
+  { type: 'duration', scale: secondsInMinute, phrases: 'm, min, mins, minute, minutes' },
   { type: 'distance', scale: METERS_PER_MILE, phrases: 'mi, mile, miles, miler' },
   { type: 'distance', scale: 1000 * METERS_PER_MILE, phrases: 'k miles, thousand miles' },
   {
@@ -19,8 +17,8 @@ const UNITS = createPhraseTable([
   },
 ]);
 const IDIOMS = createPhraseTable([
-  { type: 'duration', value: 4 * HOUR_S, phrases: 'half day, half a day, a half day' },
-  { type: 'duration', value: 6 * HOUR_S, phrases: 'all day, full day, whole day, day long' },
+  { type: 'duration', value: 4 * secondsInHour, phrases: 'half day, half a day, a half day' },
+  { type: 'duration', value: 6 * secondsInHour, phrases: 'all day, full day, whole day, day long' },
 ]);
 // What can stand between a number and its unit: "half an hour", "50 or so miles".
 const INFIXES = createPhraseTable([
@@ -45,13 +43,13 @@ function readImpliedOne(tokens, index) {
 function readHourRemainder(tokens, index) {
   const fraction = readAddedFraction(tokens, index);
   if (fraction && tokens[fraction.endIndex]?.word !== 'way') {
-    return { ...fraction, value: fraction.value * HOUR_S };
+    return { ...fraction, value: fraction.value * secondsInHour };
   }
   const minutes = readNumber(tokens, tokens[index]?.word === 'and' ? index + 1 : index);
   if (!minutes || minutes.value >= 60) return null;
-  const value = minutes.value * MINUTE_S;
+  const value = minutes.value * secondsInMinute;
   const unit = matchPhrase(UNITS, tokens, minutes.endIndex);
-  if (unit) return unit.scale === MINUTE_S ? { value, endIndex: unit.endIndex } : null;
+  if (unit) return unit.scale === secondsInMinute ? { value, endIndex: unit.endIndex } : null;
   const isMinutes = tokens[index].isAttached || ROUND_MINUTES.has(minutes.value);
   return isMinutes ? { value, endIndex: minutes.endIndex } : null;
 }
@@ -61,7 +59,7 @@ function readAmount(tokens, index) {
   const unit = number && readUnit(tokens, number.endIndex);
   if (!unit) return null;
   const amount = { ...unit, value: number.value * unit.scale };
-  const remainder = unit.scale === HOUR_S && readHourRemainder(tokens, unit.endIndex);
+  const remainder = unit.scale === secondsInHour && readHourRemainder(tokens, unit.endIndex);
   if (!remainder) return amount;
   return { ...amount, value: amount.value + remainder.value, endIndex: remainder.endIndex };
 }
@@ -70,8 +68,8 @@ function readAmount(tokens, index) {
 function readClockDuration(tokens, index) {
   const match = /^(\d):(\d\d)$/.exec(tokens[index].word);
   const unit = match && matchPhrase(UNITS, tokens, index + 1);
-  if (unit?.scale !== HOUR_S) return null;
-  return { ...unit, value: Number(match[1]) * HOUR_S + Number(match[2]) * MINUTE_S };
+  if (unit?.scale !== secondsInHour) return null;
+  return { ...unit, value: Number(match[1]) * secondsInHour + Number(match[2]) * secondsInMinute };
 }
 
 /** The index of a range's upper bound, where its lower bound spans `startIndex` to `endIndex`. */

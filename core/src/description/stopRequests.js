@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { getMentionName } from './mentions.js';
 import { isDirectlyNegated } from './negation.js';
 import {
@@ -10,7 +11,7 @@ import {
 } from './terms.js';
 
 const MAX_STOP_REQUEST_COUNT = 6;
-const MAX_DWELL_S = 2 * 3600;
+const MAX_DWELL_S = 2 * secondsInHour;
 const PADDING_TYPES = [...FILLER_TYPES, 'halt', 'haste'];
 
 /** Whether `term` asks for a stop, unlike "after lunch", "home for dinner" or "meet at the cafe". */

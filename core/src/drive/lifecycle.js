@@ -1,5 +1,7 @@
-const ATTENDEE_START_WINDOW_MS = 60 * 60_000;
-const EARLY_START_THRESHOLD_MS = 2 * 60 * 60_000;
+import { millisecondsInHour } from 'date-fns/constants';
+
+const ATTENDEE_START_WINDOW_MS = millisecondsInHour;
+const EARLY_START_THRESHOLD_MS = 2 * millisecondsInHour;
 
 function getTimeUntilStartMs(drive, nowMs) {
   return new Date(drive.startsAt).getTime() - nowMs;

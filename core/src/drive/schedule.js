@@ -1,10 +1,8 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 import { formatTime, getLocalDate } from '../text/dateTime.js';
 
 // A local date-time is what the clocks of a place show, without a zone: "2027-10-10T08:00".
-
-const DAY_MS = 24 * 3600 * 1000;
-const WEEK_MS = 7 * DAY_MS;
 
 function parseAsUtcMs(localDateTime) {
   return Date.parse(`${localDateTime}:00Z`);
@@ -35,12 +33,17 @@ export function fromLocalDateTime(localDateTime, timeZone) {
 /** `localDateTime` plus the fewest whole weeks, at least one, that put it after `localNow`. */
 export function getNextWeeklyOccurrence(localDateTime, localNow) {
   const localMs = parseAsUtcMs(localDateTime);
-  const weekCount = Math.max(1, Math.floor((parseAsUtcMs(localNow) - localMs) / WEEK_MS) + 1);
-  return new Date(localMs + weekCount * WEEK_MS).toISOString().slice(0, localDateTime.length);
+  const weekCount = Math.max(
+    1,
+    Math.floor((parseAsUtcMs(localNow) - localMs) / millisecondsInWeek) + 1,
+  );
+  return new Date(localMs + weekCount * millisecondsInWeek)
+    .toISOString()
+    .slice(0, localDateTime.length);
 }
 
 /** Calendar days from `nowMs` to the start of `drive` at its meeting place: 0 today, 1 tomorrow. */
 export function getDaysUntilStart({ startsAt, timeZone }, nowMs) {
   const getMidnightMs = (dateTime) => Date.parse(getLocalDate(dateTime, timeZone));
-  return (getMidnightMs(startsAt) - getMidnightMs(nowMs)) / DAY_MS;
+  return (getMidnightMs(startsAt) - getMidnightMs(nowMs)) / millisecondsInDay;
 }

@@ -29,6 +29,11 @@ export function expandBounds(bounds, marginM) {
   };
 }
 
+/** The box that reaches `radiusM` from `point` on every side. */
+export function getBoundsAround(point, radiusM) {
+  return expandBounds(getBounds([point]), radiusM);
+}
+
 /** Whether `point` lies inside `bounds`. */
 export function isPointInBounds({ lat, lon }, bounds) {
   return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;

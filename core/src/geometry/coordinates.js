@@ -6,6 +6,17 @@ const PREFIXED_PAIR = /^([NSEW]) ?([\d. ]+?)[ ,]*([NSEW]) ?([\d. ]+)$/;
 const DECIMAL_COMMA_PAIR = /^([+-]?\d+),(\d+)(?: ?, ?| )([+-]?\d+),(\d+)$/;
 const SEXAGESIMAL_BASE = 60;
 
+/** Whether `lat` and `lon` are finite numbers within their ranges. */
+export function isValidPoint({ lat, lon }) {
+  const isNumeric = Number.isFinite(lat) && Number.isFinite(lon);
+  return isNumeric && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
+/** A Map or Set key that is equal for points with equal `lat` and `lon`. */
+export function getPointKey({ lat, lon }) {
+  return `${lat},${lon}`;
+}
+
 /** Rewrites `text` with decimal points, spaces in place of unit signs and trailing hemispheres. */
 function normalizeNotation(text) {
   return text
@@ -44,7 +55,7 @@ function matchCoordinates(notation) {
  */
 export function parseCoordinates(text) {
   const point = matchCoordinates(normalizeNotation(text));
-  return point && Math.abs(point.lat) <= 90 && Math.abs(point.lon) <= 180 ? point : null;
+  return point && isValidPoint(point) ? point : null;
 }
 
 /** Writes `point` as decimal degrees, precise to about one meter. */

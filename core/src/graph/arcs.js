@@ -1,6 +1,8 @@
 // A node is a junction and an edge is the road between two nodes. An arc is an edge in one
 // direction: `edge * 2` runs along the edge's points and `edge * 2 + 1` against them.
 
+import { sumValues } from '../sums.js';
+
 /** The edge that `arc` runs on. */
 export function getArcEdge(arc) {
   return arc >> 1;
@@ -38,7 +40,7 @@ export function getArcLengthM(graph, arc) {
 
 /** Total length of `arcs`. */
 export function getArcsLengthM(graph, arcs) {
-  return arcs.reduce((sum, arc) => sum + getArcLengthM(graph, arc), 0);
+  return sumValues(arcs, (arc) => getArcLengthM(graph, arc));
 }
 
 /** Whether a car may drive in the direction of `arc`. */

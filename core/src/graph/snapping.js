@@ -1,4 +1,4 @@
-import { expandBounds, getBounds } from '../geometry/bounds.js';
+import { getBoundsAround } from '../geometry/bounds.js';
 import { getBearingAt } from '../geometry/line.js';
 import { projectOntoLine } from '../geometry/projection.js';
 import { getEdgeArcs, isArcDrivable } from './arcs.js';
@@ -21,7 +21,7 @@ function snapToEdge(graph, edge, point) {
  * that passes the optional `isEdgeAccepted`. The nearest is first.
  */
 export function findNearbyEdges(graph, point, radiusM, isEdgeAccepted) {
-  return findEdgesInBounds(graph, expandBounds(getBounds([point]), radiusM), isEdgeAccepted)
+  return findEdgesInBounds(graph, getBoundsAround(point, radiusM), isEdgeAccepted)
     .map((edge) => snapToEdge(graph, edge, point))
     .filter((snap) => snap.distanceM <= radiusM)
     .sort((left, right) => left.distanceM - right.distanceM || left.edge - right.edge);

@@ -1,13 +1,14 @@
-const COORDINATE_SCALE = 1e5;
+import { POLYLINE_UNITS_PER_DEGREE, toPolylineUnits } from '../geometry/polyline.js';
+
 const OFF_ROUTE_FLAG = 1;
 const STOPPED_FLAG = 2;
 
 function roundCoordinate(degrees) {
-  return Math.round(degrees * COORDINATE_SCALE) / COORDINATE_SCALE;
+  return toPolylineUnits(degrees) / POLYLINE_UNITS_PER_DEGREE;
 }
 
 /**
- * Encodes a participant's `state` at `nowMs` as
+ * Encodes the `position` of `participantId` at `nowMs` as
  * `[participantId, lat, lon, progressM, routeVersion, flags, ageS]`, or as `[participantId]` when
  * the participant does not share a position.
  */

@@ -1,5 +1,5 @@
 import { getDistanceM } from '../geometry/distance.js';
-import { getStopMarker } from '../route/stops.js';
+import { getStopDistanceM } from '../route/stops.js';
 
 const STATIONARY_RADIUS_M = 50;
 // Longer than the red phase of a traffic light.
@@ -19,8 +19,7 @@ export function detectStandstill(anchor, point, nowMs) {
 
 /** Whether `car` is at `stop`, on the road or at the marker beside it. */
 export function isCarAtStop(car, stop) {
-  const distanceM = Math.min(getDistanceM(car, stop), getDistanceM(car, getStopMarker(stop)));
-  return distanceM <= AT_STOP_RADIUS_M;
+  return getStopDistanceM(stop, car) <= AT_STOP_RADIUS_M;
 }
 
 /** The entries of `cars` that have set out and now stand still away from all `stops`. */

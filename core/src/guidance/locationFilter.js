@@ -1,3 +1,4 @@
+import { isValidPoint } from '../geometry/coordinates.js';
 import { getDistanceM } from '../geometry/distance.js';
 import { isStationary } from './fix.js';
 import { deriveMotion, isAfterGap } from './motion.js';
@@ -13,10 +14,9 @@ export function createLocationFilter() {
   return { recentFixes: [], outliers: [], wasSpeedReported: false };
 }
 
-function isUsableLocation({ lat, lon, timestampMs, accuracyM }) {
-  if (accuracyM > MAX_USABLE_ACCURACY_M) return false;
-  const isNumeric = Number.isFinite(lat) && Number.isFinite(lon) && Number.isFinite(timestampMs);
-  return isNumeric && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+function isUsableLocation(location) {
+  if (location.accuracyM > MAX_USABLE_ACCURACY_M) return false;
+  return isValidPoint(location) && Number.isFinite(location.timestampMs);
 }
 
 // An unknown value is -1 on iOS, 0 on Android and null on the web. A true 0 is derived again.

@@ -1,8 +1,9 @@
 import { getDistanceM } from '../geometry/distance.js';
+import { getStopDistanceM } from '../route/stops.js';
 import { createInitialStep, GPS_LOSS_S, isAccurate } from './fix.js';
 import { hasCompatibleHeading } from './matching.js';
 import { enterWaiting, leadToRoute } from './phases.js';
-import { getStopDistanceM, PARKING_RADIUS_M, PASSING_RADIUS_M } from './stopDetection.js';
+import { PARKING_RADIUS_M, PASSING_RADIUS_M } from './stopDetection.js';
 import { getNextStop, setStopStatus } from './stopStatuses.js';
 import { advanceTrack } from './track.js';
 import { emitPrompt } from './transition.js';

@@ -1,7 +1,7 @@
 import { getDistanceM } from '../geometry/distance.js';
 import { createLine } from '../geometry/line.js';
 import { projectOntoSegment } from '../geometry/projection.js';
-import { getStopMarker } from '../route/stops.js';
+import { getStopDistanceM } from '../route/stops.js';
 import { isAccurate, isStationary, MAX_SHORT_GAP_S } from './fix.js';
 import { enterWaiting } from './phases.js';
 import { findRejoinTarget } from './rejoinTarget.js';
@@ -14,11 +14,6 @@ const PARKING_DURATION_MS = 60_000;
 const PASSING_LEAD_M = 50;
 const PARKING_LEAD_M = 300;
 const MAX_NOISY_FIX_COUNT = 4;
-
-/** Distance from `point` to the nearer of `stop` and its marker. */
-export function getStopDistanceM(stop, point) {
-  return Math.min(getDistanceM(stop, point), getDistanceM(getStopMarker(stop), point));
-}
 
 // A route can pass the position of a stop long before that stop is due.
 function isEligible(state, route, stop, leadM) {

@@ -1,10 +1,7 @@
+import { getPointKey } from '../geometry/coordinates.js';
 import { findSegmentIndex } from '../geometry/line.js';
 
 const SECTION_LENGTH_M = 1000;
-
-function getPointKey({ lat, lon }) {
-  return `${lat},${lon}`;
-}
 
 /** For each point of `line` within `leg`, the index of its last occurrence there. */
 function indexLastVisits(line, leg) {

@@ -1,6 +1,8 @@
+import { sumValues } from '../sums.js';
+
 /** One new Uint8Array that holds the bytes of all `parts`, in order. */
 export function joinBytes(parts) {
-  const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
+  const bytes = new Uint8Array(sumValues(parts, (part) => part.length));
   let offset = 0;
   for (const part of parts) {
     bytes.set(part, offset);

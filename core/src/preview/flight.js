@@ -1,6 +1,7 @@
 import { getBearingDeltaDeg } from '../geometry/bearing.js';
 import { clampValue } from '../geometry/clamp.js';
 import { getBearingAt, getPointAt } from '../geometry/line.js';
+import { getMean } from '../sums.js';
 
 const PREFERRED_SPEED_MPS = 500;
 const MIN_DURATION_S = 20;
@@ -17,8 +18,7 @@ const HEADING_SMOOTHING_S = 2;
 function smoothValues(values, radiusS) {
   return values.map((_, index) => {
     const radius = Math.min(radiusS * KEYFRAMES_PER_SECOND, index, values.length - 1 - index);
-    const neighbors = values.slice(index - radius, index + radius + 1);
-    return neighbors.reduce((sum, value) => sum + value, 0) / neighbors.length;
+    return getMean(values.slice(index - radius, index + radius + 1));
   });
 }
 

@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 export const MIN_STREAK_DISTANCE_M = 5000;
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 function getDayNumber(date) {
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
+  return Date.parse(date) / millisecondsInDay;
 }
 
 /**

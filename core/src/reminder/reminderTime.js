@@ -1,15 +1,14 @@
+import { secondsInDay, secondsInHour, secondsInWeek } from 'date-fns/constants';
 import { fromLocalDateTime } from '../drive/schedule.js';
 import { getLocalDate } from '../text/dateTime.js';
 
 // A `target` is an event or a drive: `{ startsAt, timeZone, isAllDay }`.
 
-const HOUR_S = 3600;
-const DAY_S = 24 * HOUR_S;
 // An all-day event starts at midnight, when a reminder would wake its owner.
 const ALL_DAY_REFERENCE_TIME = '09:00';
 
-export const DEFAULT_LEAD_S = DAY_S;
-export const LEAD_OPTIONS_S = [HOUR_S, 3 * HOUR_S, DAY_S, 7 * DAY_S];
+export const DEFAULT_LEAD_S = secondsInDay;
+export const LEAD_OPTIONS_S = [secondsInHour, 3 * secondsInHour, secondsInDay, secondsInWeek];
 
 function getReferenceMs({ startsAt, timeZone, isAllDay }) {
   if (!isAllDay) return new Date(startsAt).getTime();
@@ -31,7 +30,7 @@ export function listReminderTimes(target, nowMs) {
  * before `target`, and null once those have passed too.
  */
 export function getRemindAt(target, leadS, nowMs) {
-  const acceptedLeadsS = [leadS, Math.min(leadS, DAY_S), HOUR_S];
+  const acceptedLeadsS = [leadS, Math.min(leadS, secondsInDay), secondsInHour];
   const times = listReminderTimes(target, nowMs);
   return times.findLast((time) => acceptedLeadsS.includes(time.leadS))?.remindAt ?? null;
 }

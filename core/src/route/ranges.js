@@ -1,3 +1,5 @@
+import { sumValues } from '../sums.js';
+
 /** The `{ startM, endM }` stretches of `route` whose spans have the flag named `flagName`. */
 export function getFlaggedRanges(route, flagName) {
   const ranges = [];
@@ -12,5 +14,5 @@ export function getFlaggedRanges(route, flagName) {
 
 /** Total length of the `{ startM, endM }` entries of `ranges`. */
 export function getRangesLengthM(ranges) {
-  return ranges.reduce((sum, range) => sum + range.endM - range.startM, 0);
+  return sumValues(ranges, (range) => range.endM - range.startM);
 }

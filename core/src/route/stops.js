@@ -1,3 +1,6 @@
+import { getDistanceM } from '../geometry/distance.js';
+import { toPolylineUnits } from '../geometry/polyline.js';
+
 function getStopKind(index, stopCount) {
   if (index === 0) return 'start';
   return index === stopCount - 1 ? 'destination' : 'waypoint';
@@ -8,10 +11,15 @@ export function getStopMarker(stop) {
   return { lat: stop.markerLat ?? stop.lat, lon: stop.markerLon ?? stop.lon };
 }
 
+/** Distance from `point` to the nearer of `stop` and its marker. */
+export function getStopDistanceM(stop, point) {
+  return Math.min(getDistanceM(stop, point), getDistanceM(getStopMarker(stop), point));
+}
+
 // An id derived from the marker stays the same in every version that contains the stop.
 function createStopId(stop, reservedIds) {
   const { lat, lon } = getStopMarker(stop);
-  const baseId = `stop_${Math.round(lat * 1e5)}_${Math.round(lon * 1e5)}`;
+  const baseId = `stop_${toPolylineUnits(lat)}_${toPolylineUnits(lon)}`;
   let id = baseId;
   for (let suffix = 2; reservedIds.has(id); suffix++) id = `${baseId}_${suffix}`;
   return id;

@@ -1,3 +1,4 @@
+import { sumValues } from '../sums.js';
 import { getAnnouncedStops } from './stops.js';
 
 /** Driving time on `route` from its start to `progressM`, without time at stops. */
@@ -16,7 +17,7 @@ export function getDrivingTimeS(route, progressM) {
 /** Time on `route` from the meeting time until `progressM` is passed, with time at earlier stops. */
 export function getPassingTimeS(route, progressM) {
   const earlierStops = getAnnouncedStops(route.stops).filter((stop) => stop.progressM < progressM);
-  const dwellS = earlierStops.reduce((sum, stop) => sum + stop.dwellS, 0);
+  const dwellS = sumValues(earlierStops, (stop) => stop.dwellS);
   return getDrivingTimeS(route, progressM) + dwellS;
 }
 

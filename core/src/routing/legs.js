@@ -1,18 +1,19 @@
-import { encodePolyline } from '../geometry/polyline.js';
+import { encodePolyline, toPolylineUnits } from '../geometry/polyline.js';
 import { getArcCurveDistanceM, getArcPoints } from '../graph/edgeGeometry.js';
+import { sumValues } from '../sums.js';
 import { findManeuvers } from './maneuvers/findManeuvers.js';
 import { joinPaths, listPathSteps } from './paths.js';
 import { buildSpans } from './spans.js';
 
-const POLYLINE_UNITS_PER_DEGREE = 1e5;
-
 function isEqualWhenEncoded(first, second) {
-  const toUnits = (degrees) => Math.round(degrees * POLYLINE_UNITS_PER_DEGREE);
-  return toUnits(first.lat) === toUnits(second.lat) && toUnits(first.lon) === toUnits(second.lon);
+  return (
+    toPolylineUnits(first.lat) === toPolylineUnits(second.lat) &&
+    toPolylineUnits(first.lon) === toPolylineUnits(second.lon)
+  );
 }
 
 /** The distinct points of `path`, and its steps with the range of points that each covers. */
-function drawPath(graph, path) {
+function getPathShape(graph, path) {
   const points = [];
   const steps = listPathSteps(graph, path).map(({ arc, startM, endM, durationS }) => {
     const startIndex = Math.max(0, points.length - 1);
@@ -33,7 +34,7 @@ function createLeg(graph, { points, steps }) {
     : steps.filter((step) => step.endIndex > step.startIndex);
   return {
     geometry: encodePolyline(isEmpty ? [points[0], points[0]] : points),
-    curveDistanceM: Math.round(steps.reduce((sum, step) => sum + step.curveDistanceM, 0)),
+    curveDistanceM: Math.round(sumValues(steps, (step) => step.curveDistanceM)),
     isFixed: false,
     maneuvers: [],
     spans: buildSpans(graph, drivenSteps),
@@ -41,12 +42,12 @@ function createLeg(graph, { points, steps }) {
 }
 
 /** Where the arc `arcIndex` of the joined paths starts. A point at a stop is in the later leg. */
-function locateArcStart(drawings, firstIndexes, arcIndex) {
-  let legIndex = drawings.findIndex(
+function locateArcStart(shapes, firstIndexes, arcIndex) {
+  let legIndex = shapes.findIndex(
     ({ steps }, index) => arcIndex < firstIndexes[index] + steps.length,
   );
-  let pointIndex = drawings[legIndex].steps[arcIndex - firstIndexes[legIndex]].startIndex;
-  while (legIndex < drawings.length - 1 && pointIndex === drawings[legIndex].points.length - 1) {
+  let pointIndex = shapes[legIndex].steps[arcIndex - firstIndexes[legIndex]].startIndex;
+  while (legIndex < shapes.length - 1 && pointIndex === shapes[legIndex].points.length - 1) {
     legIndex++;
     pointIndex = 0;
   }
@@ -58,11 +59,11 @@ function locateArcStart(drawings, firstIndexes, arcIndex) {
  * found along all of them, so a stop on a junction or in a roundabout gets the right one.
  */
 export function buildLegs(graph, paths) {
-  const drawings = paths.map((path) => drawPath(graph, path));
-  const legs = drawings.map((drawing) => createLeg(graph, drawing));
+  const shapes = paths.map((path) => getPathShape(graph, path));
+  const legs = shapes.map((shape) => createLeg(graph, shape));
   const { arcs, firstIndexes } = joinPaths(paths);
   for (const { arcIndex, ...maneuver } of findManeuvers(graph, arcs)) {
-    const { legIndex, pointIndex } = locateArcStart(drawings, firstIndexes, arcIndex);
+    const { legIndex, pointIndex } = locateArcStart(shapes, firstIndexes, arcIndex);
     legs[legIndex].maneuvers.push({ ...maneuver, pointIndex });
   }
   return legs;

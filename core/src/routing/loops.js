@@ -1,5 +1,6 @@
 import { InputError } from '../errors.js';
 import { getPositionPoint } from '../graph/edgeGeometry.js';
+import { createRandom } from '../random.js';
 import { assembleDraft } from '../route/assembleDraft.js';
 import { getRouteOptions } from '../route/options.js';
 import { getStopMarker } from '../route/stops.js';
@@ -8,7 +9,6 @@ import { buildLegs, removeEndManeuvers } from './legs.js';
 import { divideLoop } from './loop/loopPaths.js';
 import { LENGTH_TOLERANCE } from './loop/loopQuality.js';
 import { searchLoop } from './loop/loopSearch.js';
-import { createRandom } from './random.js';
 import { createScenicCostModel, createScenicScorer } from './scenic/scenicCosts.js';
 import { createOutsideRoadDataError } from './stopErrors.js';
 import { getEndPositions, moveSnapToComponent, snapStop } from './stopSnapping.js';

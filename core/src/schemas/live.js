@@ -1,10 +1,11 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 import { dateTimeSchema, idSchema, latSchema, lonSchema } from './common.js';
 import { routeVersionSchema, stopSchema } from './route.js';
 
 export const POSITION_INTERVAL_MS = 3000;
 export const REPORT_INTERVAL_MS = 30_000;
-export const REPORT_LIFETIME_MS = 60 * 60_000;
+export const REPORT_LIFETIME_MS = millisecondsInHour;
 export const REPORT_KINDS = ['police', 'hazard', 'person', 'animal'];
 const MAX_PROGRESS_M = 40_000_000;
 

@@ -1,6 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { FLAG_RULES } from '../../src/conditions/flagRules.js';
 import { findFlags } from '../../src/conditions/flags.js';
-import { EMPTY_FORECAST, HOUR_MS } from '../../src/conditions/forecast.js';
+import { EMPTY_FORECAST } from '../../src/conditions/forecast.js';
 import { createTrip } from '../../src/conditions/trip.js';
 import { createDraft, createLeg, createPoint } from '../support/drafts.js';
 import { createForecast } from '../support/forecasts.js';
@@ -8,7 +9,7 @@ import { createForecast } from '../support/forecasts.js';
 // At the equinox in Vermont the sun rises due east at about 10:40 UTC.
 const MIDDAY_MS = Date.parse('2027-09-23T16:00:00Z');
 const EARLY_MORNING_MS = Date.parse('2027-09-23T11:15:00Z');
-const FORECAST_RANGE = { startMs: MIDDAY_MS - 12 * HOUR_MS, hourCount: 24 };
+const FORECAST_RANGE = { startMs: MIDDAY_MS - 12 * millisecondsInHour, hourCount: 24 };
 
 function createStraightRoute(eastM, northM, legOverrides) {
   const stops = [createPoint(0, 0), createPoint(eastM, northM)];
@@ -82,7 +83,7 @@ test.each([
 ])('a freezing road flags $expected when rain ended $hoursAgo h ago', ({ hoursAgo, expected }) => {
   const result = evaluateTrip(({ timeMs }) => ({
     surfaceTemperatureC: -1,
-    precipitationMm: timeMs === MIDDAY_MS - hoursAgo * HOUR_MS ? 1 : 0,
+    precipitationMm: timeMs === MIDDAY_MS - hoursAgo * millisecondsInHour ? 1 : 0,
   }));
 
   expect(listKinds(result)).toEqual(expected);
@@ -99,7 +100,7 @@ test('a long stop moves the rest of the route into later weather', () => {
   const route = createDraft({ stops: stops.with(1, { ...stops[1], dwellS: 7200 }) });
 
   const { flags } = evaluateTrip(
-    ({ timeMs }) => ({ visibilityM: timeMs > MIDDAY_MS + HOUR_MS ? 200 : 9000 }),
+    ({ timeMs }) => ({ visibilityM: timeMs > MIDDAY_MS + millisecondsInHour ? 200 : 9000 }),
     { route },
   );
 
@@ -129,7 +130,9 @@ test('fog is unknown under a model without visibility', () => {
 });
 
 test('every weather flag is unknown beyond the forecast', () => {
-  const { unknownKinds } = evaluateTrip(() => ({}), { departureMs: MIDDAY_MS + 48 * HOUR_MS });
+  const { unknownKinds } = evaluateTrip(() => ({}), {
+    departureMs: MIDDAY_MS + 48 * millisecondsInHour,
+  });
 
   expect(unknownKinds).toEqual(['rain', 'ice', 'fog', 'crosswind']);
 });

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { decodeLine, getPointAt } from '../../src/geometry/line.js';
 import {
   applyPositionRows,
@@ -10,8 +11,6 @@ import { buildGroupView } from '../../src/group/groupView.js';
 import { encodePositionRow } from '../../src/group/positionRows.js';
 import { countAheadAndBehind } from '../../src/group/roadOrder.js';
 import { createDraft, createLeg, createPoint } from '../support/drafts.js';
-
-const HOUR_MS = 3_600_000;
 
 function createGroupRoute(version, draft) {
   return { version, line: decodeLine(draft.geometry), stops: draft.stops };
@@ -38,7 +37,7 @@ function createState(progressById = {}) {
 }
 
 function createReportState(progressM) {
-  const expiresAt = new Date(HOUR_MS).toISOString();
+  const expiresAt = new Date(millisecondsInHour).toISOString();
   const point = getPointAt(route.line, progressM);
   return applyReports(createState(), [
     { id: 'r', ...point, progressM, routeVersion: 1, expiresAt },
@@ -179,7 +178,7 @@ describe('reports', () => {
   test.each([
     ['ahead of the viewer', 900, 0, 1],
     ['already passed', 1001, 0, 0],
-    ['60 minutes old', 900, HOUR_MS, 0],
+    ['60 minutes old', 900, millisecondsInHour, 0],
   ])('visibility of a report that is %s', (_name, progressM, nowMs, expectedCount) => {
     const view = buildView(createReportState(1000), progressM, { nowMs });
 

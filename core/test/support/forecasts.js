@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../src/conditions/forecast.js';
+import { millisecondsInHour } from 'date-fns/constants';
 
 const FAIR_HOUR = {
   weatherCode: 0,
@@ -17,7 +17,7 @@ const FAIR_HOUR = {
 export function createForecast({ startMs, hourCount }, getOverrides) {
   const hours = Array.from({ length: hourCount }, (_, index) => ({
     ...FAIR_HOUR,
-    ...getOverrides(startMs + index * HOUR_MS),
+    ...getOverrides(startMs + index * millisecondsInHour),
   }));
   const columns = Object.keys(FAIR_HOUR).map((field) => [field, hours.map((hour) => hour[field])]);
   return { startMs, ...Object.fromEntries(columns) };

@@ -1,8 +1,5 @@
+import { getPointKey } from '../../src/geometry/coordinates.js';
 import { decodeLine } from '../../src/geometry/line.js';
-
-function getPointKey({ lat, lon }) {
-  return `${lat},${lon}`;
-}
 
 /** The fraction of the polyline `geometry` that runs on a segment that it has already used. */
 export function measureRepeatedFraction(geometry) {

@@ -1,6 +1,6 @@
 import { movePoint } from '../../src/geometry/bearing.js';
 import { createLine, decodeLine, getBearingAt, getPointAt } from '../../src/geometry/line.js';
-import { createRandom } from '../../src/routing/random.js';
+import { createRandom } from '../../src/random.js';
 
 export const START_MS = Date.UTC(2027, 5, 6, 14);
 const MIN_ACCURACY_M = 5;

@@ -1,4 +1,4 @@
-import { expandBounds, getBounds } from '@cavalcade/core/geometry/bounds';
+import { getBoundsAround } from '@cavalcade/core/geometry/bounds';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +48,7 @@ export default function EventMapScreen({ route: { params } }) {
   const { mapInsets } = useMapSheetLayout();
   const { location } = useCurrentLocation();
   const [initialBounds] = useState(
-    location ? expandBounds(getBounds([location]), NEARBY_RADIUS_M) : CONTIGUOUS_US_BOUNDS,
+    location ? getBoundsAround(location, NEARBY_RADIUS_M) : CONTIGUOUS_US_BOUNDS,
   );
   const [filters, setFilters] = useState(params);
   const [viewportBounds, setViewportBounds] = useState(formatBounds(initialBounds));

@@ -1,15 +1,15 @@
-import { HOUR_MS } from '@cavalcade/core/conditions/forecast';
-import { expandBounds, getBounds } from '@cavalcade/core/geometry/bounds';
+import { getBoundsAround } from '@cavalcade/core/geometry/bounds';
 import { createDraft, createPoint, ORIGIN } from '@cavalcade/core/test/support/drafts';
 import { act, screen } from '@testing-library/react-native';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { pressControl } from '../support/controls';
 import { getMapLines } from '../support/mapsMock';
 import { setUpRealServer } from '../support/realServer';
 import { openScreen, renderApp } from '../support/renderApp';
 
-const DAY_MS = 24 * HOUR_MS;
 // Tomorrow at midday in Vermont, when the sun is high.
-const START_MS = (Math.floor(Date.now() / DAY_MS) + 1) * DAY_MS + 17 * HOUR_MS;
+const START_MS =
+  (Math.floor(Date.now() / millisecondsInDay) + 1) * millisecondsInDay + 17 * millisecondsInHour;
 const QUIETEST_TEXT = 'Quietest on Sunday before 9 AM';
 
 const server = setUpRealServer();
@@ -36,13 +36,13 @@ async function renderDrive(screenName, { isSubscriber = true } = {}) {
 beforeAll(async () => {
   await callSupport('sampleConditions', 'addSampleTraffic', ORIGIN);
   await callSupport('sampleConditions', 'addSampleCoverage', {
-    bounds: expandBounds(getBounds([ORIGIN]), 10_000),
+    bounds: getBoundsAround(ORIGIN, 10_000),
     holeCenter: createPoint(0, 2000),
     holeRadiusM: 1000,
   });
 });
 
-beforeEach(() => callSupport('stubForecast', 'installFogForecast', START_MS + HOUR_MS));
+beforeEach(() => callSupport('stubForecast', 'installFogForecast', START_MS + millisecondsInHour));
 
 describe('the Conditions screen', () => {
   test('lists a flag with its stretch of the route', async () => {
@@ -121,7 +121,7 @@ describe('the Conditions screen', () => {
     await callSupport('stubForecast', 'installFaultyForecast', 'failing');
     await renderDrive('Conditions');
     await screen.findByText('Not known for this time');
-    await callSupport('stubForecast', 'installFogForecast', START_MS + HOUR_MS);
+    await callSupport('stubForecast', 'installFogForecast', START_MS + millisecondsInHour);
 
     await pressControl('Retry');
 

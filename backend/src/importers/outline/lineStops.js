@@ -1,4 +1,4 @@
-import { expandBounds, getBounds } from '@cavalcade/core/geometry/bounds';
+import { getBounds, getBoundsAround } from '@cavalcade/core/geometry/bounds';
 import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import { findSegmentIndex } from '@cavalcade/core/geometry/line';
 import { projectOntoSegment } from '@cavalcade/core/geometry/projection';
@@ -20,7 +20,7 @@ export function createLineProjector(line) {
   index.finish();
 
   return function projectPoint(point) {
-    const { west, south, east, north } = expandBounds(getBounds([point]), MAX_STOP_OFFSET_M);
+    const { west, south, east, north } = getBoundsAround(point, MAX_STOP_OFFSET_M);
     const [nearest] = index
       .search(west, south, east, north)
       .map((segmentIndex) => projectOntoSegment(line, segmentIndex, point))

@@ -1,5 +1,6 @@
 import { clampValue } from '../../geometry/clamp.js';
 import { EDGE_FLAG, hasArcFlag } from '../../graph/attributes.js';
+import { getRangesLengthM } from '../../route/ranges.js';
 import { listPathSteps } from '../paths.js';
 
 const MIN_WAYPOINT_COUNT = 3;
@@ -13,7 +14,7 @@ function placeWaypoints(graph, path, count) {
   const allSteps = listPathSteps(graph, path).map((step, arcIndex) => ({ ...step, arcIndex }));
   const openSteps = allSteps.filter((step) => !hasArcFlag(graph, step.arc, NO_STOPPING_FLAGS));
   const steps = openSteps.some((step) => step.endM > step.startM) ? openSteps : allSteps;
-  const spacingM = steps.reduce((sum, step) => sum + step.endM - step.startM, 0) / (count + 1);
+  const spacingM = getRangesLengthM(steps) / (count + 1);
   const waypoints = [];
   let remainingM = spacingM;
   for (const { arcIndex, startM, endM } of steps) {

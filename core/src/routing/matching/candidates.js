@@ -1,4 +1,4 @@
-import { expandBounds, getBounds } from '../../geometry/bounds.js';
+import { getBoundsAround } from '../../geometry/bounds.js';
 import { findSegmentIndex } from '../../geometry/line.js';
 import { projectOntoSegment } from '../../geometry/projection.js';
 import { getEdgeLine } from '../../graph/edgeGeometry.js';
@@ -38,7 +38,7 @@ export function createCandidateFinder(graph, radiusM) {
   return function findCandidates(point) {
     if (!graph) return [];
     const candidates = [];
-    for (const edge of findEdgesInBounds(graph, expandBounds(getBounds([point]), radiusM))) {
+    for (const edge of findEdgesInBounds(graph, getBoundsAround(point, radiusM))) {
       for (const { progressM, distanceM } of listClosestApproaches(getLine(edge), point, radiusM)) {
         for (const { arc, offsetM } of getSnapPositions(graph, { edge, offsetM: progressM })) {
           candidates.push({ arc, offsetM, distanceM });

@@ -1,5 +1,5 @@
-import { HOUR_MS } from '@cavalcade/core/conditions/forecast';
 import { formatTime } from '@cavalcade/core/text/dateTime';
+import { millisecondsInHour } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,8 +21,8 @@ export default function DepartureBar({ departureMs, timeZone, onChange }) {
         variant="square"
         icon="chevron-left"
         label={t('conditions.departure.earlier')}
-        isDisabled={getUpcomingDepartureMs(departureMs - HOUR_MS) >= departureMs}
-        onPress={() => changeDeparture(departureMs - HOUR_MS)}
+        isDisabled={getUpcomingDepartureMs(departureMs - millisecondsInHour) >= departureMs}
+        onPress={() => changeDeparture(departureMs - millisecondsInHour)}
       />
       <Button
         label={t('conditions.departure.leaveAt', { time: formatTime(departureMs, timeZone) })}
@@ -34,7 +34,7 @@ export default function DepartureBar({ departureMs, timeZone, onChange }) {
         variant="square"
         icon="chevron-right"
         label={t('conditions.departure.later')}
-        onPress={() => changeDeparture(departureMs + HOUR_MS)}
+        onPress={() => changeDeparture(departureMs + millisecondsInHour)}
       />
       {isSheetOpen && (
         <DepartureSheet

@@ -1,7 +1,7 @@
-import { HOUR_MS } from '@cavalcade/core/conditions/forecast';
 import { DAYTIME } from '@cavalcade/core/conditions/popularTimes';
 import { toLocalDateTime } from '@cavalcade/core/drive/schedule';
 import { formatHour } from '@cavalcade/core/text/dateTime';
+import { millisecondsInHour } from 'date-fns/constants';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import i18n from '../../i18n/i18n';
@@ -12,7 +12,7 @@ function translateText(key, values) {
 
 /** Such as "9 AM", with a no-break space. */
 export function formatHourOfDay(hour) {
-  return formatHour(hour * HOUR_MS, 'UTC').replace(' ', '\u00a0');
+  return formatHour(hour * millisecondsInHour, 'UTC').replace(' ', '\u00a0');
 }
 
 /** The heatmap cell, `{ weekdayIndex, hour }`, in which a trip leaves. */

@@ -1,5 +1,5 @@
 import { COVER_PALETTE } from '@cavalcade/core/map/palette';
-import { createRandom } from '@cavalcade/core/routing/random';
+import { createRandom } from '@cavalcade/core/random';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
