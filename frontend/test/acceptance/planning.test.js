@@ -161,6 +161,32 @@ test('saves the purpose of a stop with its usual duration', async () => {
   });
 });
 
+test('changes the place of a stop by search', async () => {
+  await editSavedRoute();
+  for (const name of ['Edit Fairview', 'Change place']) await pressControl(name);
+
+  await fillField('Search for a place or address', 'Lakeside');
+  await pressControl('Lakeside');
+
+  await waitFor(() => expect(getStopNames()).toEqual(['Millbrook', 'Lakeside']));
+});
+
+test('continues a new drive with the route that was planned for it', async () => {
+  await renderApp({ server, user, screenName: 'DriveForm' });
+  await screen.findByText('Start with the roads');
+  await pressControl('Plan a new route');
+  for (const { name } of [MILLBROOK, FAIRVIEW]) {
+    await fillField('Search or tap the map', name);
+    await pressControl(name);
+  }
+
+  await saveRoute();
+
+  expect(await screen.findByLabelText('Name of the drive')).toHaveDisplayValue(
+    'Millbrook to Fairview',
+  );
+});
+
 test('keeps the last route when routing fails', async () => {
   const { network } = await editSavedRoute();
   network.isOnline = false;

@@ -40,9 +40,17 @@ export default function PlannerFooter() {
     else downloadPack({ id: savedRoute.id, title: plan.title });
   }
 
+  // A new drive's form has no params while it waits for the route that is planned for it.
+  function showNewRoute(routeId) {
+    const previousScreen = navigation.getState().routes.at(-2);
+    const isForNewDrive = previousScreen?.name === 'DriveForm' && !previousScreen.params;
+    if (isForNewDrive) navigation.popTo('DriveForm', { routeId });
+    else navigation.replace('RouteDetail', { routeId });
+  }
+
   function finishSaving({ routeId, title, isNew, isQueued }) {
     closeSheet();
-    if (isNew) navigation.replace('RouteDetail', { routeId });
+    if (isNew) showNewRoute(routeId);
     else navigation.goBack();
     planner.setIsUnsaved(false);
     showToast(t(isQueued ? 'sync.queued' : 'planner.save.done'));

@@ -1,7 +1,9 @@
+import { changePlace } from '@cavalcade/core/route/changePlace';
 import { USUAL_DWELL_S } from '@cavalcade/core/route/dwell';
 import { updateStop } from '@cavalcade/core/route/editing';
 import { STOP_PURPOSES, stopDetailsSchema } from '@cavalcade/core/schemas/route';
 import { formatDuration } from '@cavalcade/core/text/format';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -12,6 +14,7 @@ import FormTextField from '../ui/FormTextField';
 import ModalSheet from '../ui/ModalSheet';
 import Section from '../ui/Section';
 import WrapRow from '../ui/WrapRow';
+import PlacePicker from './PlacePicker';
 import StopOrderActions from './StopOrderActions';
 
 const DWELL_CHOICES_S = [10, 15, 30, 45, 60, 90, 120].map((minutes) => minutes * 60);
@@ -24,6 +27,7 @@ export default function StopSheet({ stop, onClose }) {
     stopDetailsSchema,
     stop,
   );
+  const [isSearching, setIsSearching] = useState(false);
   const { isDirty } = formState;
   const [purpose, dwellS] = watch(['purpose', 'dwellS']);
   const changeField = (name, value) => setValue(name, value, { shouldDirty: true });
@@ -44,6 +48,23 @@ export default function StopSheet({ stop, onClose }) {
     })();
   }
 
+  if (isSearching) {
+    const endSearch = () => setIsSearching(false);
+    return (
+      <ModalSheet title={t('planner.stop.changePlace')} onClose={endSearch}>
+        <PlacePicker
+          near={stop}
+          suggestion={{
+            icon: 'map-marker-outline',
+            title: t('planner.stop.keepPlace'),
+            subtitle: stop.name,
+            onPress: endSearch,
+          }}
+          onChoose={(place) => closeSheet((plan) => changePlace(plan, stop.id, place))}
+        />
+      </ModalSheet>
+    );
+  }
   return (
     <ModalSheet
       title={t('planner.stop.title')}
@@ -55,6 +76,13 @@ export default function StopSheet({ stop, onClose }) {
         name="name"
         label={t('planner.stop.name')}
         autoCapitalize="words"
+      />
+      <Button
+        isCompact
+        variant="secondary"
+        icon="magnify"
+        label={t('planner.stop.changePlace')}
+        onPress={() => setIsSearching(true)}
       />
       <StopOrderActions stop={stop} onEdit={closeSheet} />
       <Section title={t('planner.stop.purpose')}>
