@@ -5,7 +5,7 @@ import { getWeatherAt } from './forecast.js';
 import { mergeRanges } from './segments.js';
 import { findNearestForecast } from './trip.js';
 
-// A winding road turns in and out of the sun and the wind, which a driver meets as one stretch.
+// On a winding road, sun and wind flags toggle with the bearing, so near ones are merged.
 const MAX_FLAG_SPACING_M = 3000;
 
 function listOpenAirSegments({ route, segments }) {

@@ -31,7 +31,8 @@ export function hasAnyConstraint(constraints) {
 
 /** The compass bearing of `direction`, or null without one. */
 export function getDirectionBearingDeg(direction) {
-  return direction && (DIRECTIONS.indexOf(direction) * 360) / DIRECTIONS.length;
+  if (!direction) return null;
+  return (DIRECTIONS.indexOf(direction) * 360) / DIRECTIONS.length;
 }
 
 /** The `purpose` of a route stop at a place of `kind`. */

@@ -2,8 +2,20 @@ import { hasType, hasWord, listTermsAfter, SEPARATOR_TYPES, takeUntilType } from
 
 // The types that mean something by themselves. The rest only connect them.
 const CONTENT_TYPES = [
-  ...['name', 'unknown', 'chatter', 'aside', 'feature', 'region', 'number'],
-  ...['distance', 'duration', 'direction', 'mode', 'road', 'stop', 'position'],
+  'name',
+  'unknown',
+  'commonWord',
+  'nonPlace',
+  'feature',
+  'region',
+  'number',
+  'distance',
+  'duration',
+  'direction',
+  'mode',
+  'road',
+  'stop',
+  'position',
 ];
 
 function isContent(term) {
@@ -14,7 +26,9 @@ function isContent(term) {
 function isUnspecifiedStop(terms, term) {
   const clause = takeUntilType(listTermsAfter(terms, term.index), SEPARATOR_TYPES);
   const isSpecified = clause.some((other) => hasType(other, 'stop', 'name'));
-  return hasType(term, 'halt') && hasType(terms[term.index - 1], 'determiner') && !isSpecified;
+  return (
+    hasType(term, 'genericStop') && hasType(terms[term.index - 1], 'determiner') && !isSpecified
+  );
 }
 
 function splitUnusedRuns(terms, usedTerms) {
@@ -31,11 +45,13 @@ function splitUnusedRuns(terms, usedTerms) {
 function formatRun(run, text) {
   const first = run.find(
     (term) =>
-      !hasType(term, 'and', 'but', 'then', 'driving', 'verdict') &&
+      !hasType(term, 'and', 'but', 'then', 'driving', 'evaluation') &&
       !hasWord(term, 'of', 'please', 'is'),
   );
-  const lastIndex = run.map(isContent).lastIndexOf(true);
-  const last = hasType(run[lastIndex + 1], 'driving', 'halt') ? run[lastIndex + 1] : run[lastIndex];
+  const lastIndex = run.findLastIndex(isContent);
+  const last = hasType(run[lastIndex + 1], 'driving', 'genericStop')
+    ? run[lastIndex + 1]
+    : run[lastIndex];
   return text.slice(first.startOffset, last.endOffset);
 }
 

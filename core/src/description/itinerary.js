@@ -37,7 +37,7 @@ function isAfterLegEnd(terms, mention, legEnd, { continuesAfterLegEnd }) {
 
 /** `mentions` in driving order: "to Hardwick via Elmore" reaches Elmore first. */
 function orderMentions(terms, mentions, isLoop) {
-  const lastLegEnd = mentions.filter(isLegEnd).at(-1);
+  const lastLegEnd = mentions.findLast(isLegEnd);
   const orderedMentions = [];
   let legEnd = null;
   for (const mention of mentions) {
@@ -92,7 +92,7 @@ function readShape(terms, lastLegEnd) {
 function findEnds(mentions, lastLegEnd, { isOneWay, isLoopSaid }) {
   const start = findStart(mentions);
   if (isOneWay) {
-    const finish = lastLegEnd ?? mentions.filter(({ role }) => role === 'via').at(-1);
+    const finish = lastLegEnd ?? mentions.findLast(({ role }) => role === 'via');
     return { start, finish, isLoop: false };
   }
   if (!lastLegEnd || isSamePlace(start, lastLegEnd)) return { start, finish: start, isLoop: true };
@@ -105,7 +105,7 @@ function findEnds(mentions, lastLegEnd, { isOneWay, isLoopSaid }) {
 export function readItinerary(terms) {
   const mentions = listMentions(terms);
   const legEnds = mentions.filter(isLegEnd);
-  const lastLegEnd = legEnds.filter(({ role }) => role === 'end').at(-1) ?? legEnds.at(-1);
+  const lastLegEnd = legEnds.findLast(({ role }) => role === 'end') ?? legEnds.at(-1);
   const shape = readShape(terms, lastLegEnd);
   const ends = findEnds(mentions, lastLegEnd, shape);
   const { start, finish, isLoop } = ends;

@@ -4,7 +4,7 @@ import { readQuantity } from './quantities.js';
 import { correctSpelling } from './spelling.js';
 import { hasType, hasWord, mergeTerms } from './terms.js';
 import { tokenizeText } from './tokens.js';
-import { CHATTER_PHRASES } from './vocabulary/chatter.js';
+import { COMMON_PHRASES } from './vocabulary/commonWords.js';
 import { GRAMMAR_PHRASES } from './vocabulary/grammar.js';
 import { ITINERARY_PHRASES } from './vocabulary/itinerary.js';
 import { PLACE_PHRASES, ROAD_NUMBER_PREFIXES } from './vocabulary/places.js';
@@ -12,18 +12,21 @@ import { ROAD_PHRASES } from './vocabulary/roads.js';
 import { STOP_PHRASES } from './vocabulary/stops.js';
 
 const VOCABULARY = createPhraseTable([
-  ...CHATTER_PHRASES,
+  ...COMMON_PHRASES,
   ...GRAMMAR_PHRASES,
   ...PLACE_PHRASES,
   ...ITINERARY_PHRASES,
   ...ROAD_PHRASES,
   ...STOP_PHRASES,
-]).set(',', { type: 'comma' });
+]);
+// A comma separates the phrases of a table, so it cannot be listed in one.
+VOCABULARY.set(',', { type: 'comma' });
 
 const INFLECTIONS = ['s', 'es', 'd', 'ed', 'ing', 'er', 'est', 'ly'];
-const INFLECTED_TYPES = new Set(['chatter', 'driving', 'grammar', 'permission']);
+const INFLECTED_TYPES = new Set(['commonWord', 'driving', 'grammar', 'permission']);
 const MIN_STEM_LENGTH = 3;
 
+/** Whether `word` is a regular form of a known one: "admired", "hopping", "smoothly". */
 function isInflectedWord(word) {
   return INFLECTIONS.filter((suffix) => word.endsWith(suffix))
     .map((suffix) => word.slice(0, -suffix.length))
@@ -77,13 +80,13 @@ function readMeaning(tokens, index) {
   const isNumberSuffix = isAttached && /\d$/.test(tokens[index - 1].word);
   const isNumber = isNumberSuffix || /\d/.test(word) || readNumber(tokens, index);
   if (isNumber) return { type: 'number', endIndex: index + 1 };
-  return { type: isInflectedWord(word) ? 'chatter' : 'unknown', endIndex: index + 1 };
+  return { type: isInflectedWord(word) ? 'commonWord' : 'unknown', endIndex: index + 1 };
 }
 
 function resolveAmbiguity(term, next) {
   // "Pretty" asks for scenery, except as an adverb: "pretty short", "pretty much".
   const isAdverb =
-    hasType(next, 'chatter', 'haste', 'mode') ||
+    hasType(next, 'commonWord', 'speed', 'mode') ||
     hasWord(next, 'much', 'please', 'long', 'good', 'sure');
   if (hasWord(term, 'pretty') && !isAdverb) return { ...term, type: 'mode', value: 'scenic' };
   // "A place to eat" has an infinitive, but "my place to Warren" has a destination.

@@ -27,10 +27,12 @@ function isCommonNoun(terms, name) {
 function resolveThere(terms, mentions) {
   const there = terms.find((term) => hasType(term, 'goThere'));
   if (!there || mentions.some(({ role }) => role === 'to' || role === 'end')) return mentions;
-  const goal = mentions
-    .filter(({ term, role }) => term.index < there.index && ['area', 'bare', 'stop'].includes(role))
-    .at(-1);
-  return mentions.map((mention) => (mention === goal ? { ...mention, role: 'to' } : mention));
+  const destination = mentions.findLast(
+    ({ term, role }) => term.index < there.index && ['area', 'bare', 'stop'].includes(role),
+  );
+  return mentions.map((mention) =>
+    mention === destination ? { ...mention, role: 'to' } : mention,
+  );
 }
 
 /** The mentions of places in `terms`, in the order of the text. One may have a `locality` term. */

@@ -8,7 +8,7 @@ const PLACE_CUE_TYPES = ['start', 'from', 'base', 'to', 'end', 'via', 'at', 'the
 const MOTION_WORDS = ['head', 'heading', 'headed', 'go', 'going'];
 
 function isNameWord(term) {
-  return hasType(term, 'unknown', 'feature') || (hasType(term, 'chatter') && term.isProperNoun);
+  return hasType(term, 'unknown', 'feature') || (hasType(term, 'commonWord') && term.isProperNoun);
 }
 
 function canOpenName(terms, index) {
@@ -18,7 +18,7 @@ function canOpenName(terms, index) {
   if (NAME_PREFIXES.has(term.word)) return term.isProperNoun || !hasWord(previous, ...MOTION_WORDS);
   const isAfterCue = hasType(previous, ...PLACE_CUE_TYPES);
   if (hasType(term, 'number')) return hasType(previous, 'from', 'to');
-  if (hasType(term, 'chatter')) return (isAfterCue || !previous) && hasType(next, 'feature');
+  if (hasType(term, 'commonWord')) return (isAfterCue || !previous) && hasType(next, 'feature');
   return hasType(term, ...KEYWORD_TYPES) && term.isProperNoun && next.isProperNoun;
 }
 
@@ -27,7 +27,7 @@ function isNameLink(terms, index) {
   const [previous, term, next] = [terms[index - 1], terms[index], terms[index + 1]];
   if (term.isHyphenated && next?.isHyphenated) return !hasType(term, 'to');
   if (!isNameWord(next)) return false;
-  if (hasType(term, 'chatter')) return hasWord(next, 'lodge', 'inn', 'hotel', 'store', 'museum');
+  if (hasType(term, 'commonWord')) return hasWord(next, 'lodge', 'inn', 'hotel', 'store', 'museum');
   if (hasWord(term, 'of')) return hasWord(previous, 'isle', 'bay', 'forest', 'vale', 'lake');
   // "Stowe and Smuggler's Notch" are two places.
   const isLandform = isNameWord(terms[index + 2]) && !hasWord(terms[index + 2], 'factory', 'store');
@@ -52,9 +52,9 @@ function canContinueName(terms, startIndex, index) {
 
 /** Drops lower-case words that follow a capitalized name: "to Stowe pronto". */
 function trimParts(parts) {
-  const isStray = (part) => hasType(part, 'unknown') && !part.isCapitalized;
+  const isLowerCaseUnknown = (part) => hasType(part, 'unknown') && !part.isCapitalized;
   let count = parts.length;
-  while (count > 0 && isStray(parts[count - 1])) count--;
+  while (count > 0 && isLowerCaseUnknown(parts[count - 1])) count--;
   const lastPart = parts[count - 1];
   return hasType(lastPart, 'unknown') && lastPart.isProperNoun ? parts.slice(0, count) : parts;
 }

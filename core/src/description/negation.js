@@ -12,7 +12,7 @@ const ROAD_TYPES = ['road', 'paved'];
 // What a negation reaches across: "don't want to take the Miata on any gravel".
 const TRANSPARENT_TYPES = [
   ...FILLER_TYPES,
-  ...['chatter', 'aside', 'unknown', 'feature', 'along', 'at', 'via', 'to', 'end'],
+  ...['commonWord', 'nonPlace', 'unknown', 'feature', 'along', 'at', 'via', 'to', 'end'],
 ];
 
 // These turn a negation into a permission: "not fussed about gravel".
@@ -29,7 +29,8 @@ const INDIFFERENCE_WORDS = [
 
 function isListItem(term) {
   return (
-    hasType(term, ...ROAD_TYPES, 'chatter', 'feature', 'name', 'halt') || hasWord(term, 'roads')
+    hasType(term, ...ROAD_TYPES, 'commonWord', 'feature', 'name', 'genericStop') ||
+    hasWord(term, 'roads')
   );
 }
 
@@ -39,22 +40,22 @@ export function isDirectlyNegated(terms, term) {
   // A negation carries over "or", but not over "and": "no coffee or lunch".
   const listTypes = hasWord(termsBefore[0], 'or', 'nor') ? ['and', term.type] : [];
   const significantTerms = termsBefore.filter((other) => !hasWord(other, 'care', 'bother'));
-  const skippedTypes = [...FILLER_TYPES, ...listTypes, 'halt', 'via', 'to', 'at', 'along'];
+  const skippedTypes = [...FILLER_TYPES, ...listTypes, 'genericStop', 'via', 'to', 'at', 'along'];
   const negation = skipTypes(significantTerms, skippedTypes);
   if (!hasType(negation, 'negation')) return false;
   // "Off to Stowe" refuses nothing, unlike "stay off Route 100".
   return !hasWord(negation, 'off') || Boolean(term.isRoad);
 }
 
-/** The judgment that follows a road type or a list of them: "gravel and dirt are fine". */
-function findVerdict(terms, term) {
+/** The evaluation that follows a road type or a list of them: "gravel and dirt are fine". */
+function findEvaluation(terms, term) {
   const termsAfter = listTermsAfter(terms, term.index);
   if (hasWord(termsAfter[0], 'free')) return 'refused';
   const listTypes = hasType(skipTypes(termsAfter, ['driving']), 'and')
     ? ['and', ...ROAD_TYPES]
     : [];
   const cue = skipTypes(termsAfter, [...FILLER_TYPES, 'feature', ...listTypes]);
-  if (hasType(cue, 'verdict')) return cue.value;
+  if (hasType(cue, 'evaluation')) return cue.value;
   if (!hasType(cue, 'negation', 'permission')) return null;
   // "Highways: no" and "gravel I don't mind" judge what precedes them only if nothing follows.
   const next = terms[cue.index + 1];
@@ -89,8 +90,8 @@ function findLeadingCue(terms, term) {
 
 /** Whether the words around the road type `term` refuse it. */
 export function isRoadRefused(terms, term) {
-  const verdict = findVerdict(terms, term);
-  // In "no highways and gravel is fine" the verdict is about the gravel only.
-  if (verdict !== null && !isDirectlyNegated(terms, term)) return verdict === 'refused';
+  const evaluation = findEvaluation(terms, term);
+  // In "no highways and gravel is fine" the evaluation is about the gravel only.
+  if (evaluation !== null && !isDirectlyNegated(terms, term)) return evaluation === 'refused';
   return hasType(findLeadingCue(terms, term), 'negation');
 }

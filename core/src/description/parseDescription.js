@@ -14,7 +14,7 @@ export function parseDescription(text) {
   const terms = mergeNames(readTerms(text), text);
   const { mentions, ...itinerary } = readItinerary(terms);
   const stopRequests = readStopRequests(terms, mentions);
-  const readings = [
+  const results = [
     itinerary,
     readLength(terms, stopRequests.usedTerms),
     readDirection(terms),
@@ -22,7 +22,7 @@ export function parseDescription(text) {
     readRoadOptions(terms),
     stopRequests,
   ];
-  const usedTerms = new Set(readings.flatMap((reading) => reading.usedTerms));
-  const { usedTerms: _usedTerms, ...constraints } = Object.assign({}, ...readings);
+  const usedTerms = new Set(results.flatMap((result) => result.usedTerms));
+  const { usedTerms: _usedTerms, ...constraints } = Object.assign({}, ...results);
   return { ...constraints, ignored: listIgnoredPhrases(terms, usedTerms, text) };
 }

@@ -40,16 +40,19 @@ export function readRoadOptions(terms) {
 function isAboutRoute(terms, term) {
   const next = terms[term.index + 1];
   const isAttribute = hasType(terms[term.index - 1], 'determiner', 'comma', 'number');
-  return !(isAttribute && hasType(next, 'stop', 'halt', 'chatter')) && !hasType(next, 'halt');
+  return (
+    !(isAttribute && hasType(next, 'stop', 'genericStop', 'commonWord')) &&
+    !hasType(next, 'genericStop')
+  );
 }
 
 /** The routing mode that `terms` ask for. */
 export function readMode(terms, { hasDestination }) {
   const modeTerms = listAffirmedTerms(terms, 'mode');
-  const hasteTerms = listAffirmedTerms(terms, 'haste');
-  const isHasty = hasDestination && hasteTerms.some((term) => isAboutRoute(terms, term));
+  const speedTerms = listAffirmedTerms(terms, 'speed');
+  const isSpeedRequested = hasDestination && speedTerms.some((term) => isAboutRoute(terms, term));
   const modeTerm = modeTerms.find((term) => term.value === 'shortest') ?? modeTerms[0];
-  const mode = modeTerm?.value ?? (isHasty ? 'balanced' : null);
+  const mode = modeTerm?.value ?? (isSpeedRequested ? 'balanced' : null);
   return { mode, usedTerms: modeTerms.filter((term) => term.value === mode) };
 }
 

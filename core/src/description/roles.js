@@ -22,12 +22,13 @@ const SUBJECT_VERBS = ['is', 'are', 'has', 'wants', 'needs', 'will', 'hates', 'l
 function findCue(terms, name) {
   return listTermsBefore(terms, name.index).find((term) => {
     const previous = terms[term.index - 1];
-    if (hasWord(term, 'of')) return !hasType(previous, 'feature', 'chatter');
-    if (hasWord(term, ':', 'is', '-')) return !hasType(previous, ...ROLE_TYPES, 'halt', 'stop');
+    if (hasWord(term, 'of')) return !hasType(previous, 'feature', 'commonWord');
+    if (hasWord(term, ':', 'is', '-'))
+      return !hasType(previous, ...ROLE_TYPES, 'genericStop', 'stop');
     const isPadding =
       hasType(term, 'article', 'feature') ||
       hasWord(term, 'lovely', 'maybe', 'both', 'downtown', 'top') ||
-      (hasType(term, 'chatter', 'unknown') &&
+      (hasType(term, 'commonWord', 'unknown') &&
         name.isCapitalized &&
         hasType(previous, ...ROLE_TYPES));
     return !isPadding;
@@ -37,10 +38,12 @@ function findCue(terms, name) {
 /** The role of the place in "... in Stowe", which the rest of its clause decides. */
 function getLocativeRole(terms, preposition) {
   const clause = takeUntilType(listTermsBefore(terms, preposition.index), CLAUSE_BOUNDARY_TYPES);
-  const hasStop = takeUntilType(clause, ['mode']).some((term) => hasType(term, 'stop', 'halt'));
+  const hasStop = takeUntilType(clause, ['mode']).some((term) =>
+    hasType(term, 'stop', 'genericStop'),
+  );
   const verbScope = takeUntilType(
     clause,
-    hasStop ? [...DRIVE_TYPES, 'number', 'aside', 'position', 'halt'] : DRIVE_TYPES,
+    hasStop ? [...DRIVE_TYPES, 'number', 'nonPlace', 'position', 'genericStop'] : DRIVE_TYPES,
   );
   const verb = verbScope.find((term) =>
     hasType(term, 'to')
@@ -55,7 +58,7 @@ function getLocativeRole(terms, preposition) {
 /** The role that a label after `name` gives it: "Stowe start, Hardwick lunch, Barre finish". */
 function getLabelRole(terms, name) {
   const [label, next] = listTermsAfter(terms, name.index);
-  if (next && !hasType(next, ...SEPARATOR_TYPES, 'halt')) return null;
+  if (next && !hasType(next, ...SEPARATOR_TYPES, 'genericStop')) return null;
   if (hasType(label, 'start', 'end')) return label.type;
   return hasType(label, 'stop') && name.isProperNoun ? 'stop' : null;
 }
@@ -66,8 +69,8 @@ function isRemark(terms, name, previous) {
   const isCaseBroken = previous.term.isProperNoun && !name.isCapitalized;
   return (
     hasWord(next, ...SUBJECT_VERBS) ||
-    (name.isPossessive && hasType(next, 'chatter', 'aside')) ||
-    (isCaseBroken && hasType(next, 'chatter', 'driving'))
+    (name.isPossessive && hasType(next, 'commonWord', 'nonPlace')) ||
+    (isCaseBroken && hasType(next, 'commonWord', 'driving'))
   );
 }
 
@@ -105,18 +108,18 @@ function isStandalone(terms, name, cue) {
 
 /** The role of a name that no preposition introduces, or null. */
 function getBareRole(terms, name, cue) {
-  // "My Healey" and "with Dave" are no places.
+  // "My Healey" and "with Dave" are not places.
   if (hasType(cue, 'determiner') && !hasWord(cue, 'a', 'an')) return null;
   if (hasWord(cue, 'with', 'take', 'taking', 'bring', 'bringing')) return null;
   if (isChainHead(terms, name)) return 'head';
   const [next, afterNext] = listTermsAfter(terms, name.index);
   if (hasType(next, 'loop') || hasWord(next, 'area', 'region')) return 'area';
   // "Hardwick from Stowe", "Hardwick and back", "Hardwick for lunch".
-  const isGoal =
+  const isDestination =
     hasType(next, 'from') ||
     (hasType(next, 'and') && hasType(afterNext, 'return')) ||
     (hasWord(next, 'for') && hasType(afterNext, 'stop'));
-  if (isGoal) return 'to';
+  if (isDestination) return 'to';
   return isStandalone(terms, name, cue) ? 'bare' : null;
 }
 
@@ -136,7 +139,7 @@ export function getRole(terms, name, previous) {
   if (hasType(cue, 'at', 'around')) return getLocativeRole(terms, cue);
   if (hasType(cue, 'along') && name.isRoad) return 'via';
   if (hasWord(cue, 'of')) return hasType(terms[cue.index - 1], ...DRIVE_TYPES) ? 'area' : null;
-  if (hasType(cue, 'halt', 'stop') && previous && name.isCapitalized) return 'stop';
+  if (hasType(cue, 'genericStop', 'stop') && previous && name.isCapitalized) return 'stop';
   const isLeavingFor = hasWord(cue, 'for') && previous?.role === 'start';
   const isListed =
     isLeavingFor || hasType(cue, 'comma', 'dash', 'and', 'then') || hasWord(cue, ':');

@@ -46,7 +46,7 @@ const COMMON_MISSPELLINGS = createPhraseTable([
   { word: 'with', phrases: 'wth, wit, wih' },
 ]);
 
-/** Whether `word` is `keyword` with one slip after the first letter. */
+/** Whether `word` is `keyword` with one typing error after the first letter. */
 function isMistyped(word, keyword) {
   let index = 0;
   while (index < word.length && word[index] === keyword[index]) index++;

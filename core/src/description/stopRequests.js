@@ -12,7 +12,7 @@ import {
 
 const MAX_STOP_REQUEST_COUNT = 6;
 const MAX_DWELL_S = 2 * secondsInHour;
-const PADDING_TYPES = [...FILLER_TYPES, 'halt', 'haste'];
+const PADDING_TYPES = [...FILLER_TYPES, 'genericStop', 'speed'];
 
 /** Whether `term` asks for a stop, unlike "after lunch", "home for dinner" or "meet at the cafe". */
 function isStopRequest(terms, term) {
@@ -30,7 +30,7 @@ function isStopRequest(terms, term) {
 function findPlaceTerm(terms, term) {
   const termsAfter = listTermsAfter(terms, term.index);
   const termsBefore = listTermsBefore(terms, term.index);
-  const link = skipTypes(termsBefore, ['stop', 'and', 'determiner', 'haste', 'driving']);
+  const link = skipTypes(termsBefore, ['stop', 'and', 'determiner', 'speed', 'driving']);
   const placeBefore = skipTypes(termsBefore, [...PADDING_TYPES, 'stop', 'and', 'to']);
   if (hasWord(link, 'for', '(', 'get', 'grab') && hasType(placeBefore, 'name')) {
     const isPurpose = hasWord(terms[placeBefore.index + 1], 'for', '(', 'to');
@@ -38,7 +38,7 @@ function findPlaceTerm(terms, term) {
   }
   const isShared = hasType(termsAfter[0], 'and') && hasType(termsAfter[1], 'stop');
   const skippedTypes = [...PADDING_TYPES, 'stop', 'position', ...(isShared ? ['and'] : [])];
-  const next = skipTypes(termsAfter, [...skippedTypes, 'at', 'around', 'chatter', 'feature']);
+  const next = skipTypes(termsAfter, [...skippedTypes, 'at', 'around', 'commonWord', 'feature']);
   if (hasType(next, 'name')) return next;
   if (hasType(termsBefore[0], 'name') && hasType(termsBefore[1], 'comma')) return termsBefore[0];
   return hasWord(termsAfter[0], 'there')
@@ -79,7 +79,7 @@ function readPosition(term) {
 function findDwellTerm(terms, term) {
   const [previous, beforePrevious, earlier] = listTermsBefore(terms, term.index);
   const [next, afterNext] = listTermsAfter(terms, term.index).filter(
-    (other) => !hasType(other, 'halt'),
+    (other) => !hasType(other, 'genericStop'),
   );
   const isKindOfDrive = hasType(terms[term.index + 1], 'driving', 'loop');
   const isAttribute = hasWord(beforePrevious, 'a', 'with') && !isKindOfDrive;

@@ -4,9 +4,10 @@ export const SHARE_TOKEN_LENGTH = 16;
 export const SHARE_TOKEN_ALPHABET =
   'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 
-const BARE_TOKEN_PATTERN = /^[a-z0-9]{16}$/i;
+const TOKEN_SOURCE = `[a-z0-9]{${SHARE_TOKEN_LENGTH}}`;
+const BARE_TOKEN_PATTERN = new RegExp(`^${TOKEN_SOURCE}$`, 'i');
 // Redirectors of mail and social apps percent-encode the slashes of the link that they wrap.
-const LINK_PATTERN = /(?:\/|%2F)d(?:\/|%2F)([a-z0-9]{16})(?![a-z0-9])/i;
+const LINK_PATTERN = new RegExp(`(?:/|%2F)d(?:/|%2F)(${TOKEN_SOURCE})(?![a-z0-9])`, 'i');
 
 /** Whether `text` has the form of a share token. */
 export function isShareToken(text) {

@@ -1,5 +1,6 @@
 import { InputError } from '../errors.js';
 
+// "CAVG" as little-endian ASCII.
 const MAGIC_NUMBER = 0x47564143;
 const FORMAT_VERSION = 1;
 const ALIGNMENT_BYTES = 8;

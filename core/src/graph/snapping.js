@@ -7,7 +7,7 @@ import { findEdgesInBounds } from './spatialIndex.js';
 
 const INITIAL_RADIUS_M = 50;
 const RADIUS_GROWTH_FACTOR = 3;
-/** Encoded polylines round to about a metre, so a point this near to a node is on that node. */
+/** Encoded polylines round to about a meter, so a point this near to a node is on that node. */
 export const NODE_TOLERANCE_M = 1.5;
 
 function snapToEdge(graph, edge, point) {

@@ -5,7 +5,7 @@ import { sortByProgress } from './roadOrder.js';
 import { detectSplit } from './split.js';
 import { findStoppedCars, isCarAtStop } from './stoppedCars.js';
 
-const SIGHT_DISTANCE_M = 200;
+const NEAR_VIEWER_DISTANCE_M = 200;
 
 function listCars(state, viewer, nowMs) {
   const cars = [];
@@ -40,8 +40,8 @@ function attachParkedStop(car, stops) {
 }
 
 // When roadworks hold up the whole group, the cars around the viewer need no alert.
-function isInSight(car) {
-  return car.gapM !== null && car.gapM <= SIGHT_DISTANCE_M && !car.isOffRoute;
+function isNearViewer(car) {
+  return car.gapM !== null && car.gapM <= NEAR_VIEWER_DISTANCE_M && !car.isOffRoute;
 }
 
 function describeRegroup(state, viewer, cars) {
@@ -59,7 +59,7 @@ function describeRegroup(state, viewer, cars) {
 /**
  * Everything that the app shows of the group `state` at the server time `nowMs`. `viewer` is
  * `{ lat, lon, progressM, speedMps, isSharing }`, or null without a fix. `previousView`, the last
- * result, steadies the order and the split. `cars` is in road order and includes the viewer.
+ * result, gives the order and the split hysteresis. `cars` is in road order, with the viewer.
  */
 export function buildGroupView(state, { viewer, nowMs, previousView }) {
   const { stops } = state.route;
@@ -74,7 +74,7 @@ export function buildGroupView(state, { viewer, nowMs, previousView }) {
     ),
     reports: viewer ? getVisibleReports([...state.reports.values()], viewer, nowMs) : [],
     split: detectSplit(cars, Boolean(previousView?.split)),
-    stoppedCars: findStoppedCars(cars, stops).filter((car) => !isInSight(car)),
+    stoppedCars: findStoppedCars(cars, stops).filter((car) => !isNearViewer(car)),
     regroup: describeRegroup(state, viewer, cars),
     nextRegroupStop: findRegroupStop(stops, cars[0]?.progressM ?? 0),
   };

@@ -8,7 +8,7 @@ function insertCar(sortedCars, car, marginM) {
 /**
  * Sorts `cars` (`{ participantId, progressM }`) front first. A car that is not in `previousIds`,
  * the last result, is compared strictly. Reversing a known order takes 20 m, so that GPS noise
- * does not swap two cars that drive nose to tail.
+ * does not swap two adjacent cars.
  */
 export function sortByProgress(cars, previousIds = []) {
   const unsortedCars = new Map(cars.map((car) => [car.participantId, car]));

@@ -8,9 +8,9 @@ const CLOSED_GAP_M = 600;
 export function detectSplit(sortedCars, wasSplit = false) {
   const maxGapM = wasSplit ? CLOSED_GAP_M : SPLIT_GAP_M;
   const recentIndexes = sortedCars.flatMap((car, index) => (car.isFaded ? [] : [index]));
-  for (let position = 1; position < recentIndexes.length; position++) {
-    const frontIndex = recentIndexes[position - 1];
-    const backIndex = recentIndexes[position];
+  for (let rank = 1; rank < recentIndexes.length; rank++) {
+    const frontIndex = recentIndexes[rank - 1];
+    const backIndex = recentIndexes[rank];
     const gapM = sortedCars[frontIndex].progressM - sortedCars[backIndex].progressM;
     // A car without signal can be anywhere between the two, so each one bridges another gap.
     if (gapM > maxGapM * (backIndex - frontIndex)) {

@@ -51,7 +51,7 @@ function canFollow(fixes, location) {
 }
 
 function acceptLocation(filter, location) {
-  // A phone that has just measured a speed means a 0: the car has stopped.
+  // A speed of 0 that follows a measured speed is a measurement too: the car has stopped.
   const hasStopped = filter.wasSpeedReported && location.speedMps === 0;
   const history = hasStopped ? [] : filter.recentFixes;
   const fix = normalizeLocation(location, history);

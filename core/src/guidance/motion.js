@@ -7,6 +7,7 @@ const GAP_IN_INTERVALS = 3;
 const MIN_HISTORY_LENGTH = 3;
 /** The fixes of a parked phone stay within this distance of each other. */
 export const MAX_JITTER_M = 150;
+// Just under a whole number, so that three equal steps exceed the baseline.
 const BASELINE_IN_STEPS = 2.9;
 const BASELINE_FRACTION_OF_PATH = 0.7;
 const NO_MOTION = { speedMps: 0, headingDeg: null };

@@ -29,7 +29,7 @@ function createSample({ fix, track }, previousSample) {
     const lineSample = { progressM: track.progressM, timestampMs };
     return { lat, lon, timestampMs, lineSample, offLineFixCount: 0 };
   }
-  // A fix that is only held for want of a heading is not known to be off the line.
+  // A fix that is held only because it has no heading is not known to be off the line.
   const isOffLine = Boolean(track?.match ?? track?.deviation);
   const offLineFixCount = (previousSample?.offLineFixCount ?? 0) + (isOffLine ? 1 : 0);
   const isNoise = track && previousSample && offLineFixCount <= MAX_NOISY_FIX_COUNT;

@@ -38,7 +38,7 @@ export function hasLeftLine(track) {
   return track.deviation?.isOffRoute ?? false;
 }
 
-// A match behind the progress is more often noise than a U-turn, so it does not hold the car back.
+// A match behind the progress is more often noise than a U-turn, so the greater one counts.
 function getFrontM(track) {
   return Math.max(track.progressM, track.matchedM);
 }
@@ -84,7 +84,7 @@ function holdTrack(track, fix, step) {
 }
 
 // After a gap the window can hold both directions of one road, and only a heading separates them.
-// Noise can hide the motion for some seconds, so a derived speed of 0 is not believed at once.
+// Noise can hide the motion for some seconds, so a derived speed of 0 is not accepted immediately.
 function needsHeading(track, fix, step) {
   if (fix.headingDeg !== null) return false;
   const isWindowWide = track.unmatchedM + step.travelM > WINDOW_MARGIN_M;

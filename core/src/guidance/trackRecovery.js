@@ -22,8 +22,8 @@ export function recoverLaggingTrack({ state, route }) {
     state.trackConfirmedAtMs = fix.timestampMs;
     return;
   }
-  const isSuspect = hasLeftLine(track) || (track.isReversing && !state.isWrongDirection);
-  if (!fix.isSpeedDerived || !isSuspect) return;
+  const isPossiblyLagging = hasLeftLine(track) || (track.isReversing && !state.isWrongDirection);
+  if (!fix.isSpeedDerived || !isPossiblyLagging) return;
   const match = findMatchAhead(state, route.line);
   if (!isEnteringLine(match)) return;
   state.track = createMatchedTrack(match);

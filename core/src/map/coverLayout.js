@@ -21,13 +21,16 @@ const MARGIN_FRACTION = 0.12;
 const MAX_MARGIN_PX = 26;
 const MAX_THUMBNAIL_WIDTH_PX = 160;
 const MAX_PIN_COUNT = 12;
+const MIN_PIN_SPACING_PX = 1.5 * PIN_CIRCLE.r;
+const LINE_WIDTH_PX = 3.6;
+const THUMBNAIL_LINE_WIDTH_PX = 2.2;
 
 function layOutPins(stops, viewport) {
   const markers = createStopMarkers(stops);
   const pins = [];
   for (const marker of markers.length > MAX_PIN_COUNT ? [markers[0], markers.at(-1)] : markers) {
     const { x, y } = getScreenPosition(viewport, projectPoint(marker));
-    const isOverlapping = pins.some((pin) => Math.hypot(pin.x - x, pin.y - y) < 1.5 * PIN_CIRCLE.r);
+    const isOverlapping = pins.some((pin) => Math.hypot(pin.x - x, pin.y - y) < MIN_PIN_SPACING_PX);
     if (!isOverlapping) pins.push({ label: marker.label, x, y });
   }
   return pins;
@@ -52,13 +55,13 @@ export function layOutCover(cover) {
 
   const isThumbnail = width <= MAX_THUMBNAIL_WIDTH_PX;
   const lineData = buildLineData(points, canvas);
-  const lineWidth = isThumbnail ? 2.2 : 3.6;
+  const lineWidthPx = isThumbnail ? THUMBNAIL_LINE_WIDTH_PX : LINE_WIDTH_PX;
   const routePaths = [
     {
       id: 'routeCasing',
-      attributes: createStroke(lineData, COVER_PALETTE.routeCasing, 2 * lineWidth),
+      attributes: createStroke(lineData, COVER_PALETTE.routeCasing, 2 * lineWidthPx),
     },
-    { id: 'route', attributes: createStroke(lineData, COVER_PALETTE.route, lineWidth) },
+    { id: 'route', attributes: createStroke(lineData, COVER_PALETTE.route, lineWidthPx) },
   ];
   return { canvas, routePaths, pins: layOutPins(stops ?? [], viewport), isThumbnail };
 }

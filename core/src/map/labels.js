@@ -47,27 +47,27 @@ function findStraightAnchors(vertices, widthPx) {
 
 function listTileLabels({ address, layers }, canvas) {
   const { scale, offsetX, offsetY } = getTilePlacement(address, canvas);
-  const placeVertex = ({ x, y }) => ({ x: x * scale + offsetX, y: y * scale + offsetY });
-  const placeLabels = (layers.places ?? []).map(({ properties, parts }) => ({
+  const toCanvasPosition = ({ x, y }) => ({ x: x * scale + offsetX, y: y * scale + offsetY });
+  const placeNames = (layers.places ?? []).map(({ properties, parts }) => ({
     text: properties.name,
     rank: properties.rank,
     fontSize: PLACE_FONT_SIZE,
     isRoadName: false,
-    ...placeVertex(parts[0][0]),
+    ...toCanvasPosition(parts[0][0]),
   }));
-  if (canvas.zoom < ROAD_LABEL_MIN_ZOOM) return placeLabels;
+  if (canvas.zoom < ROAD_LABEL_MIN_ZOOM) return placeNames;
 
-  const roadLabels = (layers.roads ?? []).flatMap(({ properties, parts }) => {
+  const roadNames = (layers.roads ?? []).flatMap(({ properties, parts }) => {
     const text = properties.name ?? properties.ref;
     if (!text) return [];
     const rank = RANK_BY_ROAD_CLASS[properties.class];
     return parts
       .flatMap((part) =>
-        findStraightAnchors(part.map(placeVertex), estimateWidthPx(text, ROAD_FONT_SIZE)),
+        findStraightAnchors(part.map(toCanvasPosition), estimateWidthPx(text, ROAD_FONT_SIZE)),
       )
       .map((anchor) => ({ text, rank, fontSize: ROAD_FONT_SIZE, isRoadName: true, ...anchor }));
   });
-  return [...placeLabels, ...roadLabels];
+  return [...placeNames, ...roadNames];
 }
 
 /** Every position on `canvas` at which a place or road of `tiles` could be named, most important first. */

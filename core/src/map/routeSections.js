@@ -1,5 +1,8 @@
 import { getFlaggedRanges } from '../route/ranges.js';
 
+// A boundary this near to an end of the line is that end, after rounding.
+const END_TOLERANCE_M = 1;
+
 /** The `{ kind, startM, endM }` stretches of `route` that have their own line style, by priority. */
 export function listStyledRanges(route) {
   const spannedRoute = { spans: route.spans ?? [] };
@@ -26,7 +29,7 @@ function getSectionKind(middleM, styledRanges, currentLeg) {
 export function splitRouteSections(lengthM, styledRanges, currentLeg) {
   const innerBoundariesM = (currentLeg ? [...styledRanges, currentLeg] : styledRanges)
     .flatMap(({ startM, endM }) => [startM, endM])
-    .filter((boundaryM) => boundaryM >= 1 && boundaryM <= lengthM - 1);
+    .filter((boundaryM) => boundaryM >= END_TOLERANCE_M && boundaryM <= lengthM - END_TOLERANCE_M);
   const boundariesM = [0, ...new Set(innerBoundariesM), lengthM].sort(
     (left, right) => left - right,
   );

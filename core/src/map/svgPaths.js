@@ -5,6 +5,7 @@ import { TILE_EXTENT } from './tileGrid.js';
 const CLIP_MARGIN_PX = 24;
 const MIN_STEP_PX = 1.5;
 const SIDE = { left: 1, right: 2, above: 4, below: 8 };
+const ALL_SIDES = SIDE.left | SIDE.right | SIDE.above | SIDE.below;
 
 function getOutsideSides(x, y, { width, height }) {
   let sides = 0;
@@ -26,7 +27,9 @@ function buildPartData(part, { scale, offsetX, offsetY }, canvas) {
     const y = position.y * scale + offsetY;
     return { x, y, sides: getOutsideSides(x, y, canvas) };
   });
-  if (vertices.reduce((sides, vertex) => sides & vertex.sides, ~0)) return '';
+  // A part whose vertices all lie beyond the same side is invisible (Cohen-Sutherland).
+  const commonSides = vertices.reduce((sides, vertex) => sides & vertex.sides, ALL_SIDES);
+  if (commonSides !== 0) return '';
 
   let previous = vertices[0];
   let data = `M${formatVertex(previous)}`;

@@ -8,7 +8,7 @@ import { joinBytes } from './joinBytes.js';
 export const PACK_MEDIA_TYPE = 'application/vnd.cavalcade.pack';
 
 // A pack is a header of three little-endian 32-bit integers followed by a ZIP archive. The header
-// holds the magic number, the format version and the checksum of the archive.
+// holds the magic number ("CAVP"), the format version and the checksum of the archive.
 const MAGIC_NUMBER = 0x50564143;
 const FORMAT_VERSION = 1;
 const HEADER_BYTES = 3 * Uint32Array.BYTES_PER_ELEMENT;

@@ -22,7 +22,7 @@ function smoothValues(values, radiusS) {
   });
 }
 
-/** Continues 350°, 10° as 350°, 370°, so that a mean never turns the long way round. */
+/** Continues 350°, 10° as 350°, 370°, so that a mean across north is correct. */
 function unwrapBearings(bearingsDeg) {
   let unwrappedDeg = bearingsDeg[0];
   return bearingsDeg.map((bearingDeg) => {
@@ -46,8 +46,9 @@ export function createFlight(line) {
     { length: stepCount + 1 },
     (_, index) => (line.lengthM * index) / stepCount,
   );
-  const lats = distancesM.map((progressM) => getPointAt(line, progressM).lat);
-  const lons = distancesM.map((progressM) => getPointAt(line, progressM).lon);
+  const points = distancesM.map((progressM) => getPointAt(line, progressM));
+  const lats = points.map((point) => point.lat);
+  const lons = points.map((point) => point.lon);
   const bearingWindowM = 2 * HEADING_SMOOTHING_S * speedMps;
   const bearingsDeg = distancesM.map((progressM) => getBearingAt(line, progressM, bearingWindowM));
   return {

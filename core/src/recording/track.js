@@ -7,6 +7,7 @@ const MIN_POINT_SPACING_M = 15;
 const MAX_ACCURACY_M = 50;
 // Jitter around a parked phone can look like motion for a few seconds.
 const MIN_MOTION_MS = 6000;
+const FIX_INTERVAL_S = 1;
 
 /** An empty track. A track is plain JSON, and its `geometry` is an encoded polyline. */
 export function createTrack() {
@@ -37,7 +38,8 @@ export function appendTrackFix(track, fix) {
   const stepM = track.lastPoint ? getDistanceM(track.lastPoint, point) : 0;
   // A parked phone can deliver no fixes, so a gap counts only as long as its distance takes.
   const intervalS = (fix.timestampMs - (track.endedAtMs ?? fix.timestampMs)) / 1000;
-  const movingDurationS = track.movingDurationS + Math.min(intervalS, stepM / fix.speedMps + 1);
+  const movingDurationS =
+    track.movingDurationS + Math.min(intervalS, stepM / fix.speedMps + FIX_INTERVAL_S);
   const isTooClose = track.lastPoint && stepM < MIN_POINT_SPACING_M;
   if (isTooClose || fix.timestampMs - track.parkedAtMs < MIN_MOTION_MS)
     return { ...track, ...times, movingDurationS };

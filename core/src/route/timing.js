@@ -2,7 +2,7 @@ import { sumValues } from '../sums.js';
 import { getAnnouncedStops } from './stops.js';
 
 /** Driving time on `route` from its start to `progressM`, without time at stops. */
-export function getDrivingTimeS(route, progressM) {
+function getDrivingTimeS(route, progressM) {
   let elapsedS = 0;
   for (const span of route.spans) {
     if (span.endM > progressM) {

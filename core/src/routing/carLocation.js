@@ -5,6 +5,7 @@ import { MAX_SNAP_DISTANCE_M } from './stopSnapping.js';
 
 // The car can be on any road within this distance beyond the nearest one.
 const LOCATION_ERROR_M = 25;
+// Converts a heading error to a distance, so that one cost ranks the candidates.
 const METERS_PER_HEADING_DEGREE = 0.3;
 const MAX_HEADING_ERROR_DEG = 90;
 

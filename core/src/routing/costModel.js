@@ -16,6 +16,7 @@ const REQUESTED_AVOIDANCE_FLAGS = EDGE_FLAG.motorway | EDGE_FLAG.toll | EDGE_FLA
 
 const DEFAULT_U_TURN_COST_S = 360;
 const STRAIGHT_ANGLE_DEG = 35;
+// Times of a 90-degree turn. Other angles scale linearly.
 const NEAR_SIDE_TURN_S = 4;
 const CROSSING_TURN_S = 8;
 

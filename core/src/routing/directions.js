@@ -38,9 +38,9 @@ function findRunPaths(graph, request, run) {
   const { anchors, paths, unreachableIndex } = connectRun(graph, request, run, costModel);
   if (!paths) {
     // Of the two unconnected stops, the one on the smaller road network is the one to move.
-    const isOriginCutOff =
+    const isOriginIsolated =
       anchors[unreachableIndex - 1].component > anchors[unreachableIndex].component;
-    const stopIndex = run.firstIndex + unreachableIndex - (isOriginCutOff ? 1 : 0);
+    const stopIndex = run.firstIndex + unreachableIndex - (isOriginIsolated ? 1 : 0);
     throw createUnreachableError(request.stops, stopIndex);
   }
   if (request.mode !== 'scenic' && request.mode !== 'loop') return paths;

@@ -8,6 +8,7 @@ import { findNearbyEdges, getEdgePositions, NODE_TOLERANCE_M } from '../graph/sn
 
 const LOOKAHEAD_M = 40;
 const MAX_BEARING_ERROR_DEG = 50;
+// Converts a bearing error to a distance, so that one cost ranks the candidates.
 const METERS_PER_ERROR_DEGREE = 0.2;
 const MIN_ADVANCE_M = 0.25;
 const RETRY_SPACING_M = 50;
@@ -26,7 +27,7 @@ function measureMismatchM(graph, line, progressM, position) {
   const errorDeg = Math.abs(
     getBearingDeltaDeg(getBearingDeg(linePoint, lineAhead), getBearingDeg(arcPoint, arcAhead)),
   );
-  // On an arc of a metre or two, rounding decides the bearing.
+  // On an arc of a meter or two, rounding decides the bearing.
   const isRoundingError = getDistanceM(lineAhead, arcAhead) < NODE_TOLERANCE_M;
   if (errorDeg > MAX_BEARING_ERROR_DEG && !isRoundingError) return Infinity;
   return getDistanceM(linePoint, arcPoint) + errorDeg * METERS_PER_ERROR_DEGREE;

@@ -12,14 +12,14 @@ import {
 import { getAvoidedFlags } from './costModel.js';
 
 export const MAX_SNAP_DISTANCE_M = 2000;
-/** A detour shorter than this into a side road is an inexact tap, not a wish. */
+/** A detour shorter than this into a side road is treated as an inexact tap. */
 export const MAX_SPUR_LENGTH_M = 30;
 const JUNCTION_RADIUS_M = 10;
 // A stop on a fragment, such as an unconnected car park, can move this far to the network.
 const MAX_RECONNECT_DISTANCE_M = 300;
 const COST_PER_DISPLACED_METER_S = 1;
 
-// How many times nearer than an ordinary road such a road must be to get the stop.
+// A stop snaps to such a road only if it is this many times nearer than an ordinary one.
 const RESTRICTED_ROAD_WEIGHT = 10;
 const UNSUITABLE_ROAD_WEIGHT = 3;
 

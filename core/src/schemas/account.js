@@ -3,7 +3,7 @@ import { createTextSchema, dateTimeSchema, idSchema, timeZoneSchema } from './co
 
 export const EMAIL_CODE_LENGTH = 6;
 export const EMAIL_CODE_LIFETIME_S = 600;
-export const MAX_DISPLAY_NAME_LENGTH = 60;
+const MAX_DISPLAY_NAME_LENGTH = 60;
 export const FREE_AI_PLANS_PER_DAY = 2;
 export const FREE_PREVIEW_COUNT = 1;
 
@@ -61,9 +61,11 @@ export const platformSignInSchema = z.object({
 
 export const profileSchema = z.object({ displayName: displayNameSchema });
 
+export const unitsSchema = z.enum(['metric', 'imperial']);
+
 const settingFields = {
   timeZone: timeZoneSchema,
-  units: z.enum(['metric', 'imperial']).nullable(),
+  units: unitsSchema.nullable(),
   chimesOn: z.boolean(),
   voiceOn: z.boolean(),
   isHeadsetMode: z.boolean(),

@@ -15,7 +15,7 @@ import {
   titleSchema,
 } from './route.js';
 
-export const MAX_DRIVE_NOTES_LENGTH = 2000;
+const MAX_DRIVE_NOTES_LENGTH = 2000;
 export const MAX_GUEST_NAME_LENGTH = 60;
 
 export const RSVP_STATES = ['going', 'maybe', 'no'];
@@ -27,7 +27,7 @@ const roleSchema = z.enum(DRIVE_ROLES).nullable();
 
 export const participantIdSchema = z.string().regex(/^[\w-]{8}$/);
 
-export const driveFieldsSchema = z.object({
+const driveFieldsSchema = z.object({
   routeId: idSchema,
   title: titleSchema,
   meetPlace: createTextSchema({ minLength: 1, maxLength: MAX_STOP_NAME_LENGTH }),

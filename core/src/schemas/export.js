@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { unitsSchema } from './account.js';
 
 /** Query of a route sheet. Without `units` it uses those of the country where the route starts. */
 export const routeSheetQuerySchema = z.object({
-  units: z.enum(['metric', 'imperial']).optional(),
+  units: unitsSchema.optional(),
 });

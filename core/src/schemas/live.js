@@ -1,15 +1,14 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 import { dateTimeSchema, idSchema, latSchema, lonSchema } from './common.js';
-import { routeVersionSchema, stopSchema } from './route.js';
+import { MAX_DISTANCE_M, routeVersionSchema, stopSchema } from './route.js';
 
 export const POSITION_INTERVAL_MS = 3000;
 export const REPORT_INTERVAL_MS = 30_000;
 export const REPORT_LIFETIME_MS = millisecondsInHour;
 export const REPORT_KINDS = ['police', 'hazard', 'person', 'animal'];
-const MAX_PROGRESS_M = 40_000_000;
 
-const progressSchema = z.number().min(0).max(MAX_PROGRESS_M);
+const progressSchema = z.number().min(0).max(MAX_DISTANCE_M);
 
 export const handshakeSchema = z.object({
   token: z.string().min(1).max(200),

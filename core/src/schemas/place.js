@@ -10,7 +10,7 @@ export const MAX_PLACE_QUERY_LENGTH = 200;
 export const DEFAULT_PLACE_COUNT = 10;
 const MAX_PLACE_COUNT = 30;
 
-export const PLACE_KINDS = [
+const PLACE_KINDS = [
   'town',
   'street',
   'address',

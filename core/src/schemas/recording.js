@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { dateTimeSchema, geometrySchema, idSchema, timeZoneSchema } from './common.js';
-import { titleSchema } from './route.js';
-
-const MAX_RECORDING_DURATION_S = 60 * 24 * 3600;
+import { MAX_DURATION_S, titleSchema } from './route.js';
 
 /** Time from `recording.startedAt` to `recording.endedAt`, including time parked. */
 export function getElapsedDurationS(recording) {
@@ -11,7 +9,7 @@ export function getElapsedDurationS(recording) {
 
 function hasValidDuration(recording) {
   const elapsedS = getElapsedDurationS(recording);
-  return elapsedS >= 0 && elapsedS <= MAX_RECORDING_DURATION_S;
+  return elapsedS >= 0 && elapsedS <= MAX_DURATION_S;
 }
 
 /** Body of `POST /recordings`. The server measures `track`, so the body has no distance. */
@@ -23,13 +21,13 @@ export const recordingInputSchema = z
     track: geometrySchema,
     startedAt: dateTimeSchema,
     endedAt: dateTimeSchema,
-    movingDurationS: z.int().min(0).max(MAX_RECORDING_DURATION_S).optional(),
+    movingDurationS: z.int().min(0).max(MAX_DURATION_S).optional(),
     timeZone: timeZoneSchema.optional(),
     isSimulated: z.boolean().default(false),
   })
   .refine(hasValidDuration, {
     path: ['endedAt'],
-    error: `must be 0 to ${MAX_RECORDING_DURATION_S} s after startedAt`,
+    error: `must be 0 to ${MAX_DURATION_S} s after startedAt`,
   });
 
 export const recordingUpdateSchema = z.object({ title: titleSchema });

@@ -10,7 +10,7 @@ import {
 } from './common.js';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5];
-export const MAX_REVIEW_LENGTH = 1000;
+const MAX_REVIEW_LENGTH = 1000;
 export const MAX_REGION_NAME_LENGTH = 80;
 const MAX_ROAD_QUERY_LENGTH = 200;
 // Several times the length of any cover geometry.

@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import {
   createQueryNumberSchema,
@@ -14,14 +15,15 @@ export const MAX_STOP_COUNT = 500;
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_STOP_NAME_LENGTH = 120;
 export const MAX_STOP_NOTES_LENGTH = 500;
-export const MAX_DWELL_S = 24 * 3600;
+export const MAX_DWELL_S = secondsInDay;
 export const MIN_LOOP_DISTANCE_M = 20_000;
 export const MAX_LOOP_DISTANCE_M = 400_000;
-const MAX_LEG_DISTANCE_M = 40_000_000;
-const MAX_DURATION_S = 60 * 24 * 3600;
+/** The circumference of the Earth bounds every stored distance. */
+export const MAX_DISTANCE_M = 40_000_000;
+export const MAX_DURATION_S = 60 * secondsInDay;
 
 export const ROUTE_MODES = ['scenic', 'balanced', 'shortest', 'loop'];
-export const ROUTE_SOURCES = ['manual', 'ai', 'gpx', 'link', 'curated'];
+const ROUTE_SOURCES = ['manual', 'ai', 'gpx', 'link', 'curated'];
 export const STOP_PURPOSES = ['coffee', 'food', 'fuel', 'photo', 'rest', 'regroup'];
 export const MANEUVER_TYPES = [
   'depart',
@@ -49,7 +51,7 @@ export const MANEUVER_MODIFIERS = [
 const roadTextSchema = createTextSchema({ maxLength: 600 }).optional();
 const pointIndexSchema = z.int().min(0);
 const durationSchema = z.number().min(0).max(MAX_DURATION_S);
-const legDistanceSchema = z.number().min(0).max(MAX_LEG_DISTANCE_M);
+const legDistanceSchema = z.number().min(0).max(MAX_DISTANCE_M);
 
 export const titleSchema = createTextSchema({ minLength: 1, maxLength: MAX_TITLE_LENGTH });
 
@@ -82,7 +84,7 @@ export const stopSchema = stopDetailsSchema.extend({
 });
 
 /** An instruction at point `pointIndex`. The road fields describe the road that it leads onto. */
-export const maneuverSchema = z.object({
+const maneuverSchema = z.object({
   type: z.enum(MANEUVER_TYPES),
   modifier: z.enum(MANEUVER_MODIFIERS),
   pointIndex: pointIndexSchema,
@@ -95,7 +97,7 @@ export const maneuverSchema = z.object({
 });
 
 /** A stretch with uniform attributes, from the previous span's `endIndex` to its own. */
-export const spanSchema = z.object({
+const spanSchema = z.object({
   endIndex: pointIndexSchema,
   durationS: durationSchema,
   roadName: roadTextSchema,
@@ -159,7 +161,7 @@ export const routeListQuerySchema = pageQuerySchema.extend({
 export const routeSummarySchema = z.object({
   id: idSchema,
   title: titleSchema,
-  version: z.int().min(1),
+  version: routeVersionSchema,
   mode: z.enum(ROUTE_MODES),
   source: z.enum(ROUTE_SOURCES),
   distanceM: z.int(),

@@ -3,9 +3,9 @@ import { createTextSchema, idSchema } from './common.js';
 
 export const VEHICLE_KINDS = ['car', 'motorcycle'];
 export const MAX_VEHICLE_COUNT = 50;
-export const MAX_VEHICLE_TEXT_LENGTH = 60;
-export const MIN_VEHICLE_YEAR = 1885;
-export const MAX_VEHICLE_YEAR = 2100;
+const MAX_VEHICLE_TEXT_LENGTH = 60;
+const MIN_VEHICLE_YEAR = 1885;
+const MAX_VEHICLE_YEAR = 2100;
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_EDGE_PX = 1600;

@@ -10,16 +10,20 @@ const UNIT_SYSTEMS = {
   metric: { shortM: 1, shortName: 'm', longM: METERS_PER_KILOMETER, longName: 'km' },
   imperial: { shortM: METERS_PER_FOOT, shortName: 'ft', longM: METERS_PER_MILE, longName: 'mi' },
 };
+// Meters and feet are rounded to 10 below the first limit and to 50 below the second.
+const FINE_STEP_LIMIT = 500;
 const SHORT_UNIT_LIMIT = 1000;
+// Kilometers and miles have one decimal below this.
+const DECIMAL_LIMIT = 10;
 
 /** `distanceM` as a driver reads it in `units`: `{ value, unit }`, with unit m, km, ft or mi. */
 export function roundDistance(distanceM, units) {
   const { shortM, shortName, longM, longName } = UNIT_SYSTEMS[units];
-  const shortStep = distanceM / shortM < 500 ? 10 : 50;
+  const shortStep = distanceM / shortM < FINE_STEP_LIMIT ? 10 : 50;
   const shortValue = Math.round(distanceM / shortM / shortStep) * shortStep;
   if (shortValue < SHORT_UNIT_LIMIT) return { value: shortValue, unit: shortName };
   const longValue = distanceM / longM;
-  return { value: Number(longValue.toFixed(longValue < 10 ? 1 : 0)), unit: longName };
+  return { value: Number(longValue.toFixed(longValue < DECIMAL_LIMIT ? 1 : 0)), unit: longName };
 }
 
 /** `distanceM` in `units` ('metric' or 'imperial'), such as "800 ft", "0.4 mi" or "69 km". */

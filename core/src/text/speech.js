@@ -17,6 +17,10 @@ const ROAD_REF_PATTERN = /(?:^|\b([A-Z]{1,3})[ -]?)(\d+)([A-Z]?)\b/;
 const QUARTER_MILE_NAMES = ['a quarter mile', 'half a mile', 'three quarters of a mile'];
 const MAX_SPOKEN_FEET = 1050;
 const MAX_SPOKEN_METERS = 950;
+// Meters and feet are spoken in fifties below this, and in hundreds above it.
+const FINE_STEP_LIMIT = 300;
+// Kilometers and miles are spoken in halves below this.
+const HALF_STEP_LIMIT = 3;
 
 /** Splits `digits` into the groups that drivers say: "108" is "1 oh 8" and "1431" is "14 31". */
 function groupDigits(digits) {
@@ -51,11 +55,11 @@ function roundToStep(value, step) {
 }
 
 function formatShortDistance(value, unitName) {
-  return `${roundToStep(value, value < 300 ? 50 : 100)} ${unitName}`;
+  return `${roundToStep(value, value < FINE_STEP_LIMIT ? 50 : 100)} ${unitName}`;
 }
 
 function formatLongDistance(value, unitName) {
-  const rounded = roundToStep(value, value < 3 ? 0.5 : 1);
+  const rounded = roundToStep(value, value < HALF_STEP_LIMIT ? 0.5 : 1);
   if (rounded === 1) return `1 ${unitName}`;
   return `${Math.floor(rounded)}${Number.isInteger(rounded) ? '' : ' and a half'} ${unitName}s`;
 }

@@ -46,8 +46,9 @@ export const ITINERARY_PHRASES = [
       going by, goes by, drive by, touch, touching, covering, calling at, call in at, calling in at,
       check out, waypoint, waypoints, linking, connecting, detour to, side trip to, first`,
   },
+  // A stop with no purpose. The type 'stop' has one, such as coffee.
   {
-    type: 'halt',
+    type: 'genericStop',
     phrases: 'stop, stops, stopping, stop off, stopping off, pit stop, break, pause',
   },
   { type: 'then', phrases: 'then, next, after that, followed by, afterwards' },

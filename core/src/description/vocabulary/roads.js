@@ -1,4 +1,4 @@
-/** Phrases for the character of the roads, and for wanting or refusing something. */
+/** Phrases for the character of the roads, and for accepting or refusing something. */
 export const ROAD_PHRASES = [
   {
     type: 'mode',
@@ -30,7 +30,7 @@ export const ROAD_PHRASES = [
       no detours, no messing about, no messing around, beeline, straight there, straight shot`,
   },
   // These ask for a direct route only when there is somewhere to get to.
-  { type: 'haste', phrases: 'quick, quickly, fast, straight, straightforward' },
+  { type: 'speed', phrases: 'quick, quickly, fast, straight, straightforward' },
   {
     type: 'road',
     value: 'motorways',
@@ -67,13 +67,14 @@ export const ROAD_PHRASES = [
     type: 'permission',
     phrases: `dont mind, do not mind, doesnt mind, wouldnt mind, wont mind, nobody minds, happy with,
       happy to, happy on, fine with, ok with, okay with, good with, cool with, open to, up for, allow,
-      no problem with, no issue with, not afraid of, not scared of, 
-      dont care if, nothing but, no need to avoid, dont avoid, dont need to avoid,
+      no problem with, no issue with, not afraid of, not scared of, dont care if, nothing but,
+      no need to avoid, dont avoid, dont need to avoid,
       cant get enough, dont forget, dont skip, dont miss, love, loves, prefer, preferably, lots of,
       plenty of, stick to, sticking to, keep to, mostly, bring on`,
   },
+  // An evaluation follows its subject, whereas a negation or a permission precedes it.
   {
-    type: 'verdict',
+    type: 'evaluation',
     value: 'accepted',
     phrases: `fine, ok, okay, alright, all right, allowed, welcome, acceptable, no problem, no worries,
       no dramas, no big deal, not a problem, not an issue, isnt a problem, is good, are good, is great,
@@ -81,7 +82,7 @@ export const ROAD_PHRASES = [
       wont hurt, if needed, if necessary, encouraged`,
   },
   {
-    type: 'verdict',
+    type: 'evaluation',
     value: 'refused',
     phrases: `not ok, not okay, not fine, not allowed, not an option, isnt ok, no go, is a no, are a no,
       a hard no, no thanks, no thank you, no good, is out, are out, is bad, are bad, is boring,

@@ -10,7 +10,7 @@ const NO_STOPPING_FLAGS =
   EDGE_FLAG.motorway | EDGE_FLAG.link | EDGE_FLAG.roundabout | EDGE_FLAG.tunnel | EDGE_FLAG.ferry;
 
 /** `count` evenly spaced `{ arcIndex, offsetM }` on `path`, on roads where a car may stop. */
-function placeWaypoints(graph, path, count) {
+function distributeWaypoints(graph, path, count) {
   const allSteps = listPathSteps(graph, path).map((step, arcIndex) => ({ ...step, arcIndex }));
   const openSteps = allSteps.filter((step) => !hasArcFlag(graph, step.arc, NO_STOPPING_FLAGS));
   const steps = openSteps.some((step) => step.endM > step.startM) ? openSteps : allSteps;
@@ -33,7 +33,7 @@ export function divideLoop(graph, { arcs, lengthM }, startPositions) {
   const count = Math.floor(lengthM / WAYPOINT_SPACING_M);
   const stops = [
     { arcIndex: 0, offsetM: path.startOffsetM },
-    ...placeWaypoints(graph, path, clampValue(count, MIN_WAYPOINT_COUNT, MAX_WAYPOINT_COUNT)),
+    ...distributeWaypoints(graph, path, clampValue(count, MIN_WAYPOINT_COUNT, MAX_WAYPOINT_COUNT)),
     { arcIndex: arcs.length - 1, offsetM: path.endOffsetM },
   ];
   return stops.slice(1).map((stop, index) => ({

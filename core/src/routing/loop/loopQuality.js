@@ -10,19 +10,19 @@ import { isSideStreet } from '../scenic/scenicCosts.js';
 import { measureShortestCycleM } from '../scenic/viaPaths.js';
 
 export const LENGTH_TOLERANCE = 0.1;
-// The final search can change a loop a little, so candidates keep clear of the tolerance.
+// The final search can change a loop a little, so candidates get a tighter tolerance.
 const CANDIDATE_TOLERANCE = 0.09;
-// Returning to a junction sooner than this is a spur, or a ride round the block to turn back.
+// Returning to a junction sooner than this is a spur, or a small circuit that only reverses direction.
 const MIN_CYCLE_LENGTH_M = 3000;
 const MIN_CYCLE_FRACTION = 0.1;
 
-// What a whole unit of each measure adds to a loop's defect.
+// The search minimizes a loop's loss, a sum of these measures. Each weight is for one whole unit.
 const WEIGHTS = {
   outOfTolerance: 2,
   excessLengthError: 5,
   lengthError: 1,
   repeatedFraction: 3,
-  dullFraction: 2,
+  unscenicFraction: 2,
   roundness: -0.4,
   requestedBearingError: 1.5,
   // A seed's own direction counts a little, so that seeds do not all give the one best loop.
@@ -44,51 +44,51 @@ function measureRoundness(points, lengthM) {
   return (4 * Math.PI * areaM2) / lengthM ** 2;
 }
 
-/** The value of a metre of `edge`. The mean value of a loop is subtracted from its defect. */
+/** The value of a meter of `edge`. The mean value of a loop is subtracted from its loss. */
 export function getRoadValue({ graph, getScore }, edge, isRepeated) {
-  const isDull = isSideStreet(graph, edge) || hasEdgeFlag(graph, edge, EDGE_FLAG.motorway);
+  const isUnscenic = isSideStreet(graph, edge) || hasEdgeFlag(graph, edge, EDGE_FLAG.motorway);
   return (
     getScore(edge) -
     (isRepeated ? WEIGHTS.repeatedFraction : 0) -
-    (isDull ? WEIGHTS.dullFraction : 0)
+    (isUnscenic ? WEIGHTS.unscenicFraction : 0)
   );
 }
 
-function sumRoadValues(plan, arcs) {
+function sumRoadValues(search, arcs) {
   const usedEdges = new Set();
   let value = 0;
   for (const edge of arcs.slice(1, -1).map(getArcEdge)) {
-    value += getRoadValue(plan, edge, usedEdges.has(edge)) * plan.graph.edgeLengthsM[edge];
+    value += getRoadValue(search, edge, usedEdges.has(edge)) * search.graph.edgeLengthsM[edge];
     usedEdges.add(edge);
   }
   return value;
 }
 
-function getBearingDefect({ start, bearingDeg, isBearingRequested }, points) {
+function getBearingLoss({ start, bearingDeg, isBearingRequested }, points) {
   const actualDeg = getBearingDeg(start, getBoundsCenter(getBounds(points)));
   const weight = isBearingRequested ? WEIGHTS.requestedBearingError : WEIGHTS.seededBearingError;
   return (weight * Math.abs(getBearingDeltaDeg(bearingDeg, actualDeg))) / 180;
 }
 
-/** The part of a loop's defect that its `lengthM` causes. */
-export function getLengthDefect(lengthM, targetDistanceM) {
+/** The part of a loop's loss that its `lengthM` causes. */
+export function getLengthLoss(lengthM, targetDistanceM) {
   const error = Math.abs(lengthM / targetDistanceM - 1);
   if (error <= CANDIDATE_TOLERANCE) return error * WEIGHTS.lengthError;
   return WEIGHTS.outOfTolerance + error * WEIGHTS.excessLengthError;
 }
 
-/** How far the loop `{ arcs, lengthM }` is from what `plan` asks for. Infinity if it is unusable. */
-export function getLoopDefect(plan, { arcs, lengthM }) {
-  const { graph, targetDistanceM } = plan;
+/** How far the loop `{ arcs, lengthM }` is from what `search` asks for. Infinity if it is unusable. */
+export function getLoopLoss(search, { arcs, lengthM }) {
+  const { graph, targetDistanceM } = search;
   const minCycleM = Math.max(MIN_CYCLE_LENGTH_M, lengthM * MIN_CYCLE_FRACTION);
   if (Math.min(lengthM, measureShortestCycleM(graph, arcs)) < minCycleM) return Infinity;
   if (!isSequenceAllowed(graph, arcs)) return Infinity;
   const points = arcs.map((arc) => getNodePoint(graph, getArcHead(graph, arc)));
   return (
-    getLengthDefect(lengthM, targetDistanceM) +
-    getBearingDefect(plan, points) +
+    getLengthLoss(lengthM, targetDistanceM) +
+    getBearingLoss(search, points) +
     WEIGHTS.roundness * measureRoundness(points, lengthM) -
-    sumRoadValues(plan, arcs) / lengthM
+    sumRoadValues(search, arcs) / lengthM
   );
 }
 

@@ -12,8 +12,8 @@ export function getTurnModifier(angleDeg) {
   return isRight ? 'sharpRight' : 'sharpLeft';
 }
 
-/** The modifier that tells the arm `chosen` from the nearly parallel arms `rivals`. */
-export function getForkModifier(chosen, rivals) {
-  if (rivals.every((rival) => rival.angleDeg <= chosen.angleDeg)) return 'slightRight';
-  return rivals.every((rival) => rival.angleDeg >= chosen.angleDeg) ? 'slightLeft' : 'straight';
+/** The modifier that distinguishes the arm `chosen` from the nearly parallel `otherArms`. */
+export function getForkModifier(chosen, otherArms) {
+  if (otherArms.every((arm) => arm.angleDeg <= chosen.angleDeg)) return 'slightRight';
+  return otherArms.every((arm) => arm.angleDeg >= chosen.angleDeg) ? 'slightLeft' : 'straight';
 }

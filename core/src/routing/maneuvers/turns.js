@@ -4,7 +4,7 @@ import { getForkModifier, getTurnModifier } from './modifiers.js';
 const AHEAD_MAX_DEG = 50;
 // Two arms ahead that are closer together than this form a fork.
 const FORK_MAX_SPREAD_DEG = 60;
-// A main road that bends more than this at a junction feels like a turn.
+// A main road that bends more than this at a junction is announced as a turn.
 const BEND_MAX_DEG = 75;
 // By how much one arm is straighter than another, clearly or just noticeably.
 const CLEAR_DIFFERENCE_DEG = 45;
@@ -22,7 +22,7 @@ function isStraighter(arm, otherArm, differenceDeg) {
   return Math.abs(otherArm.angleDeg) - Math.abs(arm.angleDeg) > differenceDeg;
 }
 
-function findForkRivals(chosen, alternatives) {
+function findForkArms(chosen, alternatives) {
   if (!isAhead(chosen)) return [];
   return alternatives.filter(
     (arm) => isAhead(arm) && Math.abs(arm.angleDeg - chosen.angleDeg) < FORK_MAX_SPREAD_DEG,
@@ -31,11 +31,11 @@ function findForkRivals(chosen, alternatives) {
 
 /** An instruction of `type` that names a side if the arm's own angle would not identify it. */
 function createInstruction(type, chosen, alternatives) {
-  const rivals = findForkRivals(chosen, alternatives).filter(
+  const otherArms = findForkArms(chosen, alternatives).filter(
     (arm) => !isStraighter(chosen, arm, CLEAR_DIFFERENCE_DEG),
   );
   const modifier =
-    rivals.length > 0 ? getForkModifier(chosen, rivals) : getTurnModifier(chosen.angleDeg);
+    otherArms.length > 0 ? getForkModifier(chosen, otherArms) : getTurnModifier(chosen.angleDeg);
   return { type: type === 'turn' && modifier === 'straight' ? 'continue' : type, modifier };
 }
 
@@ -53,38 +53,39 @@ function isObviousChoice(arm, otherArm) {
 }
 
 /** Whether `approach` ends at a more important road, onto which `chosen` turns. */
-function isJoiningMainRoad(approach, chosen, rivals) {
+function isJoiningMainRoad(approach, chosen, otherArms) {
   const isMoreImportant = (arm) => arm.roadClass < approach.roadClass;
   const isTurning = getTurnModifier(chosen.angleDeg) !== 'straight';
-  return isTurning && isMoreImportant(chosen) && rivals.some(isMoreImportant);
+  return isTurning && isMoreImportant(chosen) && otherArms.some(isMoreImportant);
 }
 
 function classifyMotorwayJunction({ approach, chosen, alternatives }) {
-  const rivals = alternatives.filter((arm) => !arm.isMinor);
-  if (!isMotorway(approach)) return createInstruction('onRamp', chosen, rivals);
-  if (chosen.isLink && !approach.isLink && rivals.length > 0) {
-    return { type: 'offRamp', modifier: getForkModifier(chosen, rivals) };
+  const otherArms = alternatives.filter((arm) => !arm.isMinor);
+  if (!isMotorway(approach)) return createInstruction('onRamp', chosen, otherArms);
+  if (chosen.isLink && !approach.isLink && otherArms.length > 0) {
+    return { type: 'offRamp', modifier: getForkModifier(chosen, otherArms) };
   }
-  const forkRivals = rivals.filter((arm) => approach.isLink || !arm.isLink);
-  if (forkRivals.length > 0) return { type: 'fork', modifier: getForkModifier(chosen, forkRivals) };
+  const forkArms = otherArms.filter((arm) => approach.isLink || !arm.isLink);
+  if (forkArms.length > 0) return { type: 'fork', modifier: getForkModifier(chosen, forkArms) };
   return approach.isLink && !chosen.isLink ? { type: 'merge', modifier: 'straight' } : null;
 }
 
 function classifyStreetJunction({ approach, chosen, alternatives }) {
-  const rivals = alternatives.filter((arm) => chosen.isMinor || !arm.isMinor);
-  if (isJoiningMainRoad(approach, chosen, rivals)) return createInstruction('turn', chosen, rivals);
-  const isSlipRoadEnd = approach.isLink && !isMotorway(approach) && rivals.length === 0;
+  const otherArms = alternatives.filter((arm) => chosen.isMinor || !arm.isMinor);
+  if (isJoiningMainRoad(approach, chosen, otherArms))
+    return createInstruction('turn', chosen, otherArms);
+  const isSlipRoadEnd = approach.isLink && !isMotorway(approach) && otherArms.length === 0;
   const isContinuation = chosen.isSameRoad || isAhead(chosen) || isSlipRoadEnd;
-  if (isContinuation && rivals.every((arm) => isObviousChoice(chosen, arm))) return null;
+  if (isContinuation && otherArms.every((arm) => isObviousChoice(chosen, arm))) return null;
 
-  const forkRivals = findForkRivals(chosen, rivals);
-  if (forkRivals.length > 0 && !forkRivals.some((arm) => isObviousChoice(arm, chosen))) {
-    return { type: 'fork', modifier: getForkModifier(chosen, forkRivals) };
+  const forkArms = findForkArms(chosen, otherArms);
+  if (forkArms.length > 0 && !forkArms.some((arm) => isObviousChoice(arm, chosen))) {
+    return { type: 'fork', modifier: getForkModifier(chosen, forkArms) };
   }
-  return createInstruction('turn', chosen, rivals);
+  return createInstruction('turn', chosen, otherArms);
 }
 
-/** The `{ type, modifier }` that a driver needs at `junction`, or null if the road just goes on. */
+/** The `{ type, modifier }` that a driver needs at `junction`, or null if the road continues. */
 export function classifyJunction(junction) {
   return isMotorway(junction.chosen)
     ? classifyMotorwayJunction(junction)

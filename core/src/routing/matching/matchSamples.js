@@ -3,7 +3,7 @@ import { findPaths } from '../search.js';
 
 // Costs are in meters of driving.
 const OFF_ROAD_LENGTH_WEIGHT = 2;
-const PLAUSIBLE_U_TURN_COST = 25;
+const PLAUSIBLE_U_TURN_COST_M = 25;
 // The remaining costs are multiples of the search radius.
 const OFF_ROAD_SAMPLE_RADII = 2;
 const ROAD_SWITCH_RADII = 4;
@@ -19,13 +19,13 @@ function createSource({ arc, offsetM, state = arc }, cost, previous) {
   return { arc, offsetM, state, cost, previous };
 }
 
-/** Each state that is still competitive continues ahead, or after a U-turn. */
+/** Each state within the beam of the cheapest continues ahead, or after a U-turn. */
 function listSources({ graph, radiusM }, roadStates) {
   const costLimit = findCheapestState(roadStates).cost + BEAM_RADII * radiusM;
   const sources = [];
   for (const state of roadStates) {
     const { position, cost, sample } = state;
-    const uTurnCost = sample.isTurnaround ? PLAUSIBLE_U_TURN_COST : U_TURN_RADII * radiusM;
+    const uTurnCost = sample.isTurnaround ? PLAUSIBLE_U_TURN_COST_M : U_TURN_RADII * radiusM;
     sources.push(createSource(position, cost, state));
     sources.push(createSource(reversePosition(graph, position), cost + uTurnCost, state));
   }

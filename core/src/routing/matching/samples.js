@@ -1,7 +1,7 @@
 import { getDistanceM } from '../../geometry/distance.js';
 import { sliceLine } from '../../geometry/line.js';
 
-// A shorter retrace is the flicker of a parked receiver.
+// A shorter retrace is the jitter of a parked receiver.
 const MIN_RETRACE_M = 5;
 
 // A planned line that turns around leaves the tip through the vertex that it arrived by.

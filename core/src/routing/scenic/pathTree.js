@@ -7,7 +7,7 @@ import { BranchTable, NO_BRANCH, ROOT_BRANCH } from './branches.js';
 import { isSideStreet } from './scenicCosts.js';
 
 /** Less than entering an avoided road costs, so it only extends a stretch that is unavoidable. */
-export const PENALTY_TOLERANCE = 300;
+export const PENALTY_TOLERANCE_S = 300;
 const SIDE_STREET_RADIUS_M = 2000;
 // In a dense network, a tree gives up its least important road class after each so many branches.
 const BRANCHES_PER_ROAD_CLASS = 8000;
@@ -93,7 +93,7 @@ class TreeSearch {
       if (tree.findBranch(tree.nodes[branch]) !== NO_BRANCH || penalty > this.maxPenalty) continue;
       tree.settleBranch(branch);
       // Once a main road is reached, there is no need for any further avoided road.
-      const maxPenalty = penalty + PENALTY_TOLERANCE;
+      const maxPenalty = penalty + PENALTY_TOLERANCE_S;
       if (
         maxPenalty < this.maxPenalty &&
         isOpenMainRoad(graph, this.costModel, tree.arcs[branch])
@@ -108,7 +108,7 @@ class TreeSearch {
 
 /**
  * The `BranchTable` of the nodes that can be reached from `positions`, or that lead to them if
- * `options.isBackward`. `options.getEdgeValue(edge)` is the value of a metre of that edge, and
+ * `options.isBackward`. `options.getEdgeValue(edge)` is the value of a meter of that edge, and
  * `options.isInRange(node, durationS, parentLengthM)` limits the tree.
  */
 export function growPathTree(graph, positions, options) {

@@ -14,7 +14,7 @@ const TOWN_ROAD_FACTOR = 1.2;
 const COUNTRY_LANE_FACTOR = 1.3;
 const SIDE_STREET_FACTOR = 4;
 // Leaving a road for a few bends and coming straight back is not worth two turns.
-const TURN_SURCHARGE = 4;
+const EXTRA_TURN_FACTOR = 4;
 const UNCHOSEN_ARC_FACTOR = 200;
 
 /** The change in score of each edge under `ratedRoads`. */
@@ -62,7 +62,7 @@ export function createScenicCostModel(graph, costModel, getScore, minFactor) {
   }
   const getTurnCost = (fromArc, toArc) =>
     costModel.getTurnCost(fromArc, toArc) +
-    TURN_SURCHARGE * getTurnDurationS(graph, fromArc, toArc);
+    EXTRA_TURN_FACTOR * getTurnDurationS(graph, fromArc, toArc);
   return { ...weightCostModel(costModel, getArcFactor, minFactor), getTurnCost };
 }
 

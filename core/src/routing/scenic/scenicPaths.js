@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { getArcEdge, reversePosition } from '../../graph/arcs.js';
 import { createDurationBound } from '../heuristic.js';
 import { listPathSteps, sumPathSteps } from '../paths.js';
@@ -15,10 +16,13 @@ const MAX_DURATION_RATIO = 1.49;
 // The final search can differ a little from the trees, so their limit is lower.
 const MAX_TREE_DURATION_RATIO = 1.46;
 // A long leg is improved a section at a time, which bounds the size of the trees.
-const MAX_SECTION_DURATION_S = 3 * 3600;
+const MAX_SECTION_DURATION_S = 3 * secondsInHour;
+// Keeps rounding errors from starting an extra section at the end of a leg.
+const SECTION_TOLERANCE_S = 1;
+// One pair of trees is grown for a strong and one for a weak preference for scenic roads.
 const MIN_SCENIC_FACTORS = [0.15, 0.5];
 const MIN_PLATEAU_FRACTION = 0.05;
-// A road below this score takes away from a route, so that length alone earns nothing.
+// A road below this score has a negative value, so that length alone adds none.
 const BREAK_EVEN_SCORE = 0.05;
 const SIDE_STREET_VALUE = -0.5;
 
@@ -29,7 +33,7 @@ function divideIntoSections(graph, path) {
   const sections = [[]];
   let elapsedS = 0;
   for (const step of listPathSteps(graph, path)) {
-    if (elapsedS > sections.length * sectionS + 1) sections.push([]);
+    if (elapsedS > sections.length * sectionS + SECTION_TOLERANCE_S) sections.push([]);
     sections.at(-1).push(step);
     elapsedS += step.durationS;
   }

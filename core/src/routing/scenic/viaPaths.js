@@ -1,6 +1,6 @@
 import { getArcHead, getArcLengthM, reverseArc } from '../../graph/arcs.js';
 import { NO_BRANCH, ROOT_BRANCH } from './branches.js';
-import { PENALTY_TOLERANCE } from './pathTree.js';
+import { PENALTY_TOLERANCE_S } from './pathTree.js';
 
 /** Whether `otherTree` also uses the last arc of `branch` in `tree`. */
 function isArcShared(tree, branch, otherTree) {
@@ -44,7 +44,7 @@ export function listViaPaths(forwardTree, backwardTree) {
       plateauM: measurePlateauM(forwardTree, backwardTree, backward),
     });
   }
-  return viaPaths.filter((viaPath) => viaPath.penalty <= minPenalty + 2 * PENALTY_TOLERANCE);
+  return viaPaths.filter((viaPath) => viaPath.penalty <= minPenalty + 2 * PENALTY_TOLERANCE_S);
 }
 
 /** The arcs of `viaPath` in driving order. */

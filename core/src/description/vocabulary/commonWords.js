@@ -1,8 +1,8 @@
 /** Words that the planner has no use for. Knowing them keeps them out of lower-case place names. */
-export const CHATTER_PHRASES = [
+export const COMMON_PHRASES = [
   // Plurals and the forms in -ed, -ing, -er and -ly are derived. With a capital these can be names.
   {
-    type: 'chatter',
+    type: 'commonWord',
     phrases: `able, above, accept, admire, adventure, afford, ago, ahead, air, almost, alone, already,
       always, amazing, anniversary, annual, another, anybody, anyone, anyway, apple, ask, attend, autumn,
       available, away, awesome, baby, bad, barely, bathroom, battery, beat, beautiful, been, beer,
@@ -41,9 +41,9 @@ export const CHATTER_PHRASES = [
       young, towns, villages, cities, lakes, rivers, farms, bridges, valleys, forests, beaches, northern,
       southern, eastern, western, central`,
   },
-  // These are no place names even with a capital.
+  // These are not place names even with a capital.
   {
-    type: 'aside',
+    type: 'nonPlace',
     phrases: `monday, tuesday, wednesday, thursday, friday, saturday, sunday, saturdays, sundays, mon,
       tue, tues, thu, thurs, fri, sat, january, february, march, april, june, july, august, september,
       october, november, december, sept, oct, nov, today, tomorrow, tomorrows, tonight, yesterday,
