@@ -1,16 +1,7 @@
 CREATE TABLE events (
   id uuid PRIMARY KEY,
-  -- The name of the calendar or list that the event came from. The app shows it.
-  source text NOT NULL,
-  -- The iCalendar UID, and the original local date of an occurrence of a recurring one.
-  uid text,
-  occurrence_date text,
-  -- Equal for events with the same title at the same venue.
-  series_key text NOT NULL,
-  title text NOT NULL,
-  kind text NOT NULL CHECK (kind IN ('show', 'meet', 'autocross', 'other')),
+  -- The columns that lists filter on come first, where a scan reads them fastest.
   starts_at timestamptz(3) NOT NULL,
-  ends_at timestamptz(3),
   -- When the event leaves the list: its end or, without one, the end of its local day.
   expires_at timestamptz(3) NOT NULL,
   -- Once this has passed, the event is the next one of its series.
@@ -23,7 +14,17 @@ CREATE TABLE events (
   unit_x double precision GENERATED ALWAYS AS (cosd(lat) * cosd(lon)) STORED,
   unit_y double precision GENERATED ALWAYS AS (cosd(lat) * sind(lon)) STORED,
   unit_z double precision GENERATED ALWAYS AS (sind(lat)) STORED,
+  ends_at timestamptz(3),
   time_zone text NOT NULL,
+  -- The name of the calendar or list that the event came from. The app shows it.
+  source text NOT NULL,
+  -- The iCalendar UID, and the original local date of an occurrence of a recurring one.
+  uid text,
+  occurrence_date text,
+  -- Equal for events with the same title at the same venue.
+  series_key text NOT NULL,
+  title text NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('show', 'meet', 'autocross', 'other')),
   address text NOT NULL,
   city text NOT NULL,
   state text NOT NULL,

@@ -3,6 +3,7 @@ import EventCard from '../components/events/EventCard';
 import EventListHeader from '../components/events/EventListHeader';
 import ListScreen from '../components/layout/ListScreen';
 import { useEventSearch } from '../hooks/useEventSearch';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { findReminder, useReminders } from '../queries/reminders';
 
 const SKELETON_HEIGHTS = [206, 206];
@@ -10,10 +11,11 @@ const SKELETON_HEIGHTS = [206, 206];
 export default function EventsScreen() {
   const search = useEventSearch();
   const { data: reminders } = useReminders();
+  const canRing = useNotificationPermission().permission !== 'denied';
   const emptyQuery = { data: [], refetch: search.requestLocation };
 
   function renderEvent({ item: event }) {
-    const hasReminder = Boolean(findReminder(reminders, { eventId: event.id }));
+    const hasReminder = canRing && Boolean(findReminder(reminders, { eventId: event.id }));
     return <EventCard event={event} location={search.location} hasReminder={hasReminder} />;
   }
 

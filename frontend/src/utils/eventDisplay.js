@@ -2,6 +2,7 @@ import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import {
   formatDate,
   formatDateTime,
+  formatDateWithYear,
   formatTime,
   getLocalDate,
 } from '@cavalcade/core/text/dateTime';
@@ -22,9 +23,17 @@ export function formatAbsoluteStart({ startsAt, timeZone, isAllDay }) {
   return `${formatDate(startsAt, timeZone)} · ${i18n.t('events.allDay')}`;
 }
 
-/** Like `formatAbsoluteStart`, with "Today" and "Tomorrow". */
+/** The year of `event`, or null if it is the current one. */
+export function getOtherYear({ startsAt, timeZone }) {
+  const [year] = getLocalDate(startsAt, timeZone).split('-');
+  return getLocalDate(Date.now(), timeZone).startsWith(year) ? null : year;
+}
+
+/** Like `formatAbsoluteStart`, with "Today", "Tomorrow" and the year of a distant date. */
 export function formatEventStart(event) {
-  return event.isAllDay ? formatAbsoluteStart(event) : formatDriveStart(event);
+  if (!event.isAllDay) return formatDriveStart(event);
+  if (!getOtherYear(event)) return formatAbsoluteStart(event);
+  return `${formatDateWithYear(event.startsAt, event.timeZone)} · ${i18n.t('events.allDay')}`;
 }
 
 /** Such as "Sat, Oct 9 · 8:00 AM – 11:00 AM" or "Sat, Oct 9 – Sun, Oct 10". */
