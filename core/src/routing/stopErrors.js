@@ -1,8 +1,16 @@
 import { InputError } from '../errors.js';
+import { getAnnouncedStops } from '../route/stops.js';
 import { MAX_SNAP_DISTANCE_M } from './stopSnapping.js';
 
+/** The planner numbers its pins without the shaping points, so each kind is counted separately. */
+function getDefaultName(stops, stopIndex) {
+  const announcedCount = getAnnouncedStops(stops.slice(0, stopIndex + 1)).length;
+  if (!stops[stopIndex].isShapingPoint) return `Stop ${announcedCount}`;
+  return `Shaping point ${stopIndex + 1 - announcedCount}`;
+}
+
 function getStopDetails(stops, stopIndex) {
-  return { stopIndex, stopName: stops[stopIndex].name || `Stop ${stopIndex + 1}` };
+  return { stopIndex, stopName: stops[stopIndex].name || getDefaultName(stops, stopIndex) };
 }
 
 /** The error for `stops[stopIndex]` when the road data has no road near it. */
