@@ -3,12 +3,18 @@
 
 const formatters = new Map();
 
-function formatInZone(dateTime, timeZone, fields) {
-  const options = { ...fields, timeZone };
+function getFormatter(options) {
+  // A formatter keeps the zone of its creation, and the device's zone can change during a drive.
+  if (!options.timeZone) return new Intl.DateTimeFormat('en-US', options);
   const key = JSON.stringify(options);
   if (!formatters.has(key)) formatters.set(key, new Intl.DateTimeFormat('en-US', options));
+  return formatters.get(key);
+}
+
+function formatInZone(dateTime, timeZone, fields) {
+  const text = getFormatter({ ...fields, timeZone }).format(new Date(dateTime));
   // Some ICU versions put a narrow no-break space before AM and PM, which the fonts lack.
-  return formatters.get(key).format(new Date(dateTime)).replace(/\s/g, ' ');
+  return text.replace(/\s/g, ' ');
 }
 
 /** `dateTime` in `timeZone`, such as "8:00 AM". */

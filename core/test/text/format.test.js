@@ -1,4 +1,5 @@
-import { formatDateTime, getLocalDate } from '../../src/text/dateTime.js';
+import { jest } from '@jest/globals';
+import { formatDateTime, formatTime, getLocalDate } from '../../src/text/dateTime.js';
 import { formatDistance, formatDuration, formatTemperature } from '../../src/text/format.js';
 
 test.each([
@@ -30,4 +31,27 @@ test('formats a time in the given zone', () => {
 
 test('takes the calendar date from the given zone', () => {
   expect(getLocalDate('2027-10-10T12:00:00Z', 'Pacific/Auckland')).toBe('2027-10-11');
+});
+
+describe('on a device that enters another time zone', () => {
+  const { DateTimeFormat } = Intl;
+
+  function setDeviceTimeZone(timeZone) {
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (locale, options) => new DateTimeFormat(locale, { ...options, timeZone }),
+      );
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('formats a time in the new zone', () => {
+    setDeviceTimeZone('America/New_York');
+    formatTime('2027-10-10T12:00:00Z');
+
+    setDeviceTimeZone('America/Chicago');
+
+    expect(formatTime('2027-10-10T12:00:00Z')).toBe('7:00 AM');
+  });
 });
