@@ -6,9 +6,10 @@ import { consumeRateLimit } from '../services/rateLimits.js';
 
 const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
 
-function hashRequest({ method, originalUrl, body }) {
-  const content = Buffer.isBuffer(body) ? body.toString('base64') : body;
-  return computeSha256(JSON.stringify([method, originalUrl, content]));
+// Serializing the parsed body instead would overflow the stack on deeply nested JSON.
+function hashRequest({ method, originalUrl, jsonBytes, body }) {
+  const bodyBytes = jsonBytes ?? body ?? Buffer.alloc(0);
+  return computeSha256(Buffer.concat([Buffer.from(`${method} ${originalUrl}\n`), bodyBytes]));
 }
 
 function runWrite(context, request, write) {

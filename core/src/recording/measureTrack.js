@@ -5,7 +5,6 @@ import { createCoverGeometry } from '../route/cover.js';
 
 const MAX_TRACK_POINT_COUNT = 200_000;
 const MAX_TRACK_DISTANCE_M = 40_000_000;
-const MAX_COVER_SAMPLE_COUNT = 2000;
 
 /** Validates the polyline `track` and returns its `{ distanceM, coverGeometry }`. */
 export function measureTrack(track) {
@@ -22,8 +21,5 @@ export function measureTrack(track) {
     const message = `track is limited to ${MAX_TRACK_DISTANCE_M} m, received ${distanceM} m`;
     throw new InputError('invalidTrack', message);
   }
-  // Simplification is quadratic in the worst case, so its input is bounded.
-  const stride = Math.ceil(points.length / MAX_COVER_SAMPLE_COUNT);
-  const samples = points.filter((_point, index) => index % stride === 0);
-  return { distanceM, coverGeometry: createCoverGeometry(samples) };
+  return { distanceM, coverGeometry: createCoverGeometry(points) };
 }

@@ -2,6 +2,7 @@ import { InputError } from '../errors.js';
 import { getDistanceM } from '../geometry/distance.js';
 import { createLine } from '../geometry/line.js';
 import { decodePolyline, encodePolyline } from '../geometry/polyline.js';
+import { MAX_GEOMETRY_LENGTH } from '../schemas/common.js';
 import { getRouteOptions } from './options.js';
 import { completeStops } from './stops.js';
 
@@ -32,6 +33,14 @@ export function validateLeg(leg, legIndex, legPoints, previousPoint) {
   }
   if (!isAscending([...leg.maneuvers.map((maneuver) => maneuver.pointIndex), lastIndex])) {
     throw createLegError(legIndex, `must have ascending maneuvers up to index ${lastIndex}`);
+  }
+}
+
+function validateGeometryLength(legs) {
+  const geometryLength = legs.reduce((sum, leg) => sum + leg.geometry.length, 0);
+  if (geometryLength > MAX_GEOMETRY_LENGTH) {
+    const message = `legs are limited to ${MAX_GEOMETRY_LENGTH} characters of geometry, received ${geometryLength}`;
+    throw new InputError('routeTooLong', message);
   }
 }
 
@@ -109,6 +118,7 @@ export function assembleDraft(plan) {
     const message = `${stops.length} stops need ${stops.length - 1} legs, received ${legs.length}`;
     throw new InputError('invalidLegs', message);
   }
+  validateGeometryLength(legs);
   const { points, stopIndexes } = joinLegPoints(legs);
   const line = createLine(points);
   const spans = joinSpans(legs, stopIndexes, line);

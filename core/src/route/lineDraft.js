@@ -7,6 +7,8 @@ import { assembleDraft } from './assembleDraft.js';
 export const UNMATCHED_SPEED_MPS = 14;
 // Two passes of one road differ by lane width and GPS noise.
 const SAME_ROAD_TOLERANCE_M = 20;
+// Every stop is projected onto every segment of the line.
+const MAX_PROJECTION_COUNT = 10_000_000;
 
 /** Progress of the first pass of `line` after `startM` that is about as near to `point` as any. */
 function findFirstPassM(line, point, startM) {
@@ -37,6 +39,10 @@ export function createDraftFromLine(plan) {
   const line = decodeLine(plan.geometry);
   if (!(line.lengthM > 0)) {
     throw new InputError('invalidLegs', 'geometry must have at least 2 distinct points');
+  }
+  if (plan.stops.length * line.points.length > MAX_PROJECTION_COUNT) {
+    const message = `legs are required for ${plan.stops.length} stops on a geometry of ${line.points.length} points`;
+    throw new InputError('routeTooLong', message);
   }
   const speedMps = plan.durationS ? line.lengthM / plan.durationS : UNMATCHED_SPEED_MPS;
   const progressesM = locateStopsOnLine(line, plan.stops);

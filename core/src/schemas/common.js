@@ -2,15 +2,34 @@ import { z } from 'zod';
 
 export const DEFAULT_PAGE_SIZE = 30;
 export const MAX_PAGE_SIZE = 100;
+/** About 15,000 km of road. The server decodes a whole route on its main thread. */
+export const MAX_GEOMETRY_LENGTH = 1_500_000;
+
+const MIN_COORDINATE_MAGNITUDE = 1e-12;
+const MAX_DATE_TIME_LENGTH = 40;
+
+// PostgreSQL's trigonometry raises an underflow error for values that are almost zero.
+function createCoordinateSchema(limitDeg) {
+  return z
+    .number()
+    .min(-limitDeg)
+    .max(limitDeg)
+    .overwrite((degrees) => (Math.abs(degrees) < MIN_COORDINATE_MAGNITUDE ? 0 : degrees));
+}
 
 export const idSchema = z.guid();
-export const latSchema = z.number().min(-90).max(90);
-export const lonSchema = z.number().min(-180).max(180);
+export const latSchema = createCoordinateSchema(90);
+export const lonSchema = createCoordinateSchema(180);
 export const pointSchema = z.object({ lat: latSchema, lon: lonSchema });
-export const geometrySchema = z.string().regex(/^[?-~]+$/, 'must be an encoded polyline');
+export const geometrySchema = z
+  .string()
+  .max(MAX_GEOMETRY_LENGTH)
+  .regex(/^[?-~]+$/, 'must be an encoded polyline');
 export const dateTimeSchema = z.iso
   .datetime({ offset: true })
-  .regex(/^2[01]/, 'must be between the years 2000 and 2199');
+  .max(MAX_DATE_TIME_LENGTH)
+  .regex(/^2[01]/, 'must be between the years 2000 and 2199')
+  .regex(/(Z|[+-](0\d|1[0-4]):\d\d)$/, 'must have a UTC offset of less than 15 hours');
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate, and XML forbids the others.
 // eslint-disable-next-line no-control-regex
