@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@cavalcade/core/schemas/route';
+import { cleanText } from '../importers/outline/importedStops.js';
 
 /** The town of a reverse-geocoded name such as "Mountain Road, Stowe". */
 function getShortName(stop) {
@@ -15,5 +16,5 @@ function composeTitle({ isLoop, isOutAndBack, via }, { stops }) {
 
 /** A title for the `draft` of `trip`, such as "Stowe loop" or "Stowe to Hardwick". */
 export function createTitle(trip, draft) {
-  return composeTitle(trip, draft).slice(0, MAX_TITLE_LENGTH);
+  return cleanText(composeTitle(trip, draft), MAX_TITLE_LENGTH);
 }

@@ -1,5 +1,6 @@
 import { getStopMarker } from '@cavalcade/core/route/stops';
 import { MAX_STOP_NAME_LENGTH } from '@cavalcade/core/schemas/route';
+import { cleanText } from '../importers/outline/importedStops.js';
 import { nameLocations } from './places.js';
 
 /** Names each unnamed stop after its surroundings. Shaping points are never shown by name. */
@@ -9,6 +10,6 @@ export async function nameStops(context, stops) {
   const names = await nameLocations(context, unnamedStops.map(getStopMarker));
   return stops.map((stop) => {
     const name = names[unnamedStops.indexOf(stop)];
-    return name ? { ...stop, name: name.slice(0, MAX_STOP_NAME_LENGTH) } : stop;
+    return name ? { ...stop, name: cleanText(name, MAX_STOP_NAME_LENGTH) } : stop;
   });
 }
