@@ -7,6 +7,7 @@ import { startRealtimeServer } from './realtime/realtimeServer.js';
 import { openRoadData } from './roadData/roadData.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 /**
  * Builds the HTTP and realtime server. Every router and service receives the same `context`.
@@ -37,10 +38,13 @@ export async function createApp({ config, database, integrations }) {
   async function closeApp() {
     stopMaintenance();
     const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    // A proxy keeps its connections alive, and would send more requests until the timeout cut one.
+    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     const httpClosed = new Promise((resolve) => httpServer.close(resolve));
     await realtimeServer.close();
     await httpClosed;
     clearTimeout(timer);
+    clearInterval(idleTimer);
     await context.roadData.close();
   }
 

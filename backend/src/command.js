@@ -1,18 +1,25 @@
 import { InputError } from '@cavalcade/core/errors';
 import { loadStorageConfig } from './config.js';
-import { connectDatabase } from './db/database.js';
+import { connectDatabase, isConnectionError } from './db/database.js';
 import { assertMigrated } from './db/migrations.js';
 import { StartupError } from './errors.js';
 import { createLogger } from './logger.js';
+
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+function isCorrectableError(error) {
+  if (error instanceof StartupError || error instanceof InputError) return true;
+  return (
+    Boolean(error.syscall) || isConnectionError(error) || error.code === INSUFFICIENT_PRIVILEGE
+  );
+}
 
 /** Runs a command-line entry point. A failure that the operator can correct prints as one line. */
 export async function runCommand(action) {
   try {
     await action();
   } catch (error) {
-    const isCorrectable =
-      error instanceof StartupError || error instanceof InputError || Boolean(error.syscall);
-    console.error(isCorrectable ? error.message : error);
+    console.error(isCorrectableError(error) ? error.message : error);
     process.exit(1);
   }
 }

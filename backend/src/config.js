@@ -1,3 +1,5 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 import { z } from 'zod';
@@ -9,6 +11,26 @@ const DEFAULT_APP_ID = 'app.cavalcade.mobile';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+
+/** Schema of the path of a file that `parseContent` reads without throwing. */
+function createFileSchema(description, parseContent) {
+  return z.string().refine((filePath) => {
+    try {
+      return Boolean(parseContent(readFileSync(filePath)));
+    } catch {
+      return false;
+    }
+  }, `must be the path of a readable ${description}`);
+}
+
+const keyFileSchema = createFileSchema('.p8 private key', createPrivateKey);
+const certificateFileSchema = createFileSchema(
+  'certificate',
+  (bytes) => new X509Certificate(bytes),
+);
+const serviceAccountFileSchema = createFileSchema('service account key in JSON', (bytes) =>
+  createPrivateKey(JSON.parse(bytes).private_key),
+);
 
 const storageSettings = {
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -37,19 +59,19 @@ const serverSettings = {
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_SERVICES_ID: z.string().optional(),
   APPLE_SIGN_IN_KEY_ID: z.string().optional(),
-  APPLE_SIGN_IN_KEY_FILE: z.string().optional(),
+  APPLE_SIGN_IN_KEY_FILE: keyFileSchema.optional(),
   APP_STORE_URL: httpUrlSchema.optional(),
   APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
   APP_STORE_ISSUER_ID: z.string().optional(),
   APP_STORE_KEY_ID: z.string().optional(),
-  APP_STORE_KEY_FILE: z.string().optional(),
-  APP_STORE_ROOT_CERTIFICATE_FILE: z.string().optional(),
+  APP_STORE_KEY_FILE: keyFileSchema.optional(),
+  APP_STORE_ROOT_CERTIFICATE_FILE: certificateFileSchema.optional(),
   ANDROID_PACKAGE: z.string().default(DEFAULT_APP_ID),
   ANDROID_CERT_FINGERPRINTS: listSchema.default([]),
   GOOGLE_WEB_CLIENT_ID: z.string().optional(),
   GOOGLE_IOS_CLIENT_ID: z.string().optional(),
   PLAY_STORE_URL: httpUrlSchema.optional(),
-  PLAY_SERVICE_ACCOUNT_FILE: z.string().optional(),
+  PLAY_SERVICE_ACCOUNT_FILE: serviceAccountFileSchema.optional(),
 };
 
 // A key file turns its integration on, and the integration then needs these settings too.

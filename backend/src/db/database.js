@@ -7,14 +7,28 @@ import { toCamelCase } from '../naming.js';
 const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 5000;
 const CONNECTION_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0[123]|53300)$/;
-const CONNECTION_ERROR_MESSAGE = /Connection terminated|trying to connect|is not queryable/;
+const CONNECTION_ERROR_MESSAGE =
+  /Connection terminated|trying to connect|is not queryable|Query read timeout/;
+// A restart also removes the Unix socket, or the DNS name of a container.
+const CONNECTION_SYSCALLS = ['connect', 'getaddrinfo'];
+const DEADLOCK_DETECTED = '40P01';
+const FOREIGN_KEY_VIOLATION = '23503';
 
 // Like psql, connect as the operating-system user when the URL names no role.
 pg.defaults.user ??= userInfo().username;
 
 /** Whether `error` means that PostgreSQL is unreachable, as opposed to a refused statement. */
 export function isConnectionError(error) {
-  return CONNECTION_ERROR_CODE.test(error.code) || CONNECTION_ERROR_MESSAGE.test(error.message);
+  return (
+    CONNECTION_SYSCALLS.includes(error.syscall) ||
+    CONNECTION_ERROR_CODE.test(error.code) ||
+    CONNECTION_ERROR_MESSAGE.test(error.message)
+  );
+}
+
+/** Whether a concurrent transaction caused `error`, such as one that deleted a referenced row. */
+export function isConcurrencyError(error) {
+  return error.code === DEADLOCK_DETECTED || error.code === FOREIGN_KEY_VIOLATION;
 }
 
 function convertRows({ fields, rows }) {
@@ -22,11 +36,12 @@ function convertRows({ fields, rows }) {
   return rows.map((values) => Object.fromEntries(keys.map((key, index) => [key, values[index]])));
 }
 
-function createPool(databaseUrl) {
+function createPool(databaseUrl, queryTimeoutMs) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
   });
   // A dropped connection rejects its pending query and the pool replaces it. Without these
   // listeners the accompanying `error` event would end the process.
@@ -55,17 +70,19 @@ function createDatabase(pool) {
     const client = await pool.connect();
     const transaction = { client, commitCallbacks: [] };
     let result;
+    let isConnectionBroken = false;
     try {
       await client.query('BEGIN');
       result = await transactionStorage.run(transaction, action);
       await client.query('COMMIT');
     } catch (error) {
-      // ROLLBACK fails only on a lost connection, which has already ended the transaction.
-      await client.query('ROLLBACK').catch(() => {});
+      // A connection that cannot roll back is closed, which also ends its transaction.
+      isConnectionBroken = isConnectionError(error);
+      if (!isConnectionBroken) await client.query('ROLLBACK').catch(() => client.end());
       throw error;
     } finally {
       transaction.client = null;
-      client.release();
+      client.release(isConnectionBroken);
     }
     for (const callback of transaction.commitCallbacks) callback();
     return result;
@@ -81,9 +98,12 @@ function createDatabase(pool) {
   return { pool, queryRows, queryRow, runTransaction, runAfterCommit, close: () => pool.end() };
 }
 
-/** Opens a connection pool on `databaseUrl` and confirms that the database answers. */
-export async function connectDatabase(databaseUrl) {
-  const pool = createPool(databaseUrl);
+/**
+ * Opens a connection pool on `databaseUrl` and confirms that the database answers. A connection
+ * that gives no answer for `queryTimeoutMs` is replaced; without that option a query has no limit.
+ */
+export async function connectDatabase(databaseUrl, { queryTimeoutMs } = {}) {
+  const pool = createPool(databaseUrl, queryTimeoutMs);
   try {
     await pool.query('SELECT 1');
   } catch (error) {

@@ -18,6 +18,9 @@ export async function migrateDatabase(database) {
       log: () => {},
     });
     return migrations.map((migration) => migration.name);
+  } catch (error) {
+    const [reason] = error.message.split('\n');
+    throw new StartupError(`No migration was applied: ${reason}`, { cause: error });
   } finally {
     client.release();
   }

@@ -43,6 +43,15 @@ export function selectOwnedRoute(database, routeId, ownerId) {
   );
 }
 
+/** Like `selectOwnedRoute`, and other callers of this function wait for the caller's transaction. */
+export function lockOwnedRoute(database, routeId, ownerId) {
+  return database.queryRow(
+    `SELECT id, version FROM routes WHERE id = $1 AND owner_id = $2 AND NOT is_deleted
+     FOR NO KEY UPDATE`,
+    [routeId, ownerId],
+  );
+}
+
 /** Returns null unless `expectedVersion` is the latest version. */
 export function incrementRouteVersion(database, routeId, expectedVersion, updatedAt) {
   return database.queryRow(

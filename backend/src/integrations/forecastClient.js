@@ -55,9 +55,9 @@ async function fetchBatch(weatherUrl, locations, timeoutMs) {
     signal: AbortSignal.timeout(timeoutMs),
   });
   if (!response.ok) {
-    throw new Error(
-      `WEATHER_URL answered with status ${response.status}: ${await response.text()}`,
-    );
+    // The body can quote the requested coordinates, which must stay out of the log.
+    await response.body?.cancel();
+    throw new Error(`WEATHER_URL answered with status ${response.status}`);
   }
   // The reply is an object for one location and an array for several.
   const replies = [await response.json()].flat();

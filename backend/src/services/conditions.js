@@ -21,7 +21,7 @@ async function loadForecasts(context, { forecastPoints, departureMs }) {
     const status = getForecastStatus(forecasts, departureMs);
     return { status, source: forecastClient.source, forecasts };
   } catch (error) {
-    context.logger.warn({ err: error }, 'The forecast request failed');
+    context.logger.warn({ error }, 'The forecast request failed');
     return { ...unknown, status: 'failed' };
   }
 }

@@ -8,7 +8,7 @@ import {
   selectUpcomingDrives,
   updateDriveRow,
 } from '../db/drives.js';
-import { selectOwnedRoute } from '../db/routes.js';
+import { lockOwnedRoute } from '../db/routes.js';
 import { HttpError } from '../errors.js';
 import { publishEvent } from './domainEvents.js';
 import { assertDriveActive, lockOrganizedDrive, requireAttendee } from './driveAccess.js';
@@ -25,7 +25,7 @@ function getSchedule(drive) {
 
 // The code names the route, because the copy of a past drive can refer to a deleted one.
 async function requireDriveRoute(context, actor, routeId) {
-  const route = await selectOwnedRoute(context.database, routeId, actor.userId);
+  const route = await lockOwnedRoute(context.database, routeId, actor.userId);
   if (route) return route;
   throw new HttpError(404, 'routeUnavailable', 'routeId is not a saved route of the caller');
 }

@@ -5,7 +5,7 @@ import { assembleDraft } from '@cavalcade/core/route/assembleDraft';
 import { createCoverGeometry } from '@cavalcade/core/route/cover';
 import { createDraftFromLine } from '@cavalcade/core/route/lineDraft';
 import { getRouteOptions } from '@cavalcade/core/route/options';
-import { getAnnouncedStops } from '@cavalcade/core/route/stops';
+import { getDistinctStops } from '@cavalcade/core/route/roundTrip';
 import { routeSummarySchema } from '@cavalcade/core/schemas/route';
 import { createAsyncCache } from '../asyncCache.js';
 import { selectCoverageRevision } from '../db/coverage.js';
@@ -14,6 +14,7 @@ import {
   incrementRouteVersion,
   insertRoute,
   insertRouteVersion,
+  lockOwnedRoute,
   markRouteDeleted,
   selectOwnedRoute,
   selectRouteSummaries,
@@ -55,14 +56,14 @@ function buildVersionContent(input) {
     ...draft,
     title: input.title,
     options: getRouteOptions(draft),
-    stopCount: getAnnouncedStops(draft.stops).length,
+    stopCount: getDistinctStops(draft.stops).length,
     coverGeometry: createCoverGeometry(decodePolyline(draft.geometry)),
   };
 }
 
-/** `{ id, version }` of the route, or a 404 unless `userId` owns it. */
-export async function requireOwnedRoute(context, userId, routeId) {
-  const route = await selectOwnedRoute(context.database, routeId, userId);
+/** Locks the route, so that its deletion cannot cascade to a drive that is being created. */
+async function requireOwnedRoute(context, userId, routeId) {
+  const route = await lockOwnedRoute(context.database, routeId, userId);
   if (!route) throw createNotFoundError('The route');
   return route;
 }

@@ -1,6 +1,6 @@
 import { InputError } from '@cavalcade/core/errors';
 import { ZodError } from 'zod';
-import { isConnectionError } from '../../db/database.js';
+import { isConcurrencyError, isConnectionError } from '../../db/database.js';
 import { HttpError } from '../../errors.js';
 
 function convertValidationError(error) {
@@ -26,6 +26,9 @@ export function toHttpError(error) {
   }
   if (isConnectionError(error)) {
     return new HttpError(503, 'unavailable', 'The database is unreachable; retry the request');
+  }
+  if (isConcurrencyError(error)) {
+    return new HttpError(503, 'unavailable', 'A concurrent write conflicted; retry the request');
   }
   return new HttpError(500, 'internal', 'The server failed to handle the request');
 }
