@@ -10,13 +10,13 @@ import { leaveDrive, sharePosition, stopSharing } from './participantStates.js';
 import { mergeReports } from './reportDelivery.js';
 import { waitUntilCurrent } from './room.js';
 
-async function handlePosition(room, participantId, payload) {
+async function handlePosition(room, { participantId }, payload) {
   const input = positionInputSchema.parse(payload);
   assertDriveLive(room.drive);
   await sharePosition(room, participantId, input);
 }
 
-async function handleReport(room, actor, payload) {
+async function handleReport(room, { actor }, payload) {
   const input = reportInputSchema.parse(payload);
   const report = await createDriveReport(room.context, actor, room.drive, input);
   room.io.serverSideEmit('reports', room.driveId, [report]);
@@ -25,25 +25,23 @@ async function handleReport(room, actor, payload) {
   return { report: toReportReply(report) };
 }
 
-async function handleRegroup(room, participantId, payload) {
+async function handleRegroup(room, { participantId }, payload) {
   const { stopId } = regroupInputSchema.parse(payload);
   await setRegroupStop(room.context, room.attendees.get(participantId), room.drive, stopId);
 }
 
+export const CLIENT_EVENT_HANDLERS = new Map([
+  ['position', handlePosition],
+  ['sharing:stop', (room, { participantId }) => stopSharing(room, participantId)],
+  ['leave', (room, { participantId }) => leaveDrive(room, participantId)],
+  ['report', handleReport],
+  ['regroup', handleRegroup],
+]);
+
 /** Performs the event `eventName` of a socket in `room`. The result goes in its acknowledgement. */
-export function handleClientEvent(room, { actor, participantId }, eventName, payload) {
-  switch (eventName) {
-    case 'position':
-      return handlePosition(room, participantId, payload);
-    case 'sharing:stop':
-      return stopSharing(room, participantId);
-    case 'leave':
-      return leaveDrive(room, participantId);
-    case 'report':
-      return handleReport(room, actor, payload);
-    case 'regroup':
-      return handleRegroup(room, participantId, payload);
-    default:
-      throw new HttpError(400, 'invalidRequest', `The event "${eventName}" is unknown`);
-  }
+export function handleClientEvent(room, socketData, eventName, payload) {
+  const handleEvent = CLIENT_EVENT_HANDLERS.get(eventName);
+  if (!handleEvent)
+    throw new HttpError(400, 'invalidRequest', `The event "${eventName}" is unknown`);
+  return handleEvent(room, socketData, payload);
 }
