@@ -2,6 +2,7 @@ import { createForecast } from '@cavalcade/core/test/support/forecasts';
 import { millisecondsInHour } from 'date-fns/constants';
 
 const HOUR_COUNT = 16 * 24;
+const LON_DEGREES_PER_HOUR = 15;
 const WMO_CODES = { clear: 0, partlyCloudy: 2, fog: 45, rain: 61 };
 
 function getWeatherCode({ isFoggy, isRaining, solarHour }) {
@@ -12,7 +13,7 @@ function getWeatherCode({ isFoggy, isRaining, solarHour }) {
 
 /** The same day everywhere: valley fog in the morning, wind on the ridges and a shower at noon. */
 function createSampleHour({ lat, lon }, timeMs) {
-  const solarHour = (timeMs / millisecondsInHour + lon / 15) % 24;
+  const solarHour = (timeMs / millisecondsInHour + lon / LON_DEGREES_PER_HOUR) % 24;
   // From -1 in a valley to 1 on a ridge, in bands about 15 km apart.
   const relief = Math.sin(35 * lat + 25 * lon);
   const isFoggy = relief < -0.9 && solarHour > 5 && solarHour < 11;

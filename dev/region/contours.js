@@ -15,15 +15,19 @@ function sampleGrid(getValue, { center, radiusM, cellSizeM }) {
   return { samples, size };
 }
 
+function isInside(sample) {
+  return sample.value > 0;
+}
+
 /** Where the contour crosses the sides of the cell with the counterclockwise `corners`. */
 function listCrossings(corners) {
   const crossings = [];
   corners.forEach((from, index) => {
     const to = corners[(index + 1) % corners.length];
-    if (from.value > 0 === to.value > 0) return;
+    if (isInside(from) === isInside(to)) return;
     crossings.push({
       sideKey: `${Math.min(from.index, to.index)}-${Math.max(from.index, to.index)}`,
-      isExit: from.value > 0,
+      isExit: isInside(from),
       position: interpolatePosition(from, to, from.value / (from.value - to.value)),
     });
   });

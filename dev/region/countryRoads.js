@@ -15,7 +15,8 @@ const GRAVEL_PROBABILITY = 0.2;
 const LANE_PROBABILITY = 0.45;
 const HAMLET_PROBABILITY = 0.12;
 
-function hasRoomToward(junction, other) {
+/** Whether a road from `junction` to `other` would diverge enough from its existing roads. */
+function hasClearanceToward(junction, other) {
   const angleRad = getAngleRad(junction, other);
   return junction.linked.every(
     (linked) =>
@@ -27,8 +28,8 @@ function listOpenNeighbors(junction) {
   return junction.neighbors.filter(
     (other) =>
       other.ruggedness < MAX_RUGGEDNESS &&
-      hasRoomToward(junction, other) &&
-      hasRoomToward(other, junction),
+      hasClearanceToward(junction, other) &&
+      hasClearanceToward(other, junction),
   );
 }
 
@@ -41,13 +42,14 @@ function findStraightestNeighbor(previous, junction) {
 }
 
 /** Links junctions onward from `start`, usually until the road meets another. */
-function growPath(start, random) {
+function growPath(start, getRandom) {
   const path = [start];
   const choices = listOpenNeighbors(start);
-  let next = choices[Math.floor(random() * choices.length)];
+  let next = choices[Math.floor(getRandom() * choices.length)];
   while (next) {
     const previous = path.at(-1);
-    const isEnd = next.town || (next.linked.length > 0 && random() < END_AT_JUNCTION_PROBABILITY);
+    const isEnd =
+      next.town || (next.linked.length > 0 && getRandom() < END_AT_JUNCTION_PROBABILITY);
     linkJunctions(previous, next);
     path.push(next);
     next = isEnd ? null : findStraightestNeighbor(previous, next);
@@ -55,19 +57,19 @@ function growPath(start, random) {
   return path;
 }
 
-function chooseRoadTags(linkCount, random) {
+function chooseRoadTags(linkCount, getRandom) {
   if (linkCount >= MIN_TERTIARY_LINK_COUNT)
     return { highway: 'tertiary', surface: 'asphalt', maxspeed: '40 mph' };
-  if (random() < GRAVEL_PROBABILITY) return { highway: 'unclassified', surface: 'gravel' };
+  if (getRandom() < GRAVEL_PROBABILITY) return { highway: 'unclassified', surface: 'gravel' };
   return { highway: 'unclassified', surface: 'asphalt', maxspeed: '35 mph' };
 }
 
-function buildRoad({ random, takeName }, start) {
-  const path = growPath(start, random);
+function buildRoad({ getRandom, takeName }, start) {
+  const path = growPath(start, getRandom);
   if (path.length < 2) return [];
-  const tags = { ...chooseRoadTags(path.length - 1, random), name: takeName('road') };
+  const tags = { ...chooseRoadTags(path.length - 1, getRandom), name: takeName('road') };
   return path.slice(1).map((to, index) => ({
-    positions: traceRoad(getEntrance(path[index], to), getEntrance(to, path[index]), random),
+    positions: traceRoad(getEntrance(path[index], to), getEntrance(to, path[index]), getRandom),
     tags,
   }));
 }
@@ -81,24 +83,30 @@ export function buildCountryRoads(generator, junctions) {
       const isBranching =
         junction.town ||
         linkCount === 1 ||
-        (linkCount === 2 && generator.random() < BRANCH_PROBABILITY);
+        (linkCount === 2 && generator.getRandom() < BRANCH_PROBABILITY);
       if (isBranching) roads.push(...buildRoad(generator, junction));
     }
   }
   return roads;
 }
 
-function buildLane({ random, takeName }, positions, fraction) {
-  const index = Math.floor(positions.length * (fraction + random() * 0.2));
+function buildLane({ getRandom, takeName }, positions, fraction) {
+  const index = Math.floor(positions.length * (fraction + getRandom() * 0.2));
   const start = positions[index];
   const angleRad =
-    getAngleRad(positions[index - 1], start) + (random() < 0.5 ? 1 : -1) * (1.2 + random() * 0.7);
+    getAngleRad(positions[index - 1], start) +
+    (getRandom() < 0.5 ? 1 : -1) * (1.2 + getRandom() * 0.7);
   return {
-    positions: traceRoad(start, movePosition(start, angleRad, 250 + random() * 550), random, 0.9),
+    positions: traceRoad(
+      start,
+      movePosition(start, angleRad, 250 + getRandom() * 550),
+      getRandom,
+      0.9,
+    ),
     tags: {
       highway: 'residential',
       name: takeName('lane'),
-      surface: random() < 0.5 ? 'gravel' : 'asphalt',
+      surface: getRandom() < 0.5 ? 'gravel' : 'asphalt',
     },
   };
 }
@@ -108,7 +116,7 @@ export function buildLanes(generator, roads) {
   return roads
     .flatMap(({ positions }) =>
       [0.25, 0.55]
-        .filter(() => generator.random() < LANE_PROBABILITY)
+        .filter(() => generator.getRandom() < LANE_PROBABILITY)
         .map((fraction) => buildLane(generator, positions, fraction)),
     )
     .filter(
@@ -117,9 +125,9 @@ export function buildLanes(generator, roads) {
     );
 }
 
-export function writeHamlets({ writer, random, takeName }, junctions) {
+export function writeHamlets({ writer, getRandom, takeName }, junctions) {
   for (const junction of junctions.filter(({ name, linked }) => !name && linked.length >= 4)) {
-    if (random() < HAMLET_PROBABILITY)
+    if (getRandom() < HAMLET_PROBABILITY)
       writer.addNode(junction, { place: 'hamlet', name: takeName('hamlet') });
   }
 }

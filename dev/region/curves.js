@@ -15,18 +15,18 @@ function traceCurve(from, to, stepM, getHeadingRad) {
   }
   const rotationRad = getAngleRad(from, to) - getAngleRad(ORIGIN, walk.at(-1));
   const scale = getSeparationM(from, to) / getSeparationM(ORIGIN, walk.at(-1));
-  const placeStep = (step) =>
+  const transformStep = (step) =>
     movePosition(
       from,
       getAngleRad(ORIGIN, step) + rotationRad,
       getSeparationM(ORIGIN, step) * scale,
     );
-  return [from, ...walk.slice(1, -1).map(placeStep), to];
+  return [from, ...walk.slice(1, -1).map(transformStep), to];
 }
 
 /** A road from `from` to `to` that sweeps in valleys and tightens to switchbacks on ridges. */
-export function traceRoad(from, to, random, bendRad = 0.7) {
-  const seed = random() * 1000;
+export function traceRoad(from, to, getRandom, bendRad = 0.7) {
+  const seed = getRandom() * 1000;
   const isMountainous = getRuggedness(interpolatePosition(from, to, 0.5)) > 0.3;
   return traceCurve(
     from,
@@ -48,8 +48,8 @@ export function traceRoad(from, to, random, bendRad = 0.7) {
   );
 }
 
-export function traceRiver(from, to, random) {
-  const seed = random() * 1000;
+export function traceRiver(from, to, getRandom) {
+  const seed = getRandom() * 1000;
   return traceCurve(from, to, RIVER_STEP_M, (distanceM) => {
     const phaseRad = distanceM / 190 + 4 * sampleNoise(distanceM / 900, seed);
     return 0.8 * Math.sin(phaseRad) + 0.8 * sampleNoise(distanceM / 1400, seed + 9);

@@ -12,15 +12,18 @@ import { layOutTown, writeTown } from './towns.js';
 export const REGION_NAME = 'Alder Valley';
 const SEED = 7;
 
-/** The OSM elements of a fictional US region, 100 km across. Every call returns the same ones. */
+/**
+ * The OSM elements of a fictional US region, 100 km across. Every call returns the same ones. The
+ * noise scales and weights in this directory only set how the map looks.
+ */
 export function generateRegionElements() {
-  const random = createRandom(SEED);
+  const getRandom = createRandom(SEED);
   const writer = createElementWriter();
-  const generator = { writer, random, takeName: createNameSource(random) };
+  const generator = { writer, getRandom, takeName: createNameSource(getRandom) };
 
-  const towns = TOWNS.map((plan) => layOutTown(plan, random));
+  const towns = TOWNS.map((plan) => layOutTown(plan, getRandom));
   const passes = HIGHWAYS.flatMap(({ via }) => via.filter((stop) => stop.name));
-  const junctions = scatterJunctions({ towns, passes }, random);
+  const junctions = scatterJunctions({ towns, passes }, getRandom);
   const highways = buildHighways(generator, junctions);
   const throughRoads = [...highways, ...buildCountryRoads(generator, junctions)];
   const roads = [...throughRoads, ...buildLanes(generator, throughRoads)];

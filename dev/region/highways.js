@@ -35,20 +35,20 @@ function extendIntoTown(junction, entrance, { highway, ref }) {
   if (arm) arm.highwayTags ??= { highway, ref };
 }
 
-function buildSection(from, to, { highway, ref, name }, random) {
+function buildSection(from, to, { highway, ref, name }, getRandom) {
   linkJunctions(from, to);
   const [start, end] = [getEntrance(from, to), getEntrance(to, from)];
   extendIntoTown(from, start, { highway, ref });
   extendIntoTown(to, end, { highway, ref });
   const maxspeed = Math.max(from.ruggedness, to.ruggedness) > 0.6 ? '35 mph' : '50 mph';
   return {
-    positions: traceRoad(start, end, random, BEND_RAD_BY_CLASS[highway]),
+    positions: traceRoad(start, end, getRandom, BEND_RAD_BY_CLASS[highway]),
     tags: { highway, ref, name, maxspeed, surface: 'asphalt' },
   };
 }
 
 /** Routes each planned highway over `junctions`. Returns roads as `{ positions, tags }`. */
-export function buildHighways({ random }, junctions) {
+export function buildHighways({ getRandom }, junctions) {
   const roads = [];
   for (const plan of HIGHWAYS) {
     const stops = plan.via.map((stop) =>
@@ -59,7 +59,8 @@ export function buildHighways({ random }, junctions) {
       path.push(...findValleyPath(path.at(-1), stop, path).slice(1));
     straightenPath(path);
     path.slice(1).forEach((to, index) => {
-      if (!to.linked.includes(path[index])) roads.push(buildSection(path[index], to, plan, random));
+      if (!to.linked.includes(path[index]))
+        roads.push(buildSection(path[index], to, plan, getRandom));
     });
   }
   return roads;

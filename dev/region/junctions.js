@@ -19,28 +19,29 @@ function canLink(from, to, nearbyJunctions) {
   const middle = interpolatePosition(from, to, 0.5);
   const radiusM = getSeparationM(from, middle);
   const isBlocked = (other) => other !== to && getSeparationM(other, middle) < radiusM;
-  const isWet = (fraction) => isNearLake(interpolatePosition(from, to, fraction), SHORE_MARGIN_M);
-  return !nearbyJunctions.some(isBlocked) && ![0.25, 0.5, 0.75].some(isWet);
+  const isInLake = (fraction) =>
+    isNearLake(interpolatePosition(from, to, fraction), SHORE_MARGIN_M);
+  return !nearbyJunctions.some(isBlocked) && ![0.25, 0.5, 0.75].some(isInLake);
 }
 
 /**
  * Scatters possible junctions around `towns` and `passes`. A junction's `neighbors` are those that
  * a road could reach, and `linked` those that a road does reach.
  */
-export function scatterJunctions({ towns, passes }, random) {
+export function scatterJunctions({ towns, passes }, getRandom) {
   const junctions = [
     ...towns.map((town) => createJunction(town, { name: town.name, town })),
     ...passes.map((pass) => createJunction(pass, { name: pass.name })),
   ];
   for (let count = 0; count < SAMPLE_COUNT; count++) {
     const junction = createJunction({
-      x: (2 * random() - 1) * HALF_WIDTH_M,
-      y: (2 * random() - 1) * HALF_WIDTH_M,
+      x: (2 * getRandom() - 1) * HALF_WIDTH_M,
+      y: (2 * getRandom() - 1) * HALF_WIDTH_M,
     });
     const isOutskirts = towns.some((town) => getSeparationM(town, junction) < TOWN_OUTSKIRTS_M);
     const spacingM = isOutskirts ? TOWN_SPACING_M : VALLEY_SPACING_M;
-    const isCrowded = junctions.some((other) => getSeparationM(other, junction) < spacingM);
-    if (!isCrowded && !isNearLake(junction, SHORE_MARGIN_M)) junctions.push(junction);
+    const isTooClose = junctions.some((other) => getSeparationM(other, junction) < spacingM);
+    if (!isTooClose && !isNearLake(junction, SHORE_MARGIN_M)) junctions.push(junction);
   }
   for (const junction of junctions) {
     const nearby = junctions.filter(

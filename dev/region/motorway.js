@@ -25,7 +25,8 @@ function findCrossing({ positions }) {
     Math.min(...offsetsM) < -RAMP_TERMINAL_OFFSET_M &&
     Math.max(...offsetsM) > RAMP_TERMINAL_OFFSET_M;
   if (!isCrossing) return null;
-  const index = offsetsM.findIndex((offsetM) => offsetM > 0 !== offsetsM[0] > 0);
+  const startsNorth = offsetsM[0] > 0;
+  const index = offsetsM.findIndex((offsetM) => (startsNorth ? offsetM <= 0 : offsetM > 0));
   return { position: positions[index], positions };
 }
 
@@ -33,10 +34,10 @@ function findCrossing({ positions }) {
 function chooseInterchanges(roads) {
   const interchanges = [];
   for (const crossing of roads.map(findCrossing).filter(Boolean)) {
-    const isCrowded = interchanges.some(
+    const isTooClose = interchanges.some(
       ({ position }) => getSeparationM(position, crossing.position) < MIN_INTERCHANGE_SPACING_M,
     );
-    if (!isCrowded) interchanges.push(crossing);
+    if (!isTooClose) interchanges.push(crossing);
   }
   return interchanges.sort((left, right) => left.position.x - right.position.x);
 }

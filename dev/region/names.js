@@ -20,11 +20,11 @@ const NAMES_BY_KIND = {
 };
 
 /** Returns `takeName(kind)`, which repeats no name until those of its kind run out. */
-export function createNameSource(random) {
+export function createNameSource(getRandom) {
   const unusedByKind = {};
   return function takeName(kind) {
     if (!unusedByKind[kind]?.length) unusedByKind[kind] = [...NAMES_BY_KIND[kind]];
     const unusedNames = unusedByKind[kind];
-    return unusedNames.splice(Math.floor(random() * unusedNames.length), 1)[0];
+    return unusedNames.splice(Math.floor(getRandom() * unusedNames.length), 1)[0];
   };
 }

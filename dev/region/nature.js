@@ -29,14 +29,14 @@ function writeLake(writer, lake) {
   writeMultipolygon(writer, rings, { natural: 'water', name });
 }
 
-function writePonds({ writer, random, takeName }, roads) {
+function writePonds({ writer, getRandom, takeName }, roads) {
   const roadPositions = roads.flatMap(({ positions }) =>
     positions.filter((_, index) => index % 4 === 0),
   );
-  const pickCoordinate = () => (2 * random() - 1) * HALF_WIDTH_M;
+  const pickCoordinate = () => (2 * getRandom() - 1) * HALF_WIDTH_M;
   for (let count = 0; count < POND_SAMPLE_COUNT; count++) {
     const center = { x: pickCoordinate(), y: pickCoordinate() };
-    const widthM = 90 + random() * 160;
+    const widthM = 90 + getRandom() * 160;
     const isClearOf = (positions, distanceM) =>
       positions.every((position) => getSeparationM(position, center) > distanceM);
     if (
@@ -45,19 +45,19 @@ function writePonds({ writer, random, takeName }, roads) {
       isNearLake(center, 4 * widthM)
     )
       continue;
-    const spine = [center, movePosition(center, random() * 2 * Math.PI, 2 * widthM)];
+    const spine = [center, movePosition(center, getRandom() * 2 * Math.PI, 2 * widthM)];
     writeLake(writer, { name: takeName('pond'), spine, widthM });
   }
 }
 
 export function writeNature(generator, roads) {
-  const { writer, random } = generator;
+  const { writer, getRandom } = generator;
   writePonds(generator, roads);
   writeMultipolygon(writer, traceContours(getWoodDensity, WOODS_AREA), { natural: 'wood' });
   for (const lake of LAKES) writeLake(writer, lake);
   for (const { name, course } of RIVERS) {
     course.slice(1).forEach((to, index) => {
-      writer.addWay(traceRiver(course[index], to, random), { waterway: 'river', name });
+      writer.addWay(traceRiver(course[index], to, getRandom), { waterway: 'river', name });
     });
   }
 }

@@ -1,4 +1,4 @@
-// The hand-drawn outline of the fictional region. Positions are meters east (x) and north (y) of
+// The fixed outline of the fictional region. Positions are meters east (x) and north (y) of
 // its center; the other modules fill in everything between these features.
 const createPosition = (eastKm, northKm) => ({ x: eastKm * 1000, y: northKm * 1000 });
 

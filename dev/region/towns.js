@@ -7,6 +7,7 @@ const GRID_DISTORTION_M = 55;
 const ROUNDABOUT_RADIUS_M = 22;
 const ROUNDABOUT_POINTS_PER_ARM = 4;
 const MIN_TOWN_POPULATION = 4000;
+// The empty name stands for the central street, which `ARMS` names.
 const ROW_NAMES = [
   'Canal',
   'Depot',
@@ -64,9 +65,9 @@ function createGrid(center, rotationRad) {
 }
 
 /** Lays out the street grid of `plan`. Country roads attach to the `gate` at the end of each arm. */
-export function layOutTown(plan, random) {
+export function layOutTown(plan, getRandom) {
   const blockCount = Math.min(5, 2 + Math.round(plan.population / 2200));
-  const rotationRad = (random() - 0.5) * 0.9;
+  const rotationRad = (getRandom() - 0.5) * 0.9;
   const getCorner = createGrid(plan, rotationRad);
   const arms = ARMS.map(({ name, column, row }) => {
     const positions = listIntegers(1, blockCount + 1).map((step) =>
@@ -77,10 +78,10 @@ export function layOutTown(plan, random) {
   return { ...plan, blockCount, rotationRad, getCorner, arms };
 }
 
-function writeSideStreets({ writer, random }, { blockCount, getCorner }) {
+function writeSideStreets({ writer, getRandom }, { blockCount, getCorner }) {
   for (const offset of listIntegers(-blockCount, blockCount).filter(Boolean)) {
     const maxReach = Math.sqrt((blockCount + 0.5) ** 2 - offset ** 2);
-    const pickReach = () => Math.max(1, Math.floor(maxReach - random() * 1.4));
+    const pickReach = () => Math.max(1, Math.floor(maxReach - getRandom() * 1.4));
     const nameIndex = offset + ROW_NAMES.indexOf('');
     const rowCorners = listIntegers(-pickReach(), pickReach()).map((column) =>
       getCorner(column, offset),
@@ -127,14 +128,14 @@ function writeArms(generator, town) {
   });
 }
 
-function writeBusinesses({ writer, random, takeName }, town) {
+function writeBusinesses({ writer, getRandom, takeName }, town) {
   ['cafe', 'restaurant', 'fuel', 'cafe'].forEach((amenity, index) => {
     const { name: street, positions } = town.arms[index];
     const frontage = interpolatePosition(positions[0], positions[1], 0.5);
     writer.addNode(movePosition(frontage, town.rotationRad + ((index - 1) * Math.PI) / 2, 18), {
       amenity,
       name: takeName(amenity),
-      'addr:housenumber': String(10 + Math.floor(random() * 180)),
+      'addr:housenumber': String(10 + Math.floor(getRandom() * 180)),
       'addr:street': street,
     });
   });

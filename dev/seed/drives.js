@@ -13,8 +13,8 @@ import { getDefaultMeetingPlace } from '@cavalcade/core/drive/meetingPlace';
 import { fromLocalDateTime, getTimeZone } from '@cavalcade/core/drive/schedule';
 import { driveInputSchema } from '@cavalcade/core/schemas/drive';
 import { getLocalDate } from '@cavalcade/core/text/dateTime';
+import { millisecondsInDay } from 'date-fns/constants';
 
-const DAY_MS = 24 * 3600 * 1000;
 const MAYBE_COUNT = 3;
 const NOTES =
   'Arrive with a full tank. Radios on channel 7. We regroup at every stop, so there is no need to chase the car in front.';
@@ -27,7 +27,7 @@ function toActor(user) {
 function getMorningStart(route, dayCount) {
   const timeZone = getTimeZone(route.stops[0]);
   return fromLocalDateTime(
-    `${getLocalDate(Date.now() + dayCount * DAY_MS, timeZone)}T09:30`,
+    `${getLocalDate(Date.now() + dayCount * millisecondsInDay, timeZone)}T09:30`,
     timeZone,
   );
 }

@@ -19,7 +19,7 @@ const MEMBER_VEHICLES = [
   { kind: 'car', year: 1967, make: 'Ford', model: 'Mustang' },
 ];
 
-async function fillGarage(context, user, vehicles) {
+async function seedVehicles(context, user, vehicles) {
   const actor = { userId: user.id };
   const { items } = await listVehicles(context, actor);
   if (items.length > 0) return;
@@ -32,9 +32,9 @@ async function fillGarage(context, user, vehicles) {
 }
 
 export async function seedGarage(context, { users, members }) {
-  await fillGarage(context, users.organizer, ORGANIZER_VEHICLES);
-  await fillGarage(context, users.driver, DRIVER_VEHICLES);
+  await seedVehicles(context, users.organizer, ORGANIZER_VEHICLES);
+  await seedVehicles(context, users.driver, DRIVER_VEHICLES);
   for (const [index, vehicle] of MEMBER_VEHICLES.entries()) {
-    await fillGarage(context, members[index], [vehicle]);
+    await seedVehicles(context, members[index], [vehicle]);
   }
 }

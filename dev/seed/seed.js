@@ -12,7 +12,7 @@ import { seedUsers } from './users.js';
 export async function seedDatabase(context, osmFile) {
   const seed = { ...(await seedRegion(context, osmFile)), ...(await seedUsers(context)) };
   seed.routes = await seedRoutes(context, seed);
-  seed.vehicles = await seedGarage(context, seed);
+  await seedGarage(context, seed);
   seed.drives = await seedDrives(context, seed);
   seed.recordings = await seedRecordings(context, seed);
   seed.roads = await seedRoads(context, seed);

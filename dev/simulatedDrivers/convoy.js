@@ -8,7 +8,7 @@ const REPORT_INTERVAL_MS = 90_000;
 const FOLLOW_TIMEOUT_MS = 15_000;
 
 /**
- * Drives one car for each of `tokens`, front first, round and round `route`. Once a real driver
+ * Drives one car for each of `tokens`, front first, in laps of `route`. Once a real driver
  * shares a position, the convoy stays around that car instead. The front car sends reports.
  */
 export async function startConvoy({ url, driveId, route, tokens }) {

@@ -19,7 +19,7 @@ export class DriveSimulation {
     this.random = createRandom(seed);
     this.session = new GuidanceSession(planRandomRoute(graph, this.random));
     this.route = this.session.preparedRoute;
-    this.car = new SimulatedCar({ noiseM: NOISE_M, random: this.random });
+    this.car = new SimulatedCar({ noiseM: NOISE_M, getRandom: this.random });
     this.wrongTurnM = hasWrongTurn ? this.route.line.lengthM * (0.1 + this.random() / 2) : Infinity;
     this.departureFixCount = 0;
     this.result = { seed, maxProgressErrorM: 0, hasDeparted: false, hasMissedDeparture: false };

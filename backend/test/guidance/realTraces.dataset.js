@@ -1,6 +1,7 @@
 import { encodePolyline } from '@cavalcade/core/geometry/polyline';
+import { replayLocations } from '@cavalcade/core/guidance/replay';
 import { createDraftFromLine } from '@cavalcade/core/route/lineDraft';
-import { filterByType, replayLocations } from '@cavalcade/core/test/support/replay';
+import { filterByType } from '@cavalcade/core/test/support/replay';
 import { readLocationsFile } from '../../src/importers/replayFiles.js';
 import { getDatasetPath } from '../support/datasets.js';
 

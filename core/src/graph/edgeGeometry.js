@@ -1,7 +1,7 @@
+import { findLowerBound } from '../binarySearch.js';
 import { clampValue } from '../geometry/clamp.js';
 import { interpolatePoint } from '../geometry/line.js';
 import { getArcEdge, getArcLengthM, isBackwardArc } from './arcs.js';
-import { findLowerBound } from './binarySearch.js';
 import { COORDINATE_UNITS_PER_DEGREE } from './format.js';
 
 function getPoint(graph, pointIndex) {

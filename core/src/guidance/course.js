@@ -1,7 +1,7 @@
+import { findFirstIndex } from '../binarySearch.js';
 import { clampValue } from '../geometry/clamp.js';
 import { decodeLine } from '../geometry/line.js';
 import { getFlaggedRanges } from '../route/ranges.js';
-import { findFirstIndex } from './binarySearch.js';
 
 function addStartTimes(spans) {
   let startS = 0;

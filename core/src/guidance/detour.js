@@ -37,7 +37,7 @@ function detectReturn(transition) {
   else state.detour = { ...state.detour, entryFixCount };
 }
 
-// A car on its path is led right to the start. One that parks or turns off nearby has got there.
+// A car on its path is guided to the start itself. One that parks or leaves it nearby has arrived.
 function detectMeetingArea(transition) {
   const { state, route } = transition;
   const isOnPath = Boolean(state.detour.track?.match) && !isStationary(state.fix);

@@ -8,7 +8,7 @@ export const OFF_ROUTE_DISTANCE_M = 40;
 const ENTRY_DISTANCE_M = 25;
 const MAX_COMPATIBLE_HEADING_DEG = 60;
 
-// Costs are in metres of offset. Heading outweighs continuity, which only separates equal roads.
+// Costs are in meters of offset. Heading outweighs continuity, which only separates equal roads.
 const OPPOSITE_HEADING_COST_M = 60;
 const MAX_CONTINUITY_COST_M = 40;
 
@@ -19,7 +19,7 @@ export function getHeadingErrorDeg(line, segmentIndex, fix) {
   return Math.abs(getBearingDeltaDeg(bearingDeg, fix.headingDeg));
 }
 
-/** How badly a fix fits a segment that is `offsetM` away and differs by `headingErrorDeg`. */
+/** The cost of matching a fix to a segment that is `offsetM` away and differs by `headingErrorDeg`. */
 export function getFitCostM(offsetM, headingErrorDeg) {
   return offsetM + (OPPOSITE_HEADING_COST_M * (headingErrorDeg ?? 0)) / 180;
 }

@@ -18,8 +18,8 @@ function measureStraightEntry(state, route) {
 }
 
 /**
- * Where the car is or will be on `route`, and what it takes to get there:
- * `{ progressM, distanceM, durationS }`. Without a rejoin path the way is a straight line.
+ * Where the car is or will be on `route`, and the distance and time to that point:
+ * `{ progressM, distanceM, durationS }`. Without a rejoin path they are of a straight line.
  */
 export function measureRouteEntry(state, route, activeCourse) {
   if (!state.detour) {

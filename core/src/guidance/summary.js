@@ -1,5 +1,6 @@
+import { findFirstIndex } from '../binarySearch.js';
+import { sumValues } from '../sums.js';
 import { getActiveCourse } from './activeCourse.js';
-import { findFirstIndex } from './binarySearch.js';
 import { findManeuverIndex, findSpan } from './course.js';
 import { canSkipStop, findJoinMatch, getQuestionStops, getUndoableStops } from './driverActions.js';
 import { findThenManeuver } from './maneuverPrompts.js';
@@ -58,7 +59,7 @@ function describeRemainder(state, route, entry) {
   return {
     remainingDistanceM: distanceM,
     remainingDurationS: durationS,
-    remainingDwellS: waypoints.reduce((sum, waypoint) => sum + waypoint.dwellS, 0),
+    remainingDwellS: sumValues(waypoints, (waypoint) => waypoint.dwellS),
     remainingStopCount: omitStart(pendingStops).length,
     nextStop: stop ? { ...stop, ...measureRemaining(route, entry, stop.progressM) } : null,
   };

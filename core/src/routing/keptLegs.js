@@ -1,8 +1,8 @@
+import { findLowerBound } from '../binarySearch.js';
 import { getDistanceM } from '../geometry/distance.js';
 import { decodeLine, sliceLine } from '../geometry/line.js';
 import { decodePolyline, encodePolyline } from '../geometry/polyline.js';
 import { EDGE_FLAG, hasArcFlag } from '../graph/attributes.js';
-import { findLowerBound } from '../graph/binarySearch.js';
 import { getPositionPoint } from '../graph/edgeGeometry.js';
 import { NODE_TOLERANCE_M } from '../graph/snapping.js';
 import { UNMATCHED_SPEED_MPS } from '../route/lineDraft.js';

@@ -149,7 +149,7 @@ describe('stopped cars', () => {
     ['at a stop', 1950, 0, 0],
     ['in the same queue as the viewer', 1400, 0, 0],
     ['without signal', 1000, 61_000, 0],
-  ])('a stationary car %s', (_name, progressM, nowMs, expectedCount) => {
+  ])('whether a stationary car %s is listed', (_name, progressM, nowMs, expectedCount) => {
     const state = addCar(createState(), 'car', progressM, { isStopped: true });
 
     expect(buildView(state, 1500, { nowMs }).stoppedCars).toHaveLength(expectedCount);

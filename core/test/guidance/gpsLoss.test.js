@@ -1,5 +1,6 @@
+import { replayLocations } from '../../src/guidance/replay.js';
 import { overrideFields, simulateDrive } from '../support/locations.js';
-import { filterByType, getReachedStopNames, replayLocations } from '../support/replay.js';
+import { filterByType, getReachedStopNames } from '../support/replay.js';
 import { createRoute } from '../support/routes.js';
 import { createOutAndBack, createSessionAt, createTurnRoute, expectNear } from './fixtures.js';
 

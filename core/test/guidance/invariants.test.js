@@ -11,6 +11,8 @@ import { createRoute } from '../support/routes.js';
 
 const GRID_SIZE_M = 400;
 const ROUNDING_TOLERANCE_M = 3;
+// An invariant that is checked on too few effects proves nothing.
+const MIN_SAMPLE_COUNT = 30;
 const NOISY_DRIVE = { noiseM: 10, intervalS: 2 };
 
 // Routes on a small grid cross, overlap and retrace themselves.
@@ -48,7 +50,7 @@ function answerRequest(session) {
   session.answerRequest({ ...path, targetProgressM: request.targetStartM });
 }
 
-function tapButton(session, { eventType, isAccepted }) {
+function sendDriverAction(session, { eventType, isAccepted }) {
   session.dispatchEvent(eventType, { isAccepted, stopId: session.preparedRoute.stops[1].id });
 }
 
@@ -63,8 +65,9 @@ const actionArbitrary = fc.record({
     deliverBatch,
     loseGps,
     answerRequest,
-    tapButton,
-    tapButton,
+    // Listed twice to double its probability, since it covers five event types.
+    sendDriverAction,
+    sendDriverAction,
     editRoute,
   ),
   distanceM: fc.integer({ min: 100, max: 1500 }),
@@ -118,7 +121,7 @@ test('the geometry of the route never changes', () => {
 test('no stop is reached while an earlier one is pending', () => {
   const arrivals = listEffects('stopReached');
 
-  expect(arrivals.length).toBeGreaterThan(30);
+  expect(arrivals.length).toBeGreaterThan(MIN_SAMPLE_COUNT);
   for (const { effect, state } of arrivals) {
     expect(state.stopStatuses.slice(0, effect.stop.order)).not.toContain('pending');
   }
@@ -127,7 +130,7 @@ test('no stop is reached while an earlier one is pending', () => {
 test('no rejoin target lies past the next unreached stop', () => {
   const requests = listEffects('rejoinRequest');
 
-  expect(requests.length).toBeGreaterThan(30);
+  expect(requests.length).toBeGreaterThan(MIN_SAMPLE_COUNT);
   for (const { effect, summary } of requests) {
     const { endM } = getRequestRange(effect.request);
     expect(endM).toBeLessThan(summary.nextStop.progressM + ROUNDING_TOLERANCE_M);
@@ -137,7 +140,7 @@ test('no rejoin target lies past the next unreached stop', () => {
 test('no planned turn is prompted away from the route', () => {
   const prompts = listEffects('prompt', 'maneuver').filter(({ effect }) => !effect.isRejoin);
 
-  expect(prompts.length).toBeGreaterThan(30);
+  expect(prompts.length).toBeGreaterThan(MIN_SAMPLE_COUNT);
   for (const { state } of prompts) expect(['waiting', 'onRoute']).toContain(state.phase);
 });
 

@@ -1,4 +1,5 @@
 import { createLocationFilter, filterLocations } from '../../src/guidance/locationFilter.js';
+import { replayLocations } from '../../src/guidance/replay.js';
 import { createPoint, ORIGIN } from '../support/drafts.js';
 import {
   joinLocations,
@@ -6,7 +7,7 @@ import {
   simulateDrive,
   simulateStationaryLocations,
 } from '../support/locations.js';
-import { filterByType, replayLocations } from '../support/replay.js';
+import { filterByType } from '../support/replay.js';
 import { createPoints, createStraightRoute } from '../support/routes.js';
 
 const DISTANT_POINT = { lat: 51.5, lon: -0.1 };

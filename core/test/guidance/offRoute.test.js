@@ -104,19 +104,24 @@ describe('the off-route rule', () => {
 });
 
 describe('a frontage road 25 m from the route', () => {
-  test('is drawn at its true position while counting as the route', () => {
+  function createFrontageSession() {
     const session = createSessionAt(route, 1000);
-
     session.driveThrough([25, 1000], [25, 1800]);
+    return session;
+  }
 
-    const { phase, position } = session.getSummary();
-    expect(phase).toBe('onRoute');
+  test('counts as the route', () => {
+    expect(createFrontageSession().getSummary().phase).toBe('onRoute');
+  });
+
+  test('shows the car at its true position', () => {
+    const { position } = createFrontageSession().getSummary();
+
     expect(getDistanceM(position, createPoint(25, 1800))).toBeLessThan(1);
   });
 
   test('is off-route 5 s after it diverges beyond 40 m', () => {
-    const session = createSessionAt(route, 1000);
-    session.driveThrough([25, 1000], [25, 1800]);
+    const session = createFrontageSession();
     const crossingMs = session.nowMs + 1000;
 
     session.driveThrough([41, 1812], [241, 1962]);

@@ -1,4 +1,5 @@
 import { getDistanceM } from '../../src/geometry/distance.js';
+import { replayLocations } from '../../src/guidance/replay.js';
 import { createPoint } from '../support/drafts.js';
 import { GuidanceSession } from '../support/guidanceSession.js';
 import {
@@ -7,7 +8,7 @@ import {
   simulateStationaryLocations,
   START_MS,
 } from '../support/locations.js';
-import { filterByType, getReachedStopNames, replayLocations } from '../support/replay.js';
+import { filterByType, getReachedStopNames } from '../support/replay.js';
 import { createPoints, createRoute, createStraightRoute } from '../support/routes.js';
 import {
   createLoop,

@@ -1,6 +1,7 @@
+import { replayLocations } from '../../src/guidance/replay.js';
 import { GuidanceSession } from '../support/guidanceSession.js';
 import { simulateDrive } from '../support/locations.js';
-import { filterByType, replayLocations } from '../support/replay.js';
+import { filterByType } from '../support/replay.js';
 import { createRoute, createStraightRoute } from '../support/routes.js';
 import { createSessionAt, createStopsRoute, createTurnRoute, expectNear } from './fixtures.js';
 

@@ -1,7 +1,8 @@
+import { replayLocations } from '../../src/guidance/replay.js';
 import { createPoint } from '../support/drafts.js';
 import { GuidanceSession } from '../support/guidanceSession.js';
 import { overrideFields, simulateStationaryLocations } from '../support/locations.js';
-import { filterByType, getReachedStopNames, replayLocations } from '../support/replay.js';
+import { filterByType, getReachedStopNames } from '../support/replay.js';
 import { createRoute, createStraightRoute } from '../support/routes.js';
 import { createLoop, createSessionAt, createStopsRoute, expectNear } from './fixtures.js';
 

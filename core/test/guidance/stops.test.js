@@ -1,10 +1,8 @@
-import { getDistanceM } from '../../src/geometry/distance.js';
-import { createPoint } from '../support/drafts.js';
-import { GuidanceSession } from '../support/guidanceSession.js';
+import { replayLocations } from '../../src/guidance/replay.js';
 import { overrideFields, simulateDrive } from '../support/locations.js';
-import { filterByType, getReachedStopNames, replayLocations } from '../support/replay.js';
+import { filterByType, getReachedStopNames } from '../support/replay.js';
 import { createMarkedStop, createRoute } from '../support/routes.js';
-import { createOutAndBack, createSessionAt, createStopsRoute, expectNear } from './fixtures.js';
+import { createSessionAt, createStopsRoute, expectNear } from './fixtures.js';
 
 const route = createStopsRoute();
 
@@ -138,93 +136,6 @@ describe('a viewpoint 110 m from the road', () => {
   });
 });
 
-describe('a stop behind a closed gate', () => {
-  function createDivertedSession() {
-    const session = createSessionAt(route, 5600);
-    session.driveThrough([0, 5600], [600, 5600]);
-    return session;
-  }
-
-  test('is never skipped automatically', () => {
-    const session = createDivertedSession();
-
-    session.driveThrough([600, 5600], [600, 8000], [0, 8000], [0, 10_000]);
-
-    expect(session.getSummary().nextStop.name).toBe('Lunch');
-  });
-
-  test('gives way to the leg toward the next stop when the driver skips it', () => {
-    const session = createDivertedSession();
-
-    session.dispatchEvent('skipStop');
-
-    expect(session.getRequestRange().startM).toBeGreaterThan(5990);
-    expectNear(session.getRequestRange().endM, 9000, 2);
-  });
-
-  test('has its road reported as closed where the driver turned back to skip it', () => {
-    const session = createSessionAt(route, 5600);
-    session.driveThrough([0, 5600], [0, 5300]);
-
-    session.dispatchEvent('skipStop');
-
-    const { closure } = session.getEffects('rejoinRequest').at(-1).request;
-    expect(getDistanceM(closure.location, createPoint(0, 5630))).toBeLessThan(5);
-  });
-
-  test('has its road left open when the driver skips it without turning back', () => {
-    const session = createDivertedSession();
-
-    session.dispatchEvent('skipStop');
-
-    expect(session.getEffects('rejoinRequest').at(-1).request.closure).toBeNull();
-  });
-
-  test('is the target again after undo', () => {
-    const session = createDivertedSession();
-    session.dispatchEvent('skipStop');
-
-    session.dispatchEvent('undoSkip');
-
-    expectNear(session.getRequestRange().endM, 6000, 2);
-  });
-
-  test('can no longer be restored 30 s after the skip', () => {
-    const session = createDivertedSession();
-    session.dispatchEvent('skipStop');
-
-    session.sendTicks(31);
-
-    expect(session.getSummary().undoableStops).toEqual([]);
-  });
-
-  test('lets a driver who skips it turn back onto the return leg', () => {
-    const session = createSessionAt(createOutAndBack(), 8000);
-    session.dispatchEvent('skipStop');
-
-    session.driveThrough([0, 8000], [0, 7700]);
-
-    expectNear(session.state.progressM, 16_300);
-  });
-});
-
-test('skipping a distant stop keeps the planned roads up to it', () => {
-  const session = createSessionAt(route, 3200);
-  session.dispatchEvent('skipStop');
-
-  session.driveThrough([0, 3200], [200, 3200]);
-
-  expectNear(session.getRequestRange().endM, 5200);
-});
-
-test('the destination cannot be skipped', () => {
-  const session = createSessionAt(route, 10_000);
-
-  session.dispatchEvent('skipStop');
-
-  expect(session.getStopStatus('Finish')).toBe('pending');
-});
-
 describe('a stop passed without fixes', () => {
   function createSessionAfterGap(gapS) {
     const session = createSessionAt(route, 2700);
@@ -277,59 +188,5 @@ describe('a stop passed without fixes', () => {
     session.dispatchEvent('questionAnswered', { isAccepted: true });
 
     expect(session.state.phase).toBe('arrived');
-  });
-});
-
-describe('the destination', () => {
-  // The road bends from north to south in its last 200 m, so east is on the left at the end.
-  function createBendRoute(markerEastM) {
-    const stop = createMarkedStop('Inn', markerEastM, 1900);
-    return createRoute([
-      [0, 0],
-      [0, 2000],
-      [100, 2000],
-      [100, 1900, { stop }],
-    ]);
-  }
-
-  test.each([
-    [130, 'left'],
-    [70, 'right'],
-    [103, 'ahead'],
-  ])('with its marker %i m east is announced once as %s', (markerEastM, side) => {
-    const bendRoute = createBendRoute(markerEastM);
-
-    const effects = replayLocations(bendRoute, simulateDrive(bendRoute));
-
-    expect(filterByType(effects, 'destinationSide')).toMatchObject([{ side }]);
-  });
-
-  test('is announced with 300 m of road remaining', () => {
-    const session = createSessionAt(route, 12_000);
-
-    expectNear(session.getEffects('destinationSide')[0].distanceM, 290, 10);
-  });
-
-  test('is not reached from the hairpin below it', () => {
-    const session = new GuidanceSession(
-      createRoute([
-        [0, 0],
-        [1000, 0],
-        [1000, 20],
-        [600, 20],
-      ]),
-    );
-
-    session.driveRoute(0, 900);
-
-    expect(session.getStopStatus('Finish')).toBe('pending');
-  });
-
-  test('ends everything but the accepted fixes', () => {
-    const session = createSessionAt(route, 12_000);
-
-    const effects = session.driveThrough([0, 12_000], [1000, 12_000]);
-
-    expect(new Set(effects.map((effect) => effect.type))).toEqual(new Set(['location']));
   });
 });

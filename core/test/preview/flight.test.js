@@ -19,7 +19,10 @@ function listCameras(points) {
   );
 }
 
-test.each([0, -1])('frame %i is over the same end of the route', (index) => {
+test.each([
+  ['starts', 0],
+  ['ends', -1],
+])('the flight %s where the route does', (_verb, index) => {
   expect(getDistanceM(listCameras(CORNER).at(index).center, CORNER.at(index))).toBeLessThan(1);
 });
 

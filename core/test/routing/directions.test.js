@@ -59,19 +59,25 @@ test('finds the same cost with landmarks as without', () => {
 });
 
 describe('stops', () => {
-  test('moves a stop beside the road onto it', () => {
+  describe('beside the road', () => {
     const map = `
            V
       A----x----B
     `;
     const network = buildGraphFromAscii(map, { ways: { AB: {} }, gridSizeM: 110 });
 
-    const [, stop] = planThrough(network, 'AVB').stops;
+    test('moves the stop onto the road', () => {
+      const [, stop] = planThrough(network, 'AVB').stops;
 
-    expect(getDistanceM(stop, network.points.x)).toBeLessThan(2);
-    expect(stop).toMatchObject({
-      markerLat: network.points.V.lat,
-      markerLon: network.points.V.lon,
+      expect(getDistanceM(stop, network.points.x)).toBeLessThan(2);
+    });
+
+    test('keeps the chosen point as the marker', () => {
+      const { lat, lon } = network.points.V;
+
+      const [, stop] = planThrough(network, 'AVB').stops;
+
+      expect(stop).toMatchObject({ markerLat: lat, markerLon: lon });
     });
   });
 

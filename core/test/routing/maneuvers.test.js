@@ -106,7 +106,7 @@ describe('street junctions', () => {
   });
 });
 
-test('describes entering, then leaving a motorway', () => {
+test('announces each ramp maneuver of a motorway trip', () => {
   const map = `
     A--------B---------C--------D
         F                   H

@@ -5,22 +5,23 @@ import { getFlaggedRanges, getRangesLengthM } from '../../src/route/ranges.js';
 import { matchLineToRoads } from '../../src/routing/matching/matchLine.js';
 import { routeInputSchema } from '../../src/schemas/route.js';
 import { buildGraphFromAscii } from '../support/asciiGraph.js';
+import { listTurns } from '../support/directions.js';
 
 const TRACE_SPACING_M = 20;
+// Near the golden angle, so that consecutive offsets cover all directions evenly.
+const NOISE_STEP_DEG = 137;
 
 /** A point every 20 m along `corners`, displaced by `noiseM` in changing directions. */
 function createTrace(corners, noiseM = 0) {
   const line = createLine(corners);
   const stepCount = Math.round(line.lengthM / TRACE_SPACING_M);
   return Array.from({ length: stepCount + 1 }, (_, index) =>
-    movePoint(getPointAt(line, (line.lengthM * index) / stepCount), index * 137, noiseM),
+    movePoint(getPointAt(line, (line.lengthM * index) / stepCount), index * NOISE_STEP_DEG, noiseM),
   );
 }
 
-function listTurns(draft) {
-  return draft.maneuvers
-    .slice(1, -1)
-    .map(({ type, modifier }) => (type === 'uTurn' ? type : modifier));
+function listTurnNames(draft) {
+  return listTurns(draft).map(({ type, modifier }) => (type === 'uTurn' ? type : modifier));
 }
 
 function getUnmatchedM(draft) {
@@ -60,7 +61,7 @@ test('follows the longer road that a noisy trace took', () => {
 test('gives instructions at junctions only, not at bends', () => {
   const draft = matchLineToRoads(graph, { points: createTrace(getCorners('ABEFCD'), 8) });
 
-  expect(listTurns(draft)).toEqual(['left', 'left']);
+  expect(listTurnNames(draft)).toEqual(['left', 'left']);
 });
 
 test('follows the roads between the vertices of a sparse line', () => {
@@ -80,24 +81,26 @@ test('makes one fixed leg between each pair of stops', () => {
 test('keeps the turn at a stop that lies on a junction', () => {
   const draft = matchLineToRoads(graph, { points: getCorners('ABE'), stops: getCorners('ABE') });
 
-  expect(listTurns(draft)).toEqual(['left']);
+  expect(listTurnNames(draft)).toEqual(['left']);
 });
 
 test.each(['BSC', 'CSB', 'BEFC'])(
   'adds no turn at the junctions where %s starts or ends',
   (nodeNames) => {
-    expect(listTurns(matchLineToRoads(graph, { points: getCorners(nodeNames) }))).toEqual([]);
+    expect(listTurnNames(matchLineToRoads(graph, { points: getCorners(nodeNames) }))).toEqual([]);
   },
 );
 
 test('turns around where the line does', () => {
   const draft = matchLineToRoads(graph, { points: createTrace(getCorners('ASA'), 3) });
 
-  expect(listTurns(draft)).toEqual(['uTurn']);
+  expect(listTurnNames(draft)).toEqual(['uTurn']);
 });
 
 test('ignores the jitter of a parked car', () => {
-  const jitter = Array.from({ length: 200 }, (_, index) => movePoint(points.S, index * 137, 20));
+  const jitter = Array.from({ length: 200 }, (_, index) =>
+    movePoint(points.S, index * NOISE_STEP_DEG, 20),
+  );
   const trace = [...createTrace(getCorners('AS')), ...jitter, ...createTrace(getCorners('SD'))];
 
   expect(matchLineToRoads(graph, { points: trace }).distanceM).toBeCloseTo(2000, -1);
@@ -105,7 +108,9 @@ test('ignores the jitter of a parked car', () => {
 
 test('passes a break in a car park that is not on the map', () => {
   const carPark = movePoint(points.S, 180, 90);
-  const jitter = Array.from({ length: 600 }, (_, index) => movePoint(carPark, index * 137, 4));
+  const jitter = Array.from({ length: 600 }, (_, index) =>
+    movePoint(carPark, index * NOISE_STEP_DEG, 4),
+  );
   const arrival = createTrace([...getCorners('AS'), carPark]);
   const departure = createTrace([carPark, ...getCorners('SD')]);
 

@@ -7,7 +7,7 @@ import { listRoadNames, listTurns, nameWays } from '../support/directions.js';
 const [NORTH_DEG, EAST_DEG, SOUTH_DEG, WEST_DEG] = [0, 90, 180, 270];
 
 /** The path from the point `x` of `network` to the stretch through `targetNames`. */
-function findPathBack({ graph, points }, headingDeg, targetNames) {
+function planRejoin({ graph, points }, headingDeg, targetNames) {
   const targetGeometry = encodePolyline([...targetNames].map((name) => points[name]));
   return findRejoinPath(graph, {
     location: points.x,
@@ -27,25 +27,25 @@ describe('after a missed turn', () => {
   const network = buildGraphFromAscii(map, { ways: nameWays({ ABE: {}, EFC: {}, BCD: {} }) });
 
   test('leads round the block', () => {
-    expect(listRoadNames(findPathBack(network, NORTH_DEG, 'BCD'))).toEqual(['ABE', 'EFC']);
+    expect(listRoadNames(planRejoin(network, NORTH_DEG, 'BCD'))).toEqual(['ABE', 'EFC']);
   });
 
   test('reports the route progress at which the path ends', () => {
-    expect(findPathBack(network, NORTH_DEG, 'BCD').targetProgressM).toBeCloseTo(5400, -1);
+    expect(planRejoin(network, NORTH_DEG, 'BCD').targetProgressM).toBeCloseTo(5400, -1);
   });
 
   test('ends with the turn onto the route', () => {
-    const path = findPathBack(network, NORTH_DEG, 'BCD');
+    const path = planRejoin(network, NORTH_DEG, 'BCD');
 
     expect(listTurns(path)).toMatchObject([{ modifier: 'left', roadName: 'BCD' }]);
   });
 
   test.each([SOUTH_DEG, null])('leads straight back with the heading %s', (headingDeg) => {
-    expect(findPathBack(network, headingDeg, 'BCD').distanceM).toBeCloseTo(100, -1);
+    expect(planRejoin(network, headingDeg, 'BCD').distanceM).toBeCloseTo(100, -1);
   });
 
   test('reaches a single point from either direction', () => {
-    const path = findPathBack(network, SOUTH_DEG, 'AA');
+    const path = planRejoin(network, SOUTH_DEG, 'AA');
 
     expect(path).toMatchObject({ distanceM: expect.closeTo(200, -1), targetProgressM: 5000 });
   });
@@ -53,9 +53,9 @@ describe('after a missed turn', () => {
   test('finds the same path on a subgraph', () => {
     const graph = extractSubgraph(network.graph, () => true);
 
-    const actual = findPathBack({ ...network, graph }, NORTH_DEG, 'BCD');
+    const actual = planRejoin({ ...network, graph }, NORTH_DEG, 'BCD');
 
-    expect(actual).toEqual(findPathBack(network, NORTH_DEG, 'BCD'));
+    expect(actual).toEqual(planRejoin(network, NORTH_DEG, 'BCD'));
   });
 });
 
@@ -68,7 +68,7 @@ test('starts forwards after a missed exit on a divided road', () => {
   const motorway = { highway: 'motorway' };
   const ways = nameWays({ ABD: motorway, DE: {}, EF: motorway, FA: {}, BGH: { oneway: 'yes' } });
 
-  const path = findPathBack(buildGraphFromAscii(map, { ways }), EAST_DEG, 'BGH');
+  const path = planRejoin(buildGraphFromAscii(map, { ways }), EAST_DEG, 'BGH');
 
   expect(listRoadNames(path)).toEqual(['ABD', 'DE', 'EF', 'FA', 'ABD']);
 });
@@ -80,7 +80,7 @@ test('turns round a little ahead when the next junction is far', () => {
   `;
   const network = buildGraphFromAscii(map, { ways: nameWays({ ABC: {}, BD: {} }) });
 
-  const path = findPathBack(network, EAST_DEG, 'BD');
+  const path = planRejoin(network, EAST_DEG, 'BD');
 
   expect(listTurns(path)).toMatchObject([
     { type: 'uTurn', progressM: expect.closeTo(150, -1) },
@@ -95,7 +95,7 @@ test('measures nearness by road, not across a river', () => {
   `;
   const network = buildGraphFromAscii(map, { ways: { AB: {}, BCD: {}, xEC: {} } });
 
-  expect(findPathBack(network, EAST_DEG, 'ABCD').targetProgressM).toBeCloseTo(6200, -1);
+  expect(planRejoin(network, EAST_DEG, 'ABCD').targetProgressM).toBeCloseTo(6200, -1);
 });
 
 test('finds no path from an unconnected island', () => {
@@ -104,7 +104,7 @@ test('finds no path from an unconnected island', () => {
     gridSizeM: 1000,
   });
 
-  expect(findPathBack(network, EAST_DEG, 'AB')).toBeNull();
+  expect(planRejoin(network, EAST_DEG, 'AB')).toBeNull();
 });
 
 describe('after turning back at a closed road', () => {

@@ -4,7 +4,7 @@ import { encodePolyline } from '../../src/geometry/polyline.js';
 import { assembleDraft } from '../../src/route/assembleDraft.js';
 
 export const ORIGIN = { lat: 44.5, lon: -72.7 };
-const SPEED_MPS = 20;
+export const SPEED_MPS = 20;
 
 /** The point `eastM` east and `northM` north of `ORIGIN`. */
 export function createPoint(eastM, northM) {

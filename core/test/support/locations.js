@@ -9,26 +9,26 @@ const ACCURACY_IN_DEVIATIONS = 1.5;
 const DRIFT_CORRELATION = 0.9;
 const HEADING_NOISE_DEG_PER_M = 1;
 
-function sampleGaussian(random) {
-  return Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
+function sampleGaussian(getRandom) {
+  return Math.sqrt(-2 * Math.log(1 - getRandom())) * Math.cos(2 * Math.PI * getRandom());
 }
 
 /** Errors with the standard deviation `noiseM`, half slow drift and half independent jitter. */
-function createAxisNoise(noiseM, random) {
+function createAxisNoise(noiseM, getRandom) {
   const innovation = Math.sqrt(1 - DRIFT_CORRELATION ** 2);
-  let drift = sampleGaussian(random);
+  let drift = sampleGaussian(getRandom);
   return () => {
-    drift = DRIFT_CORRELATION * drift + innovation * sampleGaussian(random);
-    return noiseM * Math.SQRT1_2 * (drift + sampleGaussian(random));
+    drift = DRIFT_CORRELATION * drift + innovation * sampleGaussian(getRandom);
+    return noiseM * Math.SQRT1_2 * (drift + sampleGaussian(getRandom));
   };
 }
 
 /** Returns a function that turns a true location into a fix with `noiseM` of error on each axis. */
-export function createReceiver(noiseM, random) {
-  const sampleEastM = createAxisNoise(noiseM, random);
-  const sampleNorthM = createAxisNoise(noiseM, random);
+export function createReceiver(noiseM, getRandom) {
+  const sampleEastM = createAxisNoise(noiseM, getRandom);
+  const sampleNorthM = createAxisNoise(noiseM, getRandom);
   return (location) => {
-    const headingErrorDeg = noiseM * HEADING_NOISE_DEG_PER_M * sampleGaussian(random);
+    const headingErrorDeg = noiseM * HEADING_NOISE_DEG_PER_M * sampleGaussian(getRandom);
     return {
       ...location,
       ...movePoint(movePoint(location, 90, sampleEastM()), 0, sampleNorthM()),
@@ -57,9 +57,9 @@ export function simulateDrive(source, options = {}) {
 /** One fix a second, without speed or heading, scattered up to `noiseM` from `point`. */
 export function simulateStationaryLocations(point, options) {
   const { durationS, noiseM = 0, seed = 1, startMs = START_MS } = options;
-  const random = createRandom(seed);
+  const getRandom = createRandom(seed);
   return Array.from({ length: durationS + 1 }, (_, index) => ({
-    ...movePoint(point, 360 * random(), noiseM * Math.sqrt(random())),
+    ...movePoint(point, 360 * getRandom(), noiseM * Math.sqrt(getRandom())),
     timestampMs: startMs + index * 1000,
   }));
 }

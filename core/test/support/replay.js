@@ -1,5 +1,3 @@
-export { replayLocations } from '../../src/guidance/replay.js';
-
 /** The entries of `effects` that have `type`, and `kind` if it is given. */
 export function filterByType(effects, type, kind) {
   return effects.filter((effect) => effect.type === type && (!kind || effect.kind === kind));

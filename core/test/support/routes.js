@@ -1,8 +1,6 @@
 import { getDistanceM } from '../../src/geometry/distance.js';
 import { assembleDraft } from '../../src/route/assembleDraft.js';
-import { createLeg, createPoint } from './drafts.js';
-
-const SPEED_MPS = 20;
+import { createLeg, createPoint, SPEED_MPS } from './drafts.js';
 
 /** The points of `vertices`, each `[eastM, northM]`. */
 export function createPoints(vertices) {

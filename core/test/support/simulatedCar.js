@@ -11,9 +11,9 @@ const MAX_DROPOUT_S = 30;
 
 /** A car that drives a prepared course one second at a time, with a noisy, intermittent GPS. */
 export class SimulatedCar {
-  constructor({ noiseM, random }) {
-    this.random = random;
-    this.receiveFix = createReceiver(noiseM, random);
+  constructor({ noiseM, getRandom }) {
+    this.getRandom = getRandom;
+    this.receiveFix = createReceiver(noiseM, getRandom);
     this.speedMps = 0;
     this.remainingDropoutS = 0;
   }
@@ -52,8 +52,8 @@ export class SimulatedCar {
       this.remainingDropoutS--;
       return null;
     }
-    if (this.random() < DROPOUTS_PER_S) {
-      this.remainingDropoutS = Math.ceil(this.random() * MAX_DROPOUT_S);
+    if (this.getRandom() < DROPOUTS_PER_S) {
+      this.remainingDropoutS = Math.ceil(this.getRandom() * MAX_DROPOUT_S);
     }
     return this.receiveFix({ ...this.getTrueLocation(), timestampMs });
   }

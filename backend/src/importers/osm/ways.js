@@ -1,4 +1,4 @@
-import { findLowerBound } from '@cavalcade/core/graph/binarySearch';
+import { findLowerBound } from '@cavalcade/core/binarySearch';
 import { Column } from '@cavalcade/core/graph/column';
 import { isCarRoad, isRoundabout } from './roadTags.js';
 
