@@ -26,6 +26,7 @@ export async function runExpo(args, options) {
     text(child.stderr),
     once(child, 'exit'),
   ]);
-  if (exitCode !== 0)
+  if (exitCode !== 0) {
     throw new Error(`expo ${args.join(' ')} exited with ${exitCode}\n${output}${errorOutput}`);
+  }
 }

@@ -58,8 +58,9 @@ function growPath(start, getRandom) {
 }
 
 function chooseRoadTags(linkCount, getRandom) {
-  if (linkCount >= MIN_TERTIARY_LINK_COUNT)
+  if (linkCount >= MIN_TERTIARY_LINK_COUNT) {
     return { highway: 'tertiary', surface: 'asphalt', maxspeed: '40 mph' };
+  }
   if (getRandom() < GRAVEL_PROBABILITY) return { highway: 'unclassified', surface: 'gravel' };
   return { highway: 'unclassified', surface: 'asphalt', maxspeed: '35 mph' };
 }
@@ -127,7 +128,8 @@ export function buildLanes(generator, roads) {
 
 export function writeHamlets({ writer, getRandom, takeName }, junctions) {
   for (const junction of junctions.filter(({ name, linked }) => !name && linked.length >= 4)) {
-    if (getRandom() < HAMLET_PROBABILITY)
+    if (getRandom() < HAMLET_PROBABILITY) {
       writer.addNode(junction, { place: 'hamlet', name: takeName('hamlet') });
+    }
   }
 }

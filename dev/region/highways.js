@@ -24,8 +24,9 @@ function straightenPath(path) {
     const middle = interpolatePosition(path[index - 1], path[index + 1], 0.5);
     const isFixed =
       junction.name || junction.linked.length > 0 || isNearLake(middle, LAKE_CLEARANCE_M);
-    if (!isFixed)
+    if (!isFixed) {
       Object.assign(junction, interpolatePosition(junction, middle, STRAIGHTENING_FRACTION));
+    }
   }
 }
 
@@ -55,12 +56,14 @@ export function buildHighways({ getRandom }, junctions) {
       junctions.find(({ name }) => name === (stop.name ?? stop)),
     );
     const path = [stops[0]];
-    for (const stop of stops.slice(1))
+    for (const stop of stops.slice(1)) {
       path.push(...findValleyPath(path.at(-1), stop, path).slice(1));
+    }
     straightenPath(path);
     path.slice(1).forEach((to, index) => {
-      if (!to.linked.includes(path[index]))
+      if (!to.linked.includes(path[index])) {
         roads.push(buildSection(path[index], to, plan, getRandom));
+      }
     });
   }
   return roads;

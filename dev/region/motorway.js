@@ -97,8 +97,9 @@ function writeCarriageway(writer, interchanges, side) {
       destination: findNearestPosition(TOWNS, position).name,
     });
   }
-  for (const { onRamp } of exits.slice(0, -1))
+  for (const { onRamp } of exits.slice(0, -1)) {
     writer.addWay(onRamp, { ...RAMP_TAGS, 'destination:ref': MOTORWAY.ref });
+  }
   const firstIndex = carriageway.indexOf(exits[0].onRamp.at(-1));
   const lastIndex = carriageway.indexOf(exits.at(-1).offRamp[0]);
   writer.addWay(carriageway.slice(firstIndex, lastIndex + 1), MOTORWAY_TAGS);

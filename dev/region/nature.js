@@ -43,8 +43,9 @@ function writePonds({ writer, getRandom, takeName }, roads) {
       !isClearOf(roadPositions, 3.5 * widthM) ||
       !isClearOf(TOWNS, TOWN_CLEARANCE_M) ||
       isNearLake(center, 4 * widthM)
-    )
+    ) {
       continue;
+    }
     const spine = [center, movePosition(center, getRandom() * 2 * Math.PI, 2 * widthM)];
     writeLake(writer, { name: takeName('pond'), spine, widthM });
   }

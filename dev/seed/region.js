@@ -32,8 +32,9 @@ function selectTowns(allTowns) {
 export async function seedRegion(context, osmFile) {
   const extract = osmFile ? await readExtract([osmFile]) : createExtract(generateRegionElements());
   // Fictional roads would otherwise be drawn over the real ones.
-  if (osmFile)
+  if (osmFile) {
     await context.database.queryRows('DELETE FROM regions WHERE name = $1', [REGION_NAME]);
+  }
   const region = await importRegion(context, { name: getSeedRegionName(osmFile), extract });
   return { region, towns: selectTowns(await listTowns(context, region.name)) };
 }

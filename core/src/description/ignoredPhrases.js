@@ -34,9 +34,9 @@ function isUnspecifiedStop(terms, term) {
 function splitUnusedRuns(terms, usedTerms) {
   const runs = [[]];
   for (const term of terms) {
-    if (usedTerms.has(term) || hasType(term, ...SEPARATOR_TYPES) || hasWord(term, '?', '(', ':'))
+    if (usedTerms.has(term) || hasType(term, ...SEPARATOR_TYPES) || hasWord(term, '?', '(', ':')) {
       runs.push([]);
-    else runs.at(-1).push(isUnspecifiedStop(terms, term) ? { ...term, type: 'stop' } : term);
+    } else runs.at(-1).push(isUnspecifiedStop(terms, term) ? { ...term, type: 'stop' } : term);
   }
   return runs;
 }

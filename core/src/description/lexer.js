@@ -74,8 +74,9 @@ function readMeaning(tokens, index) {
     readQuantity(tokens, index),
     matchPhrase(VOCABULARY, tokens, index),
   ].filter(Boolean);
-  if (candidates.length > 0)
+  if (candidates.length > 0) {
     return candidates.sort((left, right) => right.endIndex - left.endIndex)[0];
+  }
   const { word, isAttached } = tokens[index];
   const isNumberSuffix = isAttached && /\d$/.test(tokens[index - 1].word);
   const isNumber = isNumberSuffix || /\d/.test(word) || readNumber(tokens, index);

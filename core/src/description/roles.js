@@ -23,8 +23,9 @@ function findCue(terms, name) {
   return listTermsBefore(terms, name.index).find((term) => {
     const previous = terms[term.index - 1];
     if (hasWord(term, 'of')) return !hasType(previous, 'feature', 'commonWord');
-    if (hasWord(term, ':', 'is', '-'))
+    if (hasWord(term, ':', 'is', '-')) {
       return !hasType(previous, ...ROLE_TYPES, 'genericStop', 'stop');
+    }
     const isPadding =
       hasType(term, 'article', 'feature') ||
       hasWord(term, 'lovely', 'maybe', 'both', 'downtown', 'top') ||
@@ -125,8 +126,9 @@ function getBareRole(terms, name, cue) {
 
 /** Whether "to" precedes an unknown verb: "to stretch its legs". */
 function isInfinitive(terms, name, cue) {
-  if (!hasWord(cue, 'to') || name.isCapitalized || hasType(terms[cue.index - 1], 'name'))
+  if (!hasWord(cue, 'to') || name.isCapitalized || hasType(terms[cue.index - 1], 'name')) {
     return false;
+  }
   return hasWord(terms[name.index + 1], 'my', 'our', 'his', 'her', 'their', 'them');
 }
 

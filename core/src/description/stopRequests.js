@@ -19,8 +19,9 @@ function isStopRequest(terms, term) {
   if (!hasType(term, 'stop') || isDirectlyNegated(terms, term)) return false;
   const termsBefore = listTermsBefore(terms, term.index);
   const [previous] = termsBefore;
-  if (hasWord(previous, 'after', 'before', 'by', 'until', 'till', 'had', 'post', 'pre'))
+  if (hasWord(previous, 'after', 'before', 'by', 'until', 'till', 'had', 'post', 'pre')) {
     return false;
+  }
   const cue = skipTypes(termsBefore, [...FILLER_TYPES, 'at']);
   if (hasType(cue, 'return')) return !hasWord(previous, 'for');
   return !(hasType(cue, 'start', 'from') && hasType(previous, 'article'));
@@ -50,8 +51,9 @@ function findPlaceTerm(terms, term) {
 function isOffset(terms, term) {
   if (!hasType(term, 'distance', 'duration')) return false;
   const [next, afterNext] = listTermsAfter(terms, term.index);
-  if (hasWord(next, 'in', 'into', 'mark'))
+  if (hasWord(next, 'in', 'into', 'mark')) {
     return !hasType(afterNext, 'name', 'article', 'determiner');
+  }
   return listTermsBefore(terms, term.index)
     .slice(0, 2)
     .some((other) => hasWord(other, 'after', 'at'));

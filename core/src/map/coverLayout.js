@@ -44,8 +44,9 @@ export function layOutCover(cover) {
   const { geometry, stops, width, height, align } = cover;
   const points = decodePolyline(geometry);
   const padding = completePadding(cover.padding);
-  if (align === 'right')
+  if (align === 'right') {
     padding.left += (width - padding.left - padding.right) * TITLE_WIDTH_FRACTION;
+  }
   const marginPx = Math.min(MAX_MARGIN_PX, Math.min(width, height) * MARGIN_FRACTION);
   const viewport = createViewport(
     { bounds: getBounds(points) },

@@ -31,8 +31,9 @@ function encodeNextPoint(lastPoint, point) {
 /** Extends `track` by the filtered `fix`. A parked or inaccurate fix adds only elapsed time. */
 export function appendTrackFix(track, fix) {
   const times = { startedAtMs: track.startedAtMs ?? fix.timestampMs, endedAtMs: fix.timestampMs };
-  if (fix.speedMps < MIN_MOVING_SPEED_MPS)
+  if (fix.speedMps < MIN_MOVING_SPEED_MPS) {
     return { ...track, ...times, parkedAtMs: fix.timestampMs };
+  }
   if (fix.accuracyM > MAX_ACCURACY_M) return { ...track, ...times };
   const point = { lat: fix.lat, lon: fix.lon };
   const stepM = track.lastPoint ? getDistanceM(track.lastPoint, point) : 0;
@@ -41,8 +42,9 @@ export function appendTrackFix(track, fix) {
   const movingDurationS =
     track.movingDurationS + Math.min(intervalS, stepM / fix.speedMps + FIX_INTERVAL_S);
   const isTooClose = track.lastPoint && stepM < MIN_POINT_SPACING_M;
-  if (isTooClose || fix.timestampMs - track.parkedAtMs < MIN_MOTION_MS)
+  if (isTooClose || fix.timestampMs - track.parkedAtMs < MIN_MOTION_MS) {
     return { ...track, ...times, movingDurationS };
+  }
   return {
     ...track,
     ...times,

@@ -69,8 +69,9 @@ function findNearestLeg(plan, point) {
   plan.legs.forEach((leg, legIndex) => {
     if (!leg) return;
     const { distanceM, progressM } = projectOntoLine(decodeLine(leg.geometry), point);
-    if (!nearest || distanceM < nearest.distanceM)
+    if (!nearest || distanceM < nearest.distanceM) {
       nearest = { legIndex, distanceM, offsetM: progressM };
+    }
   });
   return nearest;
 }

@@ -72,8 +72,9 @@ function classifyMotorwayJunction({ approach, chosen, alternatives }) {
 
 function classifyStreetJunction({ approach, chosen, alternatives }) {
   const otherArms = alternatives.filter((arm) => chosen.isMinor || !arm.isMinor);
-  if (isJoiningMainRoad(approach, chosen, otherArms))
+  if (isJoiningMainRoad(approach, chosen, otherArms)) {
     return createInstruction('turn', chosen, otherArms);
+  }
   const isSlipRoadEnd = approach.isLink && !isMotorway(approach) && otherArms.length === 0;
   const isContinuation = chosen.isSameRoad || isAhead(chosen) || isSlipRoadEnd;
   if (isContinuation && otherArms.every((arm) => isObviousChoice(chosen, arm))) return null;
