@@ -7,8 +7,8 @@ import MenuRow from '../components/account/MenuRow';
 import ProfileHeader from '../components/account/ProfileHeader';
 import SignOutRow from '../components/account/SignOutRow';
 import Screen from '../components/layout/Screen';
+import SignInPlaceholder from '../components/layout/SignInPlaceholder';
 import SyncNotice from '../components/layout/SyncNotice';
-import Placeholder from '../components/ui/Placeholder';
 import QueryState from '../components/ui/QueryState';
 import Row from '../components/ui/Row';
 import RowGroup from '../components/ui/RowGroup';
@@ -57,11 +57,9 @@ export default function MeScreen({ navigation }) {
           <AccountMenu />
         </>
       ) : (
-        <Placeholder
-          icon="account-key-outline"
+        <SignInPlaceholder
           title={t('account.me.guestTitle')}
           message={t('account.me.guestMessage')}
-          action={{ label: t('signIn'), onPress: () => navigation.navigate('SignIn') }}
         />
       )}
       <Section title={t('account.me.settings')}>

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AppHeader from '../components/layout/AppHeader';
 import Screen from '../components/layout/Screen';
+import SignInPlaceholder from '../components/layout/SignInPlaceholder';
 import SyncNotice from '../components/layout/SyncNotice';
 import ApprovedList from '../components/privacy/ApprovedList';
-import Placeholder from '../components/ui/Placeholder';
 import QueryState from '../components/ui/QueryState';
 import RowGroup from '../components/ui/RowGroup';
 import Section from '../components/ui/Section';
@@ -13,7 +13,7 @@ import { usePreferences } from '../hooks/usePreferences';
 import { useApprovals } from '../queries/approvals';
 import { selectIsSignedIn } from '../store/session';
 
-export default function PrivacyScreen({ navigation }) {
+export default function PrivacyScreen() {
   const { t } = useTranslation();
   const isSignedIn = useSelector(selectIsSignedIn);
   const [preferences, updatePreferences] = usePreferences();
@@ -47,11 +47,9 @@ export default function PrivacyScreen({ navigation }) {
           {(approvals) => <ApprovedList {...approvals} />}
         </QueryState>
       ) : (
-        <Placeholder
-          icon="account-key-outline"
+        <SignInPlaceholder
           title={t('drives.privacy.signInTitle')}
           message={t('drives.privacy.signInMessage')}
-          action={{ label: t('signIn'), onPress: () => navigation.navigate('SignIn') }}
         />
       )}
     </Screen>

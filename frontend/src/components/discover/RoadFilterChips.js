@@ -2,16 +2,15 @@ import { formatDistance } from '@cavalcade/core/text/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useOverlays } from '../../context/OverlayContext';
 import { useUnits } from '../../hooks/useUnits';
 import { spacing } from '../../theme/tokens';
-import { DEFAULT_FILTERS, getLengthRanges } from '../../utils/roadFilters';
+import { getLengthRanges } from '../../utils/roadFilters';
 import Chip from '../ui/Chip';
+import FilterChip from '../ui/FilterChip';
 import RegionSheet from './RegionSheet';
 
 export default function RoadFilterChips({ filters, onChange }) {
   const { t } = useTranslation();
-  const { showMenu } = useOverlays();
   const units = useUnits();
   const [isChoosingRegion, setIsChoosingRegion] = useState(false);
   const lengthRanges = getLengthRanges(units);
@@ -22,15 +21,6 @@ export default function RoadFilterChips({ filters, onChange }) {
       min: formatDistance(minLengthM, units),
       max: formatDistance(maxLengthM, units),
     });
-  }
-
-  function showLengthMenu() {
-    const items = Object.keys(lengthRanges).map((length) => ({
-      label: getLengthLabel(length),
-      isSelected: length === filters.length,
-      onPress: () => onChange({ length }),
-    }));
-    showMenu({ title: t('discover.filters.length'), items });
   }
 
   function selectRegion(region) {
@@ -52,11 +42,12 @@ export default function RoadFilterChips({ filters, onChange }) {
           isSelected={Boolean(filters.region)}
           onPress={() => setIsChoosingRegion(true)}
         />
-        <Chip
-          hasMenu
-          label={getLengthLabel(filters.length)}
-          isSelected={filters.length !== DEFAULT_FILTERS.length}
-          onPress={showLengthMenu}
+        <FilterChip
+          title={t('discover.filters.length')}
+          value={filters.length}
+          values={Object.keys(lengthRanges)}
+          getLabel={getLengthLabel}
+          onChange={(length) => onChange({ length })}
         />
         <Chip
           icon={filters.isTopRated ? 'star' : 'star-outline'}

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useUnits } from '../../hooks/useUnits';
-import { radii, spacing } from '../../theme/tokens';
 import {
   EVENT_ICONS,
   formatEventDistance,
@@ -10,7 +9,7 @@ import {
   formatLocality,
 } from '../../utils/eventDisplay';
 import Badge from '../ui/Badge';
-import Card from '../ui/Card';
+import CoverCard from '../ui/CoverCard';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import EventCover from './EventCover';
@@ -26,48 +25,30 @@ export default function EventCard({ event, location, hasReminder }) {
     ? { label: t('events.cancelled'), tone: 'negative' }
     : { label: t(`events.kinds.${event.kind}`), icon: EVENT_ICONS[event.kind], tone: 'onBrand' };
   return (
-    <Card
-      isPadded={false}
+    <CoverCard
       label={[event.title, badgeProps.label, start, locality, distance].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
-      style={styles.card}
+      cover={<EventCover kind={event.kind} title={event.title} />}
+      coverHeight={152}
+      badgeProps={badgeProps}
+      dateText={start}
+      trailing={
+        <>
+          {hasReminder && <Icon name="bell-ring" size={18} color="star" />}
+          {distance && <Badge label={distance} tone="neutral" style={styles.distance} />}
+        </>
+      }
     >
-      <View style={styles.cover}>
-        <EventCover kind={event.kind} title={event.title} />
-        <Badge {...badgeProps} />
-        <View style={styles.titles}>
-          <Text variant="heading" color="onBrand" numberOfLines={4}>
-            {event.title}
-          </Text>
-          <Text variant="caption" color="onBrandSecondary" numberOfLines={2}>
-            {locality}
-          </Text>
-        </View>
-      </View>
-      <View style={styles.footer}>
-        <Icon name="calendar-blank-outline" size={20} color="textSecondary" />
-        <Text variant="label" style={styles.start}>
-          {start}
-        </Text>
-        {hasReminder && <Icon name="bell-ring" size={18} color="star" />}
-        {distance && <Badge label={distance} tone="neutral" style={styles.distance} />}
-      </View>
-    </Card>
+      <Text variant="heading" color="onBrand" numberOfLines={4}>
+        {event.title}
+      </Text>
+      <Text variant="caption" color="onBrandSecondary" numberOfLines={2}>
+        {locality}
+      </Text>
+    </CoverCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.lg, overflow: 'hidden' },
-  cover: { minHeight: 152, justifyContent: 'space-between', gap: spacing.md, padding: spacing.lg },
-  titles: { width: '56%', gap: spacing.xs },
-  footer: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  start: { flex: 1 },
   distance: { alignSelf: 'center' },
 });

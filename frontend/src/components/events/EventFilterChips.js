@@ -2,7 +2,7 @@ import { EVENT_KINDS } from '@cavalcade/core/schemas/event';
 import { useTranslation } from 'react-i18next';
 import { EVENT_ICONS } from '../../utils/eventDisplay';
 import { PERIODS } from '../../utils/eventFilters';
-import FilterChip from './FilterChip';
+import FilterChip from '../ui/FilterChip';
 
 const KINDS = ['any', ...EVENT_KINDS];
 const KIND_ICONS = { any: 'calendar-star', ...EVENT_ICONS };

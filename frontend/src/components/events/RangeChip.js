@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../hooks/useUnits';
 import { getRadiusM, RANGES } from '../../utils/eventFilters';
 import Chip from '../ui/Chip';
-import FilterChip from './FilterChip';
+import FilterChip from '../ui/FilterChip';
 
 /** The distance filter of `search` or, without a location, the offer to use one. */
 export default function RangeChip({ search }) {

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { useIsSlow } from '../../hooks/useIsSlow';
 import { spacing } from '../../theme/tokens';
-import Notice from './Notice';
 import Skeleton from './Skeleton';
+import SlowNotice from './SlowNotice';
 
 const DEFAULT_HEIGHTS = [140, 72, 72];
 
@@ -12,16 +11,9 @@ const DEFAULT_HEIGHTS = [140, 72, 72];
 export default function LoadingState({ skeletonHeights = DEFAULT_HEIGHTS, onRetry }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isSlow = useIsSlow(true);
   return (
     <View style={styles.stack}>
-      {isSlow && (
-        <Notice
-          icon="timer-sand"
-          message={t('slow')}
-          action={{ label: t('retry'), onPress: onRetry }}
-        />
-      )}
+      <SlowNotice onRetry={onRetry} />
       <View>
         <Skeleton heights={skeletonHeights} />
         <ActivityIndicator

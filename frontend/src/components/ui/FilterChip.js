@@ -1,5 +1,5 @@
 import { useOverlays } from '../../context/OverlayContext';
-import Chip from '../ui/Chip';
+import Chip from './Chip';
 
 /** A chip that shows `value` and offers `values` in a menu. The value 'any' filters nothing. */
 export default function FilterChip({ title, value, values, icons, getLabel, onChange }) {
