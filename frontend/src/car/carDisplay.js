@@ -1,11 +1,11 @@
 import { formatDistance } from '@cavalcade/core/text/format';
 import { PERSISTED } from '../database/queryCache';
 import i18n from '../i18n/i18n';
-import { joinParts } from '../services/live/carText';
 import { selectFinishedTrip } from '../store/guidance';
 import { selectUnits } from '../store/preferences';
 import { selectIsSessionLoaded } from '../store/session';
 import { watchStore } from '../store/watchStore';
+import { joinDetails } from '../utils/joinDetails';
 import { createCarActions } from './carActions';
 import { createDisplayStore } from './displayStore';
 import CarMap from './map/CarMap';
@@ -65,7 +65,7 @@ export function startCarDisplay(services, createHeadUnit) {
     actions.showToast({
       icon: 'flag-checkered',
       title: i18n.t('guidance.arrival.arrived'),
-      detail: joinParts([trip.session.title, distance]),
+      detail: joinDetails([trip.session.title, distance]),
     });
   }
 

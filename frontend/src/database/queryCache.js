@@ -1,11 +1,12 @@
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
+import { millisecondsInDay } from 'date-fns/constants';
 import { getAccountPath } from './accountFiles';
 import { deleteFile, listFileNames, readText, writeFile } from './fileSystem';
 
 /** A query whose key starts with this is kept on the device and readable without signal. */
 export const PERSISTED = 'persisted';
 
-const MAX_AGE_MS = 180 * 24 * 3600 * 1000;
+const MAX_AGE_MS = 180 * millisecondsInDay;
 
 function createQueryStorage(accountId) {
   const directoryPath = getAccountPath(accountId, 'queries');

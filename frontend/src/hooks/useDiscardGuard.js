@@ -1,24 +1,25 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../context/OverlayContext';
+import i18n from '../i18n/i18n';
+
+/** The options of `askConfirmation` before unsaved changes are dropped. */
+export function createDiscardQuestion() {
+  return {
+    title: i18n.t('discard.title'),
+    message: i18n.t('discard.message'),
+    confirmLabel: i18n.t('discard.confirm'),
+    cancelLabel: i18n.t('discard.cancel'),
+    isDestructive: true,
+  };
+}
 
 /** Asks before leaving a screen while `hasChanges`. Call the returned function after a save. */
 export function useDiscardGuard(hasChanges) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation } = useOverlays();
   const isLeavingAllowed = useRef(false);
-
-  function confirmDiscard() {
-    return askConfirmation({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-    });
-  }
+  const confirmDiscard = () => askConfirmation(createDiscardQuestion());
 
   usePreventRemove(hasChanges, async ({ data }) => {
     if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);

@@ -8,6 +8,7 @@ import {
 import { driveFormSchema } from '@cavalcade/core/schemas/drive';
 import { getLocalDate } from '@cavalcade/core/text/dateTime';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { millisecondsInHour } from 'date-fns/constants';
 import { nextSaturday } from 'date-fns/nextSaturday';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { getValidationText } from '../i18n/errorText';
 
 const DEFAULT_START_TIME = '09:00';
 // A group that is already gathered may create its drive shortly after the meeting time.
-const PAST_START_TOLERANCE_MS = 60 * 60_000;
+const PAST_START_TOLERANCE_MS = millisecondsInHour;
 
 function getDefaultValues({ route, sourceDrive, isEditing }) {
   if (!sourceDrive) {

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useEvents } from '../queries/events';
+import { formatCoarsePoint } from '../utils/coarsePoint';
 import { buildFilterQuery, DEFAULT_FILTERS, getRadiusM } from '../utils/eventFilters';
 import { useCurrentLocation } from './useCurrentLocation';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useUnits } from './useUnits';
-
-// About 1 km: the server learns no exact position, and GPS noise does not reload the list.
-const ORIGIN_DECIMAL_COUNT = 2;
 
 /** The state of the Events tab. `view` is 'date', 'distance' or 'reminders'. */
 export function useEventSearch() {
@@ -20,8 +18,7 @@ export function useEventSearch() {
   const needsLocation = view === 'distance' && !location;
   const listQuery = {
     ...buildFilterQuery(filters),
-    lat: location?.lat.toFixed(ORIGIN_DECIMAL_COUNT),
-    lon: location?.lon.toFixed(ORIGIN_DECIMAL_COUNT),
+    ...formatCoarsePoint(location),
     radiusM,
     sort: view,
     q: searchText,

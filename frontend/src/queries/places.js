@@ -2,21 +2,16 @@ import { MAX_PLACE_QUERY_LENGTH } from '@cavalcade/core/schemas/place';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { formatCoarsePoint } from '../utils/coarsePoint';
 
 const MIN_QUERY_LENGTH = 2;
 const STALE_TIME_MS = 5 * 60_000;
-// About one kilometer: enough for ranking, and a moving user does not repeat the search.
-const NEAR_DECIMAL_COUNT = 2;
 
 /** Places that match `text` as it is typed, preferring those around the optional point `near`. */
 export function usePlaceSearch(text, near) {
   const { api } = useServices();
   const q = useDebouncedValue(text.trim().slice(0, MAX_PLACE_QUERY_LENGTH));
-  const query = {
-    q,
-    lat: near?.lat.toFixed(NEAR_DECIMAL_COUNT),
-    lon: near?.lon.toFixed(NEAR_DECIMAL_COUNT),
-  };
+  const query = { q, ...formatCoarsePoint(near) };
   const isEnabled = q.length >= MIN_QUERY_LENGTH;
   return useQuery({
     queryKey: ['places', query],

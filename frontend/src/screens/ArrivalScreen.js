@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import DrivenRoads from '../components/discover/DrivenRoads';
-import StopRow from '../components/guidance/StopRow';
+import StopStatusRow from '../components/guidance/StopStatusRow';
 import CoverHeader from '../components/layout/CoverHeader';
 import Screen from '../components/layout/Screen';
 import TripStats from '../components/recording/TripStats';
@@ -74,7 +74,7 @@ export default function ArrivalScreen({ navigation }) {
         <Section title={t('stats.stops')}>
           <RowGroup>
             {stops.map((stop, index) => (
-              <StopRow
+              <StopStatusRow
                 key={stop.id}
                 stop={stop}
                 number={index + 1}

@@ -1,4 +1,5 @@
 import { CORRIDOR_RADIUS_M } from '@cavalcade/core/pack/corridor';
+import { sumValues } from '@cavalcade/core/sums';
 import { formatTotalDistance } from '@cavalcade/core/text/format';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,7 @@ export default function DownloadsScreen() {
   }, [checkForUpdates]);
 
   const files = packs.map((pack) => pack.file).filter(Boolean);
-  const size = formatSize(files.reduce((sum, file) => sum + file.byteCount, 0));
+  const size = formatSize(sumValues(files, (file) => file.byteCount));
   const subtitle = files.length > 0 && t('offline.summary', { count: files.length, size });
   const explanation = packs.length > 0 && (
     <Text variant="caption" color="textSecondary" align="center">

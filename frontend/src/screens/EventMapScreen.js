@@ -10,6 +10,7 @@ import BackButton from '../components/layout/BackButton';
 import ScreenStatusBar from '../components/layout/ScreenStatusBar';
 import MapSheet, { useMapSheetLayout } from '../components/map/MapSheet';
 import RouteMap from '../components/map/RouteMap';
+import { createPuckMarker } from '../components/map/puckMarker';
 import { useCurrentLocation } from '../hooks/useCurrentLocation';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useEvents } from '../queries/events';
@@ -59,9 +60,7 @@ export default function EventMapScreen({ route: { params } }) {
     { placeholderData: keepPreviousData },
   );
   const events = query.data ?? [];
-  const locationMarkers = location
-    ? [{ id: 'location', kind: 'puck', headingDeg: null, ...location }]
-    : [];
+  const locationMarkers = location ? [createPuckMarker(location)] : [];
 
   return (
     <View style={styles.screen}>

@@ -14,7 +14,8 @@ import QueryState from '../components/ui/QueryState';
 import Text from '../components/ui/Text';
 import { useRoadReviews } from '../queries/reviews';
 import { useRoad } from '../queries/roads';
-import { describeCurves, joinDetails } from '../utils/roadDisplay';
+import { joinDetails } from '../utils/joinDetails';
+import { describeCurves } from '../utils/roadDisplay';
 
 export default function RoadDetailScreen({ route: { params } }) {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { getStopNumber } from '@cavalcade/core/route/roundTrip';
-import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -13,6 +12,7 @@ import { usePagePadding } from '../hooks/usePagePadding';
 import { useUnits } from '../hooks/useUnits';
 import { selectGuidanceSummary } from '../store/guidance';
 import { spacing } from '../theme/tokens';
+import { formatRouteTotals } from '../utils/driveDisplay';
 
 /** The stops and maneuvers that are still ahead in `summary`, nearest first. */
 function listItemsAhead(guidance, { remainingDistanceM, progressM }) {
@@ -68,7 +68,11 @@ export default function TurnListScreen({ navigation }) {
     return canSkip ? { label: t('guidance.actions.skipStop'), onPress: guidance.skipStop } : null;
   }
 
-  const subtitle = `${formatDistance(summary.remainingDistanceM, units)} · ${formatDuration(summary.remainingDurationS)}`;
+  const remaining = {
+    distanceM: summary.remainingDistanceM,
+    durationS: summary.remainingDurationS,
+  };
+  const subtitle = formatRouteTotals(remaining, units);
   return (
     <DrivingMode>
       <ScreenFrame header={<AppHeader title={t('guidance.turnList.title')} subtitle={subtitle} />}>

@@ -8,10 +8,6 @@ const CURVE_GRADES = [
   { minFraction: 0, key: 'sweeping' },
 ];
 
-export function joinDetails(details) {
-  return details.filter(Boolean).join(' · ');
-}
-
 export function formatRating(ratingAvg) {
   return ratingAvg.toFixed(1);
 }

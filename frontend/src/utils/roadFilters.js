@@ -1,9 +1,8 @@
 import { METERS_PER_MILE } from '@cavalcade/core/geometry/units';
+import { formatCoarsePoint } from './coarsePoint';
 import { formatBounds } from './mapBounds';
 
 const TOP_RATING = 4;
-// About one kilometer: enough for ordering, and a moving user does not repeat the request.
-const NEAR_DECIMAL_COUNT = 2;
 const LENGTH_LIMITS_M = {
   metric: [25_000, 80_000],
   imperial: [15 * METERS_PER_MILE, 50 * METERS_PER_MILE].map(Math.round),
@@ -33,8 +32,7 @@ export function buildRoadQuery({ text, isCurated, filters, origin, units }) {
     region: filters.region,
     bounds: filters.bounds && formatBounds(filters.bounds),
     minRating: filters.isTopRated ? TOP_RATING : null,
-    lat: near?.lat.toFixed(NEAR_DECIMAL_COUNT),
-    lon: near?.lon.toFixed(NEAR_DECIMAL_COUNT),
+    ...formatCoarsePoint(near),
     ...getLengthRanges(units)[filters.length],
   };
 }

@@ -1,5 +1,6 @@
 import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
 import i18n from '../i18n/i18n';
+import { joinDetails } from './joinDetails';
 
 export const PURPOSE_ICONS = {
   coffee: 'coffee-outline',
@@ -24,5 +25,5 @@ export function formatStopFacts(stop, { units, isRoundTrip }) {
     stop.purpose && i18n.t(`planner.purposes.${stop.purpose}`),
     stop.dwellS > 0 && formatDuration(stop.dwellS),
   ];
-  return facts.filter(Boolean).join(' · ');
+  return joinDetails(facts);
 }

@@ -9,8 +9,8 @@ import {
   TurnType,
 } from '@iternio/react-native-auto-play';
 import { Platform } from 'react-native';
-import { joinParts } from '../../services/live/carText';
 import { dayColors } from '../../theme/tokens';
+import { joinDetails } from '../../utils/joinDetails';
 import { createGlyph } from './images';
 import { convertEstimate } from './trips';
 
@@ -62,7 +62,7 @@ function convertMessage(step) {
   return {
     type: 'message',
     // CarPlay shows only the title.
-    title: Platform.OS === 'ios' ? joinParts([step.title, step.text]) : step.title,
+    title: Platform.OS === 'ios' ? joinDetails([step.title, step.text]) : step.title,
     text: step.text,
     image: createStepGlyph(step),
     cardBackgroundColor: step.color,

@@ -4,11 +4,11 @@ import GuidanceStatus from '../../components/guidance/GuidanceStatus';
 import SpeedLimitSign from '../../components/guidance/SpeedLimitSign';
 import StatusChip from '../../components/guidance/StatusChip';
 import { useUnits } from '../../hooks/useUnits';
-import { joinParts } from '../../services/live/carText';
 import { describeNotice } from '../../services/live/noticeText';
 import { selectGuidanceSession } from '../../store/guidance';
 import { selectGroupNotices } from '../../store/live';
 import { spacing } from '../../theme/tokens';
+import { joinDetails } from '../../utils/joinDetails';
 import ProgressCard from './ProgressCard';
 
 /** The lasting status of a drive, inside the part of the map that `insets` leave open. */
@@ -23,7 +23,7 @@ export default function GuidanceOverlay({ summary, insets }) {
         <View style={styles.chips}>
           {/* The head unit shows the turn after next itself. */}
           <GuidanceStatus summary={{ ...summary, thenManeuver: null }} session={session} />
-          {notice && <StatusChip icon={icon} text={joinParts([title, detail])} />}
+          {notice && <StatusChip icon={icon} text={joinDetails([title, detail])} />}
         </View>
         {summary.speedLimitKph !== null && <SpeedLimitSign speedLimitKph={summary.speedLimitKph} />}
       </View>

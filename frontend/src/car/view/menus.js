@@ -6,10 +6,10 @@ import {
   listProgressItems,
 } from '../../services/guidance/choices';
 import { describeDecision } from '../../services/guidance/decision';
-import { joinParts } from '../../services/live/carText';
 import { selectGuidanceSession, selectGuidanceSummary } from '../../store/guidance';
 import { selectUnits } from '../../store/preferences';
 import { formatDriveStart } from '../../utils/driveDisplay';
+import { joinDetails } from '../../utils/joinDetails';
 import { readSelectedRoute } from '../tripCatalog';
 import { createEstimate, describeEndpoints } from './trip';
 import { listTripSections } from './tripList';
@@ -44,7 +44,7 @@ function describePreview({ actions, state }) {
     key: `${route.id}:${route.version}`,
     title: (drive ?? route).title,
     detail: drive
-      ? joinParts([formatDriveStart(drive), drive.meetPlace])
+      ? joinDetails([formatDriveStart(drive), drive.meetPlace])
       : i18n.t('car.trips.origin', { name: endpoints.origin.name }),
     ...endpoints,
     estimate: createEstimate(route, selectUnits(state)),

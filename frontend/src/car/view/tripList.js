@@ -1,9 +1,9 @@
 import { getErrorText } from '../../i18n/errorText';
 import i18n from '../../i18n/i18n';
-import { joinParts } from '../../services/live/carText';
 import { selectUnits } from '../../store/preferences';
 import { selectIsSignedIn } from '../../store/session';
 import { formatDriveStart, formatRouteTotals } from '../../utils/driveDisplay';
+import { joinDetails } from '../../utils/joinDetails';
 import { readTrips } from '../tripCatalog';
 
 // CarPlay shows no more than 12 rows in a moving car.
@@ -17,7 +17,7 @@ function createTripItem({ actions, state, displayState }, { route, drive }) {
   const isLoading = id === (displayState.selection?.driveId ?? displayState.selection?.routeId);
   const start =
     drive?.status === 'live' ? i18n.t('car.trips.live') : drive && formatDriveStart(drive);
-  const detail = joinParts([start, formatRouteTotals(route, selectUnits(state))]);
+  const detail = joinDetails([start, formatRouteTotals(route, selectUnits(state))]);
   return {
     id,
     icon: drive ? 'car-multiple' : 'map-marker-path',

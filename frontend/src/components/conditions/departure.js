@@ -1,4 +1,6 @@
-const QUARTER_HOUR_MS = 15 * 60 * 1000;
+import { millisecondsInMinute } from 'date-fns/constants';
+
+const QUARTER_HOUR_MS = 15 * millisecondsInMinute;
 
 /** `departureMs`, or the next quarter of an hour if that time has passed. */
 export function getUpcomingDepartureMs(departureMs) {

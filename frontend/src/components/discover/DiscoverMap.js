@@ -8,6 +8,7 @@ import { shadows, sizes, spacing } from '../../theme/tokens';
 import { createRoadLines, getRoadColor } from '../../utils/roadDisplay';
 import { useMapSheetLayout } from '../map/MapSheet';
 import RouteMap from '../map/RouteMap';
+import { createPuckMarker } from '../map/puckMarker';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 
@@ -70,7 +71,7 @@ export default function DiscoverMap({ search, selectedRoadId, onSelectRoad }) {
           ...line,
           kind: line.roadId === selectedRoadId ? 'selectedRoad' : 'road',
         }))}
-        markers={location ? [{ id: 'location', kind: 'puck', headingDeg: null, ...location }] : []}
+        markers={location ? [createPuckMarker(location)] : []}
         camera={pannedBounds ? null : getCamera(search)}
         padding={padding}
         onPress={() => onSelectRoad(null)}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRoadRegions } from '../../queries/roads';
-import { joinDetails } from '../../utils/roadDisplay';
+import { joinDetails } from '../../utils/joinDetails';
 import Icon from '../ui/Icon';
 import ModalSheet from '../ui/ModalSheet';
 import QueryState from '../ui/QueryState';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../context/OverlayContext';
+import { createDiscardQuestion } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useDeleteReview, useSaveReview } from '../../queries/reviews';
 import { sizes } from '../../theme/tokens';
@@ -26,30 +27,26 @@ export default function ReviewSheet({ road, review, initialStars = review.stars,
   const [isConfirming, setIsConfirming] = useState(false);
 
   // The screen's dialog lies under this modal, so the sheet is hidden while the dialog is open.
-  async function confirmLoss(texts) {
+  async function confirmLoss(question) {
     setIsConfirming(true);
-    const isConfirmed = await askConfirmation({ ...texts, isDestructive: true });
+    const isConfirmed = await askConfirmation(question);
     if (!isConfirmed) setIsConfirming(false);
     return isConfirmed;
   }
 
   async function requestClose() {
-    const texts = {
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-    };
-    if (form.getValues('text') === initialText || (await confirmLoss(texts))) onClose();
+    const isUnchanged = form.getValues('text') === initialText;
+    if (isUnchanged || (await confirmLoss(createDiscardQuestion()))) onClose();
   }
 
   async function requestDeletion() {
-    const texts = {
+    const question = {
       title: t('discover.review.deleteTitle'),
       message: t('discover.review.deleteMessage', { name: road.name }),
       confirmLabel: t('delete'),
+      isDestructive: true,
     };
-    if (!(await confirmLoss(texts))) return;
+    if (!(await confirmLoss(question))) return;
     deletion.mutate(undefined, { onSuccess: onClose, onError: () => setIsConfirming(false) });
   }
 

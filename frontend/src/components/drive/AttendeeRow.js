@@ -2,6 +2,7 @@ import { formatVehicleName } from '@cavalcade/core/schemas/vehicle';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../context/OverlayContext';
 import { useAttendeeMenuItems } from '../../hooks/useAttendeeMenuItems';
+import { joinDetails } from '../../utils/joinDetails';
 import Badge from '../ui/Badge';
 import PersonAvatar from '../ui/PersonAvatar';
 import Row from '../ui/Row';
@@ -29,7 +30,7 @@ export default function AttendeeRow({ drive, attendee }) {
         attendee.anonymous ? <PersonAvatar colorKey={attendee.id} /> : <PersonAvatar name={label} />
       }
       title={title}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(facts)}
       trailing={<Badge label={stateLabel} tone={STATE_TONES[state]} />}
       onPress={items.length > 0 ? () => showMenu({ title, items }) : undefined}
     />

@@ -4,6 +4,7 @@ import { formatDate, formatTime } from '@cavalcade/core/text/dateTime';
 import { formatDistance } from '@cavalcade/core/text/format';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../hooks/useUnits';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatStopName } from '../../utils/stopDisplay';
 import { useVisibleStops } from '../route/useVisibleStops';
 import NumberDisc from '../ui/NumberDisc';
@@ -27,7 +28,7 @@ function TimetableRow({ drive, entry, stopNumber }) {
     <Row
       leading={<NumberDisc number={stopNumber} />}
       title={formatStopName(stop, stopNumber)}
-      subtitle={`${facts.filter(Boolean).join(' · ')}\n${stop.notes}`.trim()}
+      subtitle={`${joinDetails(facts)}\n${stop.notes}`.trim()}
       trailing={<Text variant="strong">{formatTime(arrivalMs, timeZone)}</Text>}
     />
   );

@@ -2,6 +2,7 @@ import { COVER_PALETTE } from '@cavalcade/core/map/palette';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { hashText } from '../../utils/hashText';
 import AutocrossScene from './cover/AutocrossScene';
 import { SCENE_HEIGHT, SCENE_WIDTH } from './cover/coverStyles';
 import FlagScene from './cover/FlagScene';
@@ -11,17 +12,13 @@ import ShowScene from './cover/ShowScene';
 
 const SCENES = { meet: MeetScene, show: ShowScene, autocross: AutocrossScene, other: FlagScene };
 
-function getSeed(title) {
-  return [...title].reduce((sum, character) => sum + character.codePointAt(0), 0);
-}
-
 /**
  * The picture of an event, which fills its parent and leaves the left half for a title. Equal titles
  * get equal pictures. `insetRight` moves the scene away from the edge of a wide window.
  */
 function EventCover({ kind, title, insetRight = 0 }) {
   const Scene = SCENES[kind];
-  const seed = getSeed(title);
+  const seed = hashText(title);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.cover]}>
       <Ridges seed={seed} />

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useUnits } from '../../hooks/useUnits';
-import { formatCarGap, formatCarStatus, joinParts } from '../../services/live/carText';
-import { radii } from '../../theme/tokens';
+import { formatCarGap, formatCarStatus } from '../../services/live/carText';
+import { radii, sizes } from '../../theme/tokens';
+import { joinDetails } from '../../utils/joinDetails';
 import Divider from '../ui/Divider';
 import Row from '../ui/Row';
 import Text, { MAX_FONT_SCALE } from '../ui/Text';
 import CarAvatar from './CarAvatar';
 
 // On a narrow phone the gap wraps, which leaves the width to the name.
-const NARROW_WINDOW_WIDTH = 360;
 const WRAPPED_GAP_WIDTH = 58;
 
 /** One row of the virtualized list. Together the rows look like one card. */
@@ -19,7 +19,7 @@ export default function CarRow({ car, isFirst, isLast, onPress }) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const units = useUnits();
-  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+  const isNarrow = width / fontScale < sizes.narrowWindow;
   const title = car.isSelf ? t('group.you') : car.label;
   const gap = car.isSelf || car.hasLeft ? null : formatCarGap(car, units);
   return (
@@ -36,7 +36,7 @@ export default function CarRow({ car, isFirst, isLast, onPress }) {
         leading={<CarAvatar car={car} />}
         title={title}
         subtitle={formatCarStatus(car)}
-        label={joinParts([title, gap])}
+        label={joinDetails([title, gap])}
         onPress={onPress}
         trailing={
           gap && (

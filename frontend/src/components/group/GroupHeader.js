@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
 import { useUnits } from '../../hooks/useUnits';
-import { joinParts } from '../../services/live/carText';
 import { selectIsInGroup } from '../../store/live';
+import { joinDetails } from '../../utils/joinDetails';
 import AppHeader from '../layout/AppHeader';
 import IconButton from '../ui/IconButton';
-import { useLeaveDrive } from './useLeaveDrive';
+import { useLeaveGroup } from './useLeaveGroup';
 
 export default function GroupHeader({ driveId, cars }) {
   const { t } = useTranslation();
@@ -16,12 +16,12 @@ export default function GroupHeader({ driveId, cars }) {
   const { showMenu } = useOverlays();
   const units = useUnits();
   const isInGroup = useSelector(selectIsInGroup);
-  const { confirmLeaving } = useLeaveDrive();
+  const { confirmLeaving } = useLeaveGroup();
 
   const sharingCars = cars.filter((car) => car.isSharing && !car.isFaded);
   const spreadM =
     sharingCars.length > 1 ? sharingCars[0].progressM - sharingCars.at(-1).progressM : 0;
-  const subtitle = joinParts([
+  const subtitle = joinDetails([
     t('group.sharingCount', { count: sharingCars.length }),
     spreadM > 0 && t('group.spread', { distance: formatDistance(spreadM, units) }),
   ]);

@@ -2,11 +2,12 @@ import { formatDistance } from '@cavalcade/core/text/format';
 import { formatInstruction } from '@cavalcade/core/text/instructions';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../hooks/useUnits';
+import { joinDetails } from '../../utils/joinDetails';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
 import ManeuverIcon from './ManeuverIcon';
-import StopRow from './StopRow';
+import StopStatusRow from './StopStatusRow';
 
 /** `item` is one maneuver or one stop. `action` holds the props of the stop's button. */
 export default function TurnListItem({ item, action }) {
@@ -24,10 +25,10 @@ export default function TurnListItem({ item, action }) {
   }
   return (
     <Card isPadded={false}>
-      <StopRow
+      <StopStatusRow
         stop={stop}
         number={number}
-        subtitle={[status, stop.notes].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([status, stop.notes])}
         trailing={action && <Button variant="secondary" isCompact {...action} />}
       />
     </Card>

@@ -18,7 +18,3 @@ export function createFollowCamera({ lat, lon, headingDeg, speedMps }) {
     durationMs: FIX_INTERVAL_MS,
   };
 }
-
-export function createPuckMarker({ lat, lon, headingDeg, isEstimated }) {
-  return { id: 'puck', kind: 'puck', lat, lon, headingDeg, opacity: isEstimated ? 0.6 : 1 };
-}

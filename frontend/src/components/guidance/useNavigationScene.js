@@ -4,8 +4,9 @@ import { createStopMarkers } from '@cavalcade/core/map/stopMarkers';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroupMarkers } from '../../hooks/useGroupMarkers';
+import { createPuckMarker } from '../map/puckMarker';
 import { useRouteLines } from '../map/useRouteLines';
-import { createFollowCamera, createPuckMarker } from './followCamera';
+import { createFollowCamera } from './followCamera';
 
 // Extra top padding, as a fraction of the open map's height, puts the car low in the picture.
 const LOOK_AHEAD_FRACTION = 0.35;

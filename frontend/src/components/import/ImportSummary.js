@@ -1,6 +1,6 @@
-import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
 import { View } from 'react-native';
 import { useUnits } from '../../hooks/useUnits';
+import { formatRouteTotals } from '../../utils/driveDisplay';
 import RouteStopList from '../route/RouteStopList';
 import Text from '../ui/Text';
 import ImportNotices from './ImportNotices';
@@ -8,7 +8,7 @@ import PartPicker from './PartPicker';
 
 export default function ImportSummary({ reply, onSelectPart }) {
   const units = useUnits();
-  const { title, geometry, distanceM, durationS, notices, parts, partIndex } = reply;
+  const { title, geometry, notices, parts, partIndex } = reply;
   return (
     <>
       <View>
@@ -17,7 +17,7 @@ export default function ImportSummary({ reply, onSelectPart }) {
         </Text>
         {geometry !== null && (
           <Text variant="strong" color="textSecondary">
-            {`${formatDistance(distanceM, units)} · ${formatDuration(durationS)}`}
+            {formatRouteTotals(reply, units)}
           </Text>
         )}
       </View>

@@ -5,6 +5,7 @@ import { useOpenPackRoute } from '../../hooks/useOpenPackRoute';
 import { usePackActions } from '../../hooks/usePackActions';
 import { useUnits } from '../../hooks/useUnits';
 import { getPackStatus } from '../../store/packs';
+import { joinDetails } from '../../utils/joinDetails';
 import ThumbnailCard from '../route/ThumbnailCard';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
@@ -34,7 +35,7 @@ export default function PackCard({ pack, isLocked }) {
       <ThumbnailCard
         geometry={pack.coverGeometry}
         title={title}
-        subtitle={figures.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(figures)}
         style={styles.summary}
         onPress={() => openPackRoute(routeId)}
         action={

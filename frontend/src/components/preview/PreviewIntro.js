@@ -1,5 +1,4 @@
 import { FREE_PREVIEW_COUNT } from '@cavalcade/core/schemas/account';
-import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,7 +6,9 @@ import { useOverlays } from '../../context/OverlayContext';
 import { useUnits } from '../../hooks/useUnits';
 import { useIsSubscriber, useMe } from '../../queries/me';
 import { useConsumePreview } from '../../queries/previews';
+import { isPaywallError } from '../../services/apiClient';
 import { spacing } from '../../theme/tokens';
+import { formatRouteTotals } from '../../utils/driveDisplay';
 import Badge from '../ui/Badge';
 import Button from '../ui/Button';
 import ErrorNotice from '../ui/ErrorNotice';
@@ -25,7 +26,7 @@ export default function PreviewIntro({ route, onStart }) {
   const openPaywall = () => navigation.navigate('Paywall', { feature: 'previews' });
   const mutation = useConsumePreview({
     onSuccess: onStart,
-    onError: (error) => error.status === 402 && openPaywall(),
+    onError: (error) => isPaywallError(error) && openPaywall(),
   });
 
   function confirmFreePreview() {
@@ -55,11 +56,9 @@ export default function PreviewIntro({ route, onStart }) {
         {route.title ?? t('preview.unsavedTitle')}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {isQuotaUsed
-          ? t('preview.usedMessage')
-          : `${formatDistance(route.distanceM, units)} · ${formatDuration(route.durationS)}`}
+        {isQuotaUsed ? t('preview.usedMessage') : formatRouteTotals(route, units)}
       </Text>
-      {mutation.error?.status !== 402 && <ErrorNotice error={mutation.error} />}
+      {!isPaywallError(mutation.error) && <ErrorNotice error={mutation.error} />}
       <Button
         icon="play"
         label={t(isQuotaUsed ? 'preview.unlock' : 'preview.start')}

@@ -12,10 +12,10 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePagePadding } from '../../hooks/usePagePadding';
 import { selectLocation, selectTrack } from '../../store/guidance';
 import { radii, shadows, spacing } from '../../theme/tokens';
-import { createPuckMarker } from '../guidance/followCamera';
 import AppHeader from '../layout/AppHeader';
 import ScreenStatusBar from '../layout/ScreenStatusBar';
 import RouteMap from '../map/RouteMap';
+import { createPuckMarker } from '../map/puckMarker';
 import Button from '../ui/Button';
 import TripStats from './TripStats';
 

@@ -4,13 +4,13 @@ import { radii, spacing } from '../../theme/tokens';
 import PersonAvatar from './PersonAvatar';
 import Text from './Text';
 
-const MAX_VISIBLE_COUNT = 3;
+export const MAX_AVATAR_COUNT = 3;
 const AVATAR_SIZE = 32;
 
 /** Overlapping avatars. Each of `people` holds the props of a `PersonAvatar`. */
 export default function AvatarGroup({ people, totalCount = people.length }) {
   const { colors } = useTheme();
-  const visiblePeople = people.slice(0, MAX_VISIBLE_COUNT);
+  const visiblePeople = people.slice(0, MAX_AVATAR_COUNT);
   const hiddenCount = totalCount - visiblePeople.length;
   const outline = [styles.outline, { borderColor: colors.card }];
   return (

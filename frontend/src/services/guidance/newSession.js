@@ -1,8 +1,8 @@
 import { isDriveActive } from '@cavalcade/core/drive/lifecycle';
 import { randomUUID } from 'expo-crypto';
-import { getCalendars } from 'expo-localization';
 import i18n from '../../i18n/i18n';
 import { selectIsSignedIn } from '../../store/session';
+import { getDeviceTimeZone } from '../../utils/deviceTimeZone';
 import { isSubscriptionActive, ME_KEY } from '../currentUser';
 import { getMeetingPlace } from './meetingPlace';
 
@@ -29,7 +29,7 @@ export function createRecordingSession({ queryClient }) {
     // Checked once, so that a subscription which expires on the road holds until End.
     isSubscriber: isSubscriptionActive(queryClient.getQueryData(ME_KEY)),
     startedAtMs: Date.now(),
-    timeZone: getCalendars()[0].timeZone ?? undefined,
+    timeZone: getDeviceTimeZone(),
   };
 }
 

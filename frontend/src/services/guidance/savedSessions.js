@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { deleteSavedSession, loadSavedSession } from '../../database/savedSession';
 import { selectAccountId } from '../../store/session';
 import { queueRecordingUpload } from './sessionWrites';
 
-const RESUME_WINDOW_MS = 24 * 3600_000;
+const RESUME_WINDOW_MS = millisecondsInDay;
 
 /** Queues the recording of `snapshot`, and only then removes the session from the disk. */
 export async function closeSavedSession(services, accountId, snapshot) {

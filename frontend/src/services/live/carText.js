@@ -1,11 +1,8 @@
 import { formatVehicleName } from '@cavalcade/core/schemas/vehicle';
 import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
 import i18n from '../../i18n/i18n';
+import { joinDetails } from '../../utils/joinDetails';
 import { getStopName } from '../guidance/stopText';
-
-export function joinParts(parts) {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** "0.3 mi ahead", or the car's distance along the route if the viewer is not on it. */
 export function formatCarGap(car, units, format = formatDistance) {
@@ -17,7 +14,7 @@ export function formatCarGap(car, units, format = formatDistance) {
 
 /** The label beside the marker of `car`, such as "Mara · Lead". */
 export function formatMarkerLabel({ label, role }) {
-  return joinParts([label, role && i18n.t(`group.roles.${role}`)]);
+  return joinDetails([label, role && i18n.t(`group.roles.${role}`)]);
 }
 
 function formatRole({ role, isOrganizer }) {
@@ -30,7 +27,7 @@ function formatCondition(car) {
   if (car.hasLeft) return i18n.t('group.car.left');
   if (car.isFaded) return i18n.t('group.car.lastSeen', { duration: formatDuration(car.ageS) });
   if (car.parkedStop) return i18n.t('group.car.atStop', { stop: getStopName(car.parkedStop) });
-  return joinParts([
+  return joinDetails([
     car.isStopped && i18n.t('group.car.stopped'),
     car.isOffRoute && i18n.t('group.car.offRoute'),
   ]);
@@ -39,7 +36,7 @@ function formatCondition(car) {
 /** The line under the name of `car`: its role and anything unusual, or else its vehicle. */
 export function formatCarStatus(car) {
   if (car.isSelf) return i18n.t(car.isSharing ? 'group.sharing.on' : 'group.sharing.off');
-  const status = joinParts([formatRole(car), formatCondition(car)]);
+  const status = joinDetails([formatRole(car), formatCondition(car)]);
   if (status) return status;
   return car.vehicle ? formatVehicleName(car.vehicle) : i18n.t('group.car.onRoute');
 }

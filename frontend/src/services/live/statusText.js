@@ -8,7 +8,7 @@ import {
   selectQueuedReportCount,
   selectReportWaitS,
 } from '../../store/live';
-import { joinParts } from './carText';
+import { joinDetails } from '../../utils/joinDetails';
 
 /** The group in one line, such as "2 ahead · 9 behind". */
 export function selectGroupSummaryText(state) {
@@ -33,7 +33,7 @@ export function selectReportDeliveryText(state) {
 export function selectReportStatusText(state) {
   const waitS = selectReportWaitS(state);
   if (waitS === 0 && selectQueuedReportCount(state) === 0) return null;
-  return joinParts([
+  return joinDetails([
     selectReportDeliveryText(state),
     waitS > 0 && i18n.t('group.reports.wait', { seconds: waitS }),
   ]);

@@ -9,7 +9,7 @@ const STATUS_ICONS = {
 };
 
 /** A row for `stop`. It shows `number` until the stop is reached or skipped. */
-export default function StopRow({ stop, number, ...rowProps }) {
+export default function StopStatusRow({ stop, number, ...rowProps }) {
   const iconProps = STATUS_ICONS[stop.status];
   const leading = iconProps ? <Icon size={30} {...iconProps} /> : <NumberDisc number={number} />;
   return <Row leading={leading} title={getStopName(stop)} {...rowProps} />;
