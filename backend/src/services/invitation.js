@@ -43,7 +43,7 @@ function describeInvitation(config, { drive, route }) {
     distance: formatDistance(route.distanceM, units),
     duration: formatDuration(route.durationS, { isCompact: true }),
     timetable: describeTimetable(drive, route, units),
-    directionsUrl: getDirectionsUrl(drive),
+    directionsUrl: getDirectionsUrl(getMeetingPoint(drive)),
     // Chat apps cache a preview picture by its address, so the address changes with the route.
     coverUrl: `${config.publicUrl}/share/${drive.shareToken}/cover.png?route=${route.id}.${route.version}`,
     appStoreUrl: config.appStoreUrl,

@@ -6,7 +6,7 @@ import { createCoverGeometry } from '@cavalcade/core/route/cover';
 import { createDraftFromLine } from '@cavalcade/core/route/lineDraft';
 import { getRouteOptions } from '@cavalcade/core/route/options';
 import { getDistinctStops } from '@cavalcade/core/route/roundTrip';
-import { routeSummarySchema } from '@cavalcade/core/schemas/route';
+import { MAX_DISTANCE_M, routeSummarySchema } from '@cavalcade/core/schemas/route';
 import { createAsyncCache } from '../asyncCache.js';
 import { selectCoverageRevision } from '../db/coverage.js';
 import {
@@ -28,7 +28,6 @@ import { publishEvent } from './domainEvents.js';
 import { createPage, decodeCursor } from './pagination.js';
 import { isAttendingRoute, listRouteDrives } from './routeDrives.js';
 
-const MAX_ROUTE_DISTANCE_M = 40_000_000;
 const MAX_ROUTE_DURATION_S = 365 * 24 * 3600;
 const MAX_CACHED_JSON_LENGTH = 50_000_000;
 const sortKeySchema = routeSummarySchema.pick({ updatedAt: true, id: true });
@@ -48,8 +47,8 @@ function buildDraft(input) {
 /** Totals are derived from the legs, never taken from the client. */
 function buildVersionContent(input) {
   const draft = buildDraft(input);
-  if (draft.distanceM > MAX_ROUTE_DISTANCE_M || draft.durationS > MAX_ROUTE_DURATION_S) {
-    const message = `A route is limited to ${MAX_ROUTE_DISTANCE_M} m and ${MAX_ROUTE_DURATION_S} s, received ${draft.distanceM} m and ${draft.durationS} s`;
+  if (draft.distanceM > MAX_DISTANCE_M || draft.durationS > MAX_ROUTE_DURATION_S) {
+    const message = `A route is limited to ${MAX_DISTANCE_M} m and ${MAX_ROUTE_DURATION_S} s, received ${draft.distanceM} m and ${draft.durationS} s`;
     throw new InputError('routeTooLong', message);
   }
   return {

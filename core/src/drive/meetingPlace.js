@@ -21,8 +21,8 @@ export function getMeetingOffsetM(route, meetingPoint) {
   return getDistanceM(meetingPoint, getMeetingPoint(getDefaultMeetingPlace(route)));
 }
 
-/** A web link that opens directions to the meeting place of `drive` on any device. */
-export function getDirectionsUrl(drive) {
-  const destination = `${drive.meetLat.toFixed(5)}%2C${drive.meetLon.toFixed(5)}`;
+/** A web link that opens directions to `point` on any device. */
+export function getDirectionsUrl(point) {
+  const destination = `${point.lat.toFixed(5)}%2C${point.lon.toFixed(5)}`;
   return `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
 }

@@ -1,8 +1,10 @@
 import { InputError } from '../errors.js';
+import { isValidPoint } from '../geometry/coordinates.js';
 import { getDistanceM } from '../geometry/distance.js';
 import { createLine } from '../geometry/line.js';
 import { decodePolyline, encodePolyline } from '../geometry/polyline.js';
 import { MAX_GEOMETRY_LENGTH } from '../schemas/common.js';
+import { sumValues } from '../sums.js';
 import { getRouteOptions } from './options.js';
 import { completeStops } from './stops.js';
 
@@ -21,7 +23,7 @@ function isAscending(indexes) {
 export function validateLeg(leg, legIndex, legPoints, previousPoint) {
   const lastIndex = legPoints.length - 1;
   if (lastIndex < 1) throw createLegError(legIndex, 'must have at least 2 points');
-  if (legPoints.some((point) => Math.abs(point.lat) > 90 || Math.abs(point.lon) > 180)) {
+  if (!legPoints.every(isValidPoint)) {
     throw createLegError(legIndex, 'has a coordinate outside the valid range');
   }
   if (previousPoint && getDistanceM(previousPoint, legPoints[0]) > LEG_JOIN_TOLERANCE_M) {
@@ -37,7 +39,7 @@ export function validateLeg(leg, legIndex, legPoints, previousPoint) {
 }
 
 function validateGeometryLength(legs) {
-  const geometryLength = legs.reduce((sum, leg) => sum + leg.geometry.length, 0);
+  const geometryLength = sumValues(legs, (leg) => leg.geometry.length);
   if (geometryLength > MAX_GEOMETRY_LENGTH) {
     const message = `legs are limited to ${MAX_GEOMETRY_LENGTH} characters of geometry, received ${geometryLength}`;
     throw new InputError('routeTooLong', message);
@@ -130,8 +132,8 @@ export function assembleDraft(plan) {
     legs,
     geometry: encodePolyline(points),
     distanceM: Math.round(line.lengthM),
-    durationS: Math.round(spans.reduce((sum, span) => sum + span.durationS, 0)),
-    curveDistanceM: Math.round(legs.reduce((sum, leg) => sum + leg.curveDistanceM, 0)),
+    durationS: Math.round(sumValues(spans, (span) => span.durationS)),
+    curveDistanceM: Math.round(sumValues(legs, (leg) => leg.curveDistanceM)),
     maneuvers: joinManeuvers(legs, stopIndexes, line, spans),
     spans,
   };

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-export const DEFAULT_PAGE_SIZE = 30;
-export const MAX_PAGE_SIZE = 100;
 /** About 15,000 km of road. The server decodes a whole route on its main thread. */
 export const MAX_GEOMETRY_LENGTH = 1_500_000;
 
+const DEFAULT_PAGE_SIZE = 30;
+const MAX_PAGE_SIZE = 100;
 const MIN_COORDINATE_MAGNITUDE = 1e-12;
 const MAX_DATE_TIME_LENGTH = 40;
 
@@ -64,6 +64,16 @@ export const pointQuerySchema = z.object({
   lat: createQueryNumberSchema(latSchema),
   lon: createQueryNumberSchema(lonSchema),
 });
+
+/** `querySchema` with the parameters `lat` and `lon`, which are given together or not at all. */
+export function addOptionalPoint(querySchema) {
+  return querySchema
+    .extend(pointQuerySchema.partial().shape)
+    .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
+      path: ['lon'],
+      error: 'must be given together with lat',
+    });
+}
 
 export const boundsQuerySchema = z
   .string()

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import {
+  addOptionalPoint,
   boundsQuerySchema,
   createQueryNumberSchema,
   createTextSchema,
   dateTimeSchema,
   pageQuerySchema,
-  pointQuerySchema,
 } from './common.js';
 
 export const EVENT_KINDS = ['meet', 'show', 'autocross', 'other'];
@@ -14,9 +14,8 @@ const MAX_EVENT_QUERY_LENGTH = 100;
 const MAX_EVENT_RADIUS_M = 1_000_000;
 
 /** Query of `GET /events`. */
-export const eventListQuerySchema = pageQuerySchema
-  .extend({
-    ...pointQuerySchema.partial().shape,
+export const eventListQuerySchema = addOptionalPoint(
+  pageQuerySchema.extend({
     sort: z.enum(EVENT_SORTS).default('date'),
     radiusM: createQueryNumberSchema(z.int().min(1).max(MAX_EVENT_RADIUS_M)).optional(),
     bounds: boundsQuerySchema.optional(),
@@ -25,12 +24,8 @@ export const eventListQuerySchema = pageQuerySchema
     to: dateTimeSchema.optional(),
     q: createTextSchema({ maxLength: MAX_EVENT_QUERY_LENGTH }).default(''),
     hasReminder: z.stringbool().default(false),
-  })
-  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
-    path: ['lon'],
-    error: 'must be given together with lat',
-  })
-  .refine(({ lat, sort, radiusM }) => lat !== undefined || (sort === 'date' && !radiusM), {
-    path: ['lat'],
-    error: 'is required by radiusM and by sort=distance',
-  });
+  }),
+).refine(({ lat, sort, radiusM }) => lat !== undefined || (sort === 'date' && !radiusM), {
+  path: ['lat'],
+  error: 'is required by radiusM and by sort=distance',
+});

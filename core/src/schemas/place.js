@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import {
+  addOptionalPoint,
   createQueryNumberSchema,
   createTextSchema,
-  pointQuerySchema,
   pointSchema,
 } from './common.js';
 
@@ -33,13 +33,9 @@ export const placeSchema = pointSchema.extend({
 });
 
 /** Query of `GET /places`. `lat` and `lon` are the point that results should be near. */
-export const placeQuerySchema = pointQuerySchema
-  .partial()
-  .extend({
+export const placeQuerySchema = addOptionalPoint(
+  z.object({
     q: createTextSchema({ maxLength: MAX_PLACE_QUERY_LENGTH }).default(''),
     limit: createQueryNumberSchema(z.int().min(1).max(MAX_PLACE_COUNT)).optional(),
-  })
-  .refine((query) => (query.lat === undefined) === (query.lon === undefined), {
-    path: ['lon'],
-    error: 'must be given together with lat',
-  });
+  }),
+);

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import {
+  addOptionalPoint,
   boundsQuerySchema,
   createQueryNumberSchema,
   createTextSchema,
   geometrySchema,
   pageQuerySchema,
-  pointQuerySchema,
   pointSchema,
 } from './common.js';
 
@@ -17,9 +17,8 @@ const MAX_ROAD_QUERY_LENGTH = 200;
 const MAX_DRIVEN_GEOMETRY_LENGTH = 50_000;
 
 /** Query of `GET /roads`. */
-export const roadListQuerySchema = pageQuerySchema
-  .extend({
-    ...pointQuerySchema.partial().shape,
+export const roadListQuerySchema = addOptionalPoint(
+  pageQuerySchema.extend({
     bounds: boundsQuerySchema.optional(),
     q: createTextSchema({ maxLength: MAX_ROAD_QUERY_LENGTH }).default(''),
     region: createTextSchema({ maxLength: MAX_REGION_NAME_LENGTH }).default(''),
@@ -27,11 +26,8 @@ export const roadListQuerySchema = pageQuerySchema
     minLengthM: createQueryNumberSchema(z.int32().min(0)).optional(),
     maxLengthM: createQueryNumberSchema(z.int32().min(0)).optional(),
     minRating: createQueryNumberSchema(z.number().min(1).max(5)).optional(),
-  })
-  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
-    path: ['lon'],
-    error: 'must be given together with lat',
-  });
+  }),
+);
 
 /** Body of `POST /roads/:id/draft`. `origin` is where the car comes from. */
 export const roadDraftRequestSchema = z.object({ origin: pointSchema.nullish() }).default({});

@@ -38,7 +38,7 @@ export default function DriveSummary({ drive, onOpenAttendees, children }) {
           subtitle={describeMeetingPlace()}
           accessibilityHint={t('drives.detail.directions')}
           trailing={<Icon name="directions" color="textSecondary" />}
-          onPress={() => Linking.openURL(getDirectionsUrl(drive)).catch(showError)}
+          onPress={() => Linking.openURL(getDirectionsUrl(getMeetingPoint(drive))).catch(showError)}
         />
         <Row
           icon="account-group-outline"

@@ -16,7 +16,7 @@ export default function EventVenue({ event }) {
   const { t } = useTranslation();
   const { showError } = useOverlays();
   const point = { lat: event.lat, lon: event.lon };
-  const directionsUrl = getDirectionsUrl({ meetLat: event.lat, meetLon: event.lon });
+  const directionsUrl = getDirectionsUrl(event);
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={styles.map}>
