@@ -1,4 +1,4 @@
-import { ME_KEY } from '../services/currentUser';
+import { getUserQueryOptions } from '../services/currentUser';
 import { driveKeys, getDriveListOptions } from '../services/driveCache';
 import { getPagedQueryOptions, selectItems } from '../services/pagedQuery';
 import { routeKeys } from '../services/routeCache';
@@ -7,17 +7,14 @@ import { selectIsSignedIn } from '../store/session';
 // The car reads and refreshes the phone's own persisted queries, so it needs no signal either.
 
 export function refreshTrips(services) {
-  const { api, preferences, queryClient, store } = services;
+  const { api, queryClient, store } = services;
   const prefetchList = (options) =>
     queryClient.prefetchInfiniteQuery(getPagedQueryOptions(api, options));
   prefetchList(getDriveListOptions(services, 'upcoming'));
   if (!selectIsSignedIn(store.getState())) return;
   prefetchList({ queryKey: routeKeys.list, path: '/routes' });
   // Start reads the subscription from this query.
-  queryClient.prefetchQuery({
-    queryKey: ME_KEY,
-    queryFn: ({ signal }) => preferences.fetchUser(signal),
-  });
+  queryClient.prefetchQuery(getUserQueryOptions(services));
 }
 
 /** The upcoming `drives` and the saved `routes`, with the state of their last refresh. */

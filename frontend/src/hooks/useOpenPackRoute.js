@@ -1,7 +1,7 @@
 import { isDriveActive } from '@cavalcade/core/drive/lifecycle';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { driveKeys } from '../services/driveCache';
+import { findCachedDrive } from '../services/driveCache';
 import { routeKeys } from '../services/routeCache';
 
 /**
@@ -14,10 +14,10 @@ export function useOpenPackRoute() {
 
   return function openPackRoute(routeId) {
     const route = queryClient.getQueryData(routeKeys.getDetail(routeId));
-    const drive = queryClient
-      .getQueriesData({ queryKey: driveKeys.details })
-      .map(([_queryKey, data]) => data)
-      .find((data) => data?.routeId === routeId && isDriveActive(data));
+    const drive = findCachedDrive(
+      queryClient,
+      (cached) => cached.routeId === routeId && isDriveActive(cached),
+    );
     const isOthersRoute = Boolean(route) && !route.ownerId && !route.isPending;
     if (drive) navigation.navigate('DriveDetail', { driveId: drive.id });
     else navigation.navigate(isOthersRoute ? 'StartDrive' : 'RouteDetail', { routeId });

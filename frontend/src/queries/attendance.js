@@ -2,8 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
-import { driveKeys } from '../services/driveCache';
-import { getDriveWriteScope } from './drives';
+import { driveKeys, getDriveWriteScope } from '../services/driveCache';
 import { useWrite } from './useWrite';
 
 /** The attendee list, with the labels that this viewer may see. */

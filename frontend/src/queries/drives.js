@@ -6,8 +6,13 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
-import { driveKeys, getDriveListOptions, getDriveQueryOptions } from '../services/driveCache';
-import { selectUnsentWrites } from '../store/writes';
+import {
+  driveKeys,
+  getDriveListOptions,
+  getDriveQueryOptions,
+  getDriveWriteScope,
+} from '../services/driveCache';
+import { selectPendingWrites } from '../store/writes';
 import { useSavedRoute } from './routes';
 import { usePagedQuery } from './usePagedQuery';
 import { useWrite } from './useWrite';
@@ -19,8 +24,8 @@ export function useDrives(period) {
 
 /** The fields of each drive that was created without signal and is still waiting to be sent. */
 export function useUnsentDrives() {
-  return useSelector(selectUnsentWrites)
-    .filter((write) => write.path === '/drives' && !write.failure)
+  return useSelector(selectPendingWrites)
+    .filter((write) => write.path === '/drives')
     .map((write) => write.body);
 }
 
@@ -33,11 +38,6 @@ export function useDrive(driveId) {
 export function useDriveRoute(drive) {
   const version = drive && !isDriveActive(drive) ? drive.routeVersion : undefined;
   return useSavedRoute(drive?.routeId, { version, driveId: drive?.id });
-}
-
-/** The fields that every write to `driveId` shares: its guest token and the queries it changes. */
-export function getDriveWriteScope(driveId) {
-  return { driveId, invalidates: [driveKeys.lists, driveKeys.getDetail(driveId)] };
 }
 
 /** Caches the drive of the reply, or `buildQueuedDrive(variables)` while the write is queued. */

@@ -2,10 +2,9 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
 import { isTransientError } from '../services/apiClient';
-import { driveKeys } from '../services/driveCache';
+import { driveKeys, findCachedDrive, getDriveWriteScope } from '../services/driveCache';
 import { routeKeys } from '../services/routeCache';
 import { selectAccountId, selectGuestDrives } from '../store/session';
-import { getDriveWriteScope } from './drives';
 
 const STORED_FALLBACK_TIMEOUT_MS = 5000;
 
@@ -15,10 +14,7 @@ function useInvitationKey(shareToken) {
 
 /** The `{ drive, route }` of `shareToken` if this device has joined that drive, or null. */
 function findStoredInvitation(queryClient, shareToken) {
-  const drive = queryClient
-    .getQueriesData({ queryKey: driveKeys.details })
-    .map(([_queryKey, data]) => data)
-    .find((data) => data?.shareToken === shareToken);
+  const drive = findCachedDrive(queryClient, (cached) => cached.shareToken === shareToken);
   const route = drive && queryClient.getQueryData(routeKeys.getDetail(drive.routeId));
   return route ? { drive, route } : null;
 }

@@ -1,16 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
-import { isSubscriptionActive, ME_KEY } from '../services/currentUser';
+import { getUserQueryOptions, isSubscriptionActive } from '../services/currentUser';
 import { selectIsSignedIn } from '../store/session';
 
 /** The signed-in user. `data` is undefined without an account. */
 export function useMe() {
-  const { preferences } = useServices();
+  const services = useServices();
   const isSignedIn = useSelector(selectIsSignedIn);
   return useQuery({
-    queryKey: ME_KEY,
-    queryFn: ({ signal }) => preferences.fetchUser(signal),
+    ...getUserQueryOptions(services),
     enabled: isSignedIn,
     staleTime: 30_000,
   });

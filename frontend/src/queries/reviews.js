@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { PERSISTED } from '../database/queryCache';
-import { selectUnsentWrites } from '../store/writes';
+import { selectPendingWrites } from '../store/writes';
 import { ROADS_KEY } from './roads';
 import { usePagedQuery } from './usePagedQuery';
 import { useWrite } from './useWrite';
@@ -27,8 +27,8 @@ export function useMyReviews() {
 
 /** The user's `storedReview` of a road as it will be once the unsent writes have gone through. */
 export function useOwnReview(roadId, storedReview) {
-  const write = useSelector(selectUnsentWrites).findLast(
-    ({ path, failure }) => path === getReviewPath(roadId) && !failure,
+  const write = useSelector(selectPendingWrites).findLast(
+    ({ path }) => path === getReviewPath(roadId),
   );
   if (!write) return storedReview;
   return write.method === 'DELETE' ? null : { ...write.body, isPending: true };

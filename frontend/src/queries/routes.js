@@ -7,9 +7,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
-import { PERSISTED } from '../database/queryCache';
+import { driveKeys } from '../services/driveCache';
 import { getRouteQueryOptions, routeKeys } from '../services/routeCache';
-import { selectUnsentWrites } from '../store/writes';
+import { selectPendingWrites } from '../store/writes';
 import { usePagedQuery } from './usePagedQuery';
 import { useWrite } from './useWrite';
 
@@ -48,11 +48,11 @@ function createPendingRoute(body) {
 
 /** `routes` as they will be once the waiting writes have been sent. */
 export function useRoutesWithPendingChanges(routes) {
-  const writes = useSelector(selectUnsentWrites);
+  const writes = useSelector(selectPendingWrites);
   return useMemo(() => {
     let result = routes ?? [];
-    for (const { method, path, body, failure } of writes) {
-      if (failure || !/^\/routes(\/[^/]+)?$/.test(path)) continue;
+    for (const { method, path, body } of writes) {
+      if (!/^\/routes(\/[^/]+)?$/.test(path)) continue;
       const routeId = body?.id ?? path.split('/').at(-1);
       result = result.filter((route) => route.id !== routeId);
       if (method !== 'DELETE') result.unshift(createPendingRoute(body));
@@ -75,7 +75,7 @@ export function useSaveRoute() {
         routeKeys.list,
         routeKeys.searches,
         routeKeys.getDetail(body.id),
-        [PERSISTED, 'drives'],
+        driveKeys.all,
       ],
     }),
     {

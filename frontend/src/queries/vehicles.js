@@ -5,15 +5,15 @@ import { useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
 import { PERSISTED } from '../database/queryCache';
 import { selectIsSignedIn } from '../store/session';
-import { selectUnsentWrites } from '../store/writes';
+import { selectPendingWrites } from '../store/writes';
 import { useWrite } from './useWrite';
 
 const VEHICLES_KEY = [PERSISTED, 'vehicles'];
 
 function applyUnsentWrites(savedVehicles, writes) {
   const vehicles = new Map(savedVehicles.map((vehicle) => [vehicle.id, vehicle]));
-  for (const { method, path, body, failure } of writes) {
-    if (failure || !path.startsWith('/vehicles')) continue;
+  for (const { method, path, body } of writes) {
+    if (!path.startsWith('/vehicles')) continue;
     if (method === 'DELETE') vehicles.delete(path.split('/').pop());
     else vehicles.set(body.id, { photoIds: [], ...vehicles.get(body.id), ...body, isUnsent: true });
   }
@@ -23,7 +23,7 @@ function applyUnsentWrites(savedVehicles, writes) {
 /** The garage, including the changes that wait for signal. */
 export function useVehicles() {
   const { api } = useServices();
-  const unsentWrites = useSelector(selectUnsentWrites);
+  const unsentWrites = useSelector(selectPendingWrites);
   return useQuery({
     queryKey: VEHICLES_KEY,
     queryFn: ({ signal }) => api.get('/vehicles', { signal }),

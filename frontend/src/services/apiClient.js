@@ -17,6 +17,11 @@ export function isTransientError(error) {
   return [0, 429, 502, 503, 504].includes(error.status);
 }
 
+/** Whether the optional `error` is a refusal that a subscription would lift. */
+export function isPaywallError(error) {
+  return error?.status === 402;
+}
+
 function formatQuery(query = {}) {
   const entries = Object.entries(query).filter(([, value]) => value != null);
   return entries.length > 0 ? `?${new URLSearchParams(entries)}` : '';

@@ -12,6 +12,19 @@ export const driveKeys = {
   getAttendees: (driveId) => [...driveKeys.getDetail(driveId), 'attendees'],
 };
 
+/** The fields that every write to `driveId` shares: its guest token and the queries it changes. */
+export function getDriveWriteScope(driveId) {
+  return { driveId, invalidates: [driveKeys.lists, driveKeys.getDetail(driveId)] };
+}
+
+/** The first drive on this device that satisfies `predicate`, or undefined. */
+export function findCachedDrive(queryClient, predicate) {
+  return queryClient
+    .getQueriesData({ queryKey: driveKeys.details })
+    .map(([_queryKey, drive]) => drive)
+    .find((drive) => drive && predicate(drive));
+}
+
 /** Downloads the route of `drive` ahead of time, because meeting places often have no signal. */
 function prefetchRoute({ api, queryClient }, drive) {
   const options = getRouteQueryOptions(api, { routeId: drive.routeId, driveId: drive.id });
@@ -43,7 +56,7 @@ async function fetchGuestPage({ api, store }, { period, signal }) {
 }
 
 /** Fetches a page of the upcoming or past drives, and makes each one readable without signal. */
-export async function fetchDrivePage(services, { period, cursor, signal }) {
+async function fetchDrivePage(services, { period, cursor, signal }) {
   const page = selectIsSignedIn(services.store.getState())
     ? await services.api.get('/drives', { query: { period, cursor }, signal })
     : await fetchGuestPage(services, { period, signal });

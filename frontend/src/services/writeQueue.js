@@ -9,6 +9,7 @@ import { selectIsOnline } from '../store/connection';
 import { GUEST_ACCOUNT_ID } from '../store/session';
 import { selectWrites, setWrites } from '../store/writes';
 import { isTransientError, SLOW_CALL_MS } from './apiClient';
+import { createSerialQueue } from './serialQueue';
 
 const RETRY_DELAY_MS = 15_000;
 
@@ -21,20 +22,18 @@ export function createWriteQueue({ store, queryClient, api }) {
   const callers = new Map();
   /** `{ id, isSending, retryTimer }` of the open account. */
   let account = null;
-  let lastChange = Promise.resolve();
+  const runInOrder = createSerialQueue();
 
   const getWrites = () => selectWrites(store.getState());
 
   /** Applies `change(writes)` on disk first and then in memory, one change at a time. */
   function changeWrites(change) {
     const owner = account;
-    const result = lastChange.then(async () => {
+    return runInOrder(async () => {
       if (account !== owner) return;
       await saveWriteList(owner.id, change(getWrites()));
       if (account === owner) store.dispatch(setWrites(change(getWrites())));
     });
-    lastChange = result.catch(() => {});
-    return result;
   }
 
   function updateWrite(writeId, fields) {

@@ -17,3 +17,7 @@ export const selectWrites = (state) => state.writes;
 export const selectUnsentWrites = createSelector(selectWrites, (writes) =>
   writes.filter((write) => write.isDeferred),
 );
+/** The unsent writes that were not refused. Screens show them as if they had been applied. */
+export const selectPendingWrites = createSelector(selectUnsentWrites, (writes) =>
+  writes.filter((write) => !write.failure),
+);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useConditionFlags } from '../../queries/conditions';
 import { useIsSubscriber, useMe } from '../../queries/me';
+import { isPaywallError } from '../../services/apiClient';
 import Notice from '../ui/Notice';
 import Section from '../ui/Section';
 import FlagList from './FlagList';
@@ -39,7 +40,7 @@ export default function FlagSection({ trip }) {
   const flagsQuery = useConditionFlags(trip);
   const isSubscriber = useIsSubscriber();
   const { isLoading: isAccountLoading } = useMe();
-  const isLocked = (!isSubscriber && !isAccountLoading) || flagsQuery.error?.status === 402;
+  const isLocked = (!isSubscriber && !isAccountLoading) || isPaywallError(flagsQuery.error);
 
   if (isLocked) {
     return (

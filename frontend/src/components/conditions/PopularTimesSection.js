@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { usePopularTimes } from '../../queries/conditions';
+import { isPaywallError } from '../../services/apiClient';
 import Card from '../ui/Card';
 import Notice from '../ui/Notice';
 import Section from '../ui/Section';
@@ -33,7 +34,7 @@ export default function PopularTimesSection({ trip }) {
     );
   }
 
-  if (query.error?.status === 402) {
+  if (isPaywallError(query.error)) {
     return (
       <Section title={title}>
         <LockedCard

@@ -5,6 +5,7 @@ import { listStops, listUpcomingManeuvers } from '@cavalcade/core/guidance/summa
 import i18n from '../../i18n/i18n';
 import { setGuidance } from '../../store/guidance';
 import { selectAccountId } from '../../store/session';
+import { createSerialQueue } from '../serialQueue';
 import { speakAnnouncement } from './announcer';
 import { summarizeTrip } from './finishedTrip';
 import { createNavigationSession, createRecordingSession } from './newSession';
@@ -43,14 +44,8 @@ export function createGuidanceController(services) {
   const { store, location, audio } = services;
   const listeners = new Set();
   let runner = null;
-  let lastTransition = Promise.resolve();
-
   // The phone and the car can both start or end a session, so those calls run one at a time.
-  function runInOrder(transition) {
-    const result = lastTransition.then(transition);
-    lastTransition = result.catch(() => {});
-    return result;
-  }
+  const runInOrder = createSerialQueue();
 
   function emitEvent(event) {
     for (const listener of listeners) listener(event);

@@ -1,7 +1,7 @@
 import { MIN_RECORDING_DISTANCE_M } from '@cavalcade/core/recording/track';
 import i18n from '../../i18n/i18n';
 import { ME_KEY } from '../currentUser';
-import { driveKeys } from '../driveCache';
+import { getDriveWriteScope } from '../driveCache';
 import { recordingKeys } from '../recordingCache';
 
 export function hasRecording({ session, track }) {
@@ -36,8 +36,7 @@ export function queueDriveAction({ writeQueue }, { driveId, title }, action) {
   return writeQueue.queueWrite({
     method: 'POST',
     path: `/drives/${driveId}/${action}`,
-    driveId,
     label: i18n.t(`guidance.writes.${action}`, { title }),
-    invalidates: [driveKeys.lists, driveKeys.getDetail(driveId)],
+    ...getDriveWriteScope(driveId),
   });
 }

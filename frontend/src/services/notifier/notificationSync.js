@@ -1,4 +1,5 @@
 import { formatAbsoluteStart } from '../../utils/eventDisplay';
+import { createSerialQueue } from '../serialQueue';
 
 // iOS keeps no more pending notifications than this. Later ones are scheduled as earlier ones pass.
 const MAX_PENDING_COUNT = 64;
@@ -48,9 +49,6 @@ async function applyReminders(notifier, reminders) {
  * `reminders`. Calls run one after another, so the last list wins.
  */
 export function createNotificationSync(notifier) {
-  let lastSync = Promise.resolve();
-  return function syncNotifications(reminders) {
-    lastSync = lastSync.catch(() => {}).then(() => applyReminders(notifier, reminders));
-    return lastSync;
-  };
+  const runInOrder = createSerialQueue();
+  return (reminders) => runInOrder(() => applyReminders(notifier, reminders));
 }

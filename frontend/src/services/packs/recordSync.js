@@ -3,6 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { selectIsOnline } from '../../store/connection';
 import { getPackStatus, selectPacks } from '../../store/packs';
 import { watchStore } from '../../store/watchStore';
+import { createSerialQueue } from '../serialQueue';
 import { recordRouteVersion } from './routeVersions';
 
 const PATH = '/offline-packs';
@@ -21,8 +22,8 @@ const selectRecords = createSelector(selectPacks, (packs) =>
  * route from them: at launch, on each change, and when signal or the foreground returns.
  */
 export function startRecordSync({ store, api, writeQueue }) {
+  const runInOrder = createSerialQueue();
   let sentRecords = null;
-  let lastSync = Promise.resolve();
   let isStopped = false;
 
   async function exchangeRecords() {
@@ -40,8 +41,7 @@ export function startRecordSync({ store, api, writeQueue }) {
 
   function syncRecords() {
     // Each exchange sends the whole list, so the next one makes up for a failure.
-    lastSync = lastSync.then(exchangeRecords).catch(() => {});
-    return lastSync;
+    return runInOrder(exchangeRecords).catch(() => {});
   }
 
   const unsubscribers = [
