@@ -15,12 +15,12 @@ import SimulatorPanel from './app/simulator/SimulatorPanel';
 import { createFakeNotifier } from './fakeNotifier';
 
 const deviceServices = createDeviceServices();
-const simulator = createDriveSimulator(deviceServices.location);
+const simulator = createDriveSimulator(deviceServices);
 const services = createServices({
   ...deviceServices,
+  ...simulator.deviceServices,
   apiUrl: DEV_API_URL,
   billing: createFakeBilling(),
-  location: simulator.location,
   notifier: createFakeNotifier({
     permission: 'granted',
     onDeliver: (reminder) => console.info('Notification delivered', reminder),

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 const PLAYBACK_RATES = [1, 4, 16, 64];
 
-function listControls(simulator, { isPlaying, playbackRate, isGpsLost, isRealGps }) {
+function listCarControls(simulator, { isPlaying, playbackRate, isGpsLost, isRealGps }) {
   const { updateSettings } = simulator;
   const nextRate = PLAYBACK_RATES.find((rate) => rate > playbackRate) ?? PLAYBACK_RATES[0];
   if (isRealGps)
@@ -26,18 +26,28 @@ function listControls(simulator, { isPlaying, playbackRate, isGpsLost, isRealGps
     { icon: 'call-split', label: 'Miss a turn', onPress: simulator.missTurn },
     {
       icon: 'crosshairs-off',
-      label: isGpsLost ? 'Restore signal' : 'Lose signal',
+      label: isGpsLost ? 'Restore GPS' : 'Lose GPS',
       onPress: () => updateSettings({ isGpsLost: !isGpsLost }),
     },
     { icon: 'crosshairs-gps', label: 'Use real GPS', onPress: () => simulator.setRealGps(true) },
   ];
 }
 
-/** A tab at the left edge that opens the controls of `simulator` during a drive. */
+function listControls(simulator, settings) {
+  const signalControl = {
+    icon: 'signal-off',
+    label: settings.isSignalLost ? 'Restore signal' : 'Lose signal',
+    onPress: () => simulator.setSignalLost(!settings.isSignalLost),
+  };
+  return [...(settings.isActive ? listCarControls(simulator, settings) : []), signalControl];
+}
+
+/** A tab at the left edge with the controls of `simulator`, during a drive or while signal is lost. */
 export default function SimulatorPanel({ simulator }) {
   const settings = useSyncExternalStore(simulator.subscribe, simulator.getSettings);
   const [isOpen, setIsOpen] = useState(false);
-  if (!settings.isActive || settings.isPanelHidden) return null;
+  const hasControls = settings.isActive || settings.isSignalLost;
+  if (!hasControls || settings.isPanelHidden) return null;
 
   return (
     <View style={styles.panel}>

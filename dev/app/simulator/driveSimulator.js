@@ -1,6 +1,7 @@
 import { selectGuidanceSummary, selectLocation } from '@cavalcade/frontend/src/store/guidance';
 import { findHomeLocation, planRecordingLine } from './homeLocation';
 import { createSimulatedLocation } from './simulatedLocation';
+import { createSimulatedNetwork } from './simulatedNetwork';
 import {
   advanceVehicle,
   createVehicle,
@@ -13,15 +14,17 @@ import {
 const SPEED_MPS = 20;
 const STEP_MS = 1000;
 
-/** A car that drives whatever guidance shows. Pass `location` to the app, then call `attach`. */
-export function createDriveSimulator(realLocation) {
-  const location = createSimulatedLocation(realLocation, getCurrentFix);
+/** A car that drives whatever guidance shows. Give the app `deviceServices`, then call `attach`. */
+export function createDriveSimulator(realServices) {
+  const location = createSimulatedLocation(realServices.location, getCurrentFix);
+  const network = createSimulatedNetwork(realServices);
   const listeners = new Set();
   let settings = {
     isActive: false,
     isPlaying: true,
     playbackRate: 1,
     isGpsLost: false,
+    isSignalLost: false,
     isRealGps: false,
     isPanelHidden: false,
     startMs: null,
@@ -76,6 +79,13 @@ export function createDriveSimulator(realLocation) {
     for (const listener of listeners) listener();
   }
 
+  function setSignalLost(isSignalLost) {
+    network.setIsCut(isSignalLost);
+    updateSettings({ isSignalLost });
+    // A phone reports the change of network, which makes the app probe the server.
+    services.connection.probeServer();
+  }
+
   // The car begins on the route, unless the driver chose to join from where it is parked.
   async function startSession({ entry }) {
     const state = services.store.getState();
@@ -100,7 +110,7 @@ export function createDriveSimulator(realLocation) {
   }
 
   return {
-    location: location.service,
+    deviceServices: { location: location.service, ...network.services },
     attach(appServices) {
       services = appServices;
       services.guidance.subscribe(handleGuidanceEvent);
@@ -111,6 +121,7 @@ export function createDriveSimulator(realLocation) {
     },
     getSettings: () => settings,
     updateSettings,
+    setSignalLost,
     setRealGps: async (isOn) => updateSettings({ isRealGps: await location.setRealGps(isOn) }),
     missTurn() {
       if (!vehicle.detour)

@@ -1,3 +1,4 @@
+import { io } from 'socket.io-client';
 import { API_URL } from './apiUrl';
 import { createAudioService } from './audio/audioService';
 import { createBilling } from './billing/billing';
@@ -10,6 +11,7 @@ export function createDeviceServices() {
   return {
     apiUrl: API_URL,
     fetch: (url, request) => fetch(url, request),
+    connectSocket: io,
     audio: createAudioService(),
     billing: createBilling(),
     location: createLocationService(),

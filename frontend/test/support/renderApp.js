@@ -1,4 +1,5 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { io } from 'socket.io-client';
 import { createFakeNotifier } from '../../../dev/fakeNotifier';
 import App from '../../App';
 import { saveCredentials } from '../../src/database/credentials';
@@ -48,6 +49,7 @@ export async function startServices({ server, user, isOnline = true, deviceServi
   const services = createServices({
     apiUrl: server.url,
     fetch: network.fetch,
+    connectSocket: io,
     audio: createFakeAudio(),
     billing: createFakeBilling(),
     location: createFakeLocation(),

@@ -1,4 +1,3 @@
-import { io } from 'socket.io-client';
 import { ApiError, SLOW_CALL_MS } from '../apiClient';
 
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -59,7 +58,7 @@ export function createDriveSocket(services, driveId, { onEvent, onLoss, onRefusa
   function openSocket() {
     const token = services.session.getToken(driveId);
     lastPacketAtMs = Date.now();
-    socket = io(services.apiUrl, {
+    socket = services.connectSocket(services.apiUrl, {
       transports: ['websocket'],
       auth: { token, driveId },
       forceNew: true,
