@@ -1,6 +1,6 @@
 // A term is a token, or several merged, with a `type` and `value` from the vocabulary.
 
-// No rule looks further than this from a term, which keeps parsing linear in the text's length.
+// How many terms a rule reads on each side of its subject. It bounds the work for a long text.
 const MAX_LOOKAROUND = 8;
 
 export const SEPARATOR_TYPES = ['period', 'comma', 'dash'];
