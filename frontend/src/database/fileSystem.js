@@ -35,12 +35,6 @@ export async function writeFile(path, content) {
   getFile(path + STAGED_SUFFIX).moveSync(getFile(path), { overwrite: true });
 }
 
-export async function appendText(path, text) {
-  const file = getFile(path);
-  if (!file.exists) file.create({ intermediates: true });
-  file.write(text, { append: true });
-}
-
 export async function deleteFile(path) {
   for (const file of [getFile(path + STAGED_SUFFIX), getFile(path)]) {
     if (file.exists) file.delete();

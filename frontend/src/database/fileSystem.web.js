@@ -1,4 +1,4 @@
-import { del, delMany, get, keys, set, update } from 'idb-keyval';
+import { del, delMany, get, keys, set } from 'idb-keyval';
 
 // In a browser each file is one IndexedDB record whose key is its path.
 
@@ -14,10 +14,6 @@ export { readRecord as readText, readRecord as readBytes };
 
 export function writeFile(path, content) {
   return set(path, content);
-}
-
-export function appendText(path, text) {
-  return update(path, (existingText = '') => existingText + text);
 }
 
 export function deleteFile(path) {

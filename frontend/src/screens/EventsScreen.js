@@ -11,11 +11,11 @@ const SKELETON_HEIGHTS = [206, 206];
 export default function EventsScreen() {
   const search = useEventSearch();
   const { data: reminders } = useReminders();
-  const canRing = useNotificationPermission().permission !== 'denied';
+  const canNotify = useNotificationPermission().permission !== 'denied';
   const emptyQuery = { data: [], refetch: search.requestLocation };
 
   function renderEvent({ item: event }) {
-    const hasReminder = canRing && Boolean(findReminder(reminders, { eventId: event.id }));
+    const hasReminder = canNotify && Boolean(findReminder(reminders, { eventId: event.id }));
     return <EventCard event={event} location={search.location} hasReminder={hasReminder} />;
   }
 

@@ -1,10 +1,10 @@
 import { formatVehicleName } from '@cavalcade/core/schemas/vehicle';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import AccountHeader from '../components/account/AccountHeader';
 import DrivingTotals from '../components/account/DrivingTotals';
 import LegalLinks from '../components/account/LegalLinks';
 import MenuRow from '../components/account/MenuRow';
-import ProfileHeader from '../components/account/ProfileHeader';
 import SignOutRow from '../components/account/SignOutRow';
 import Screen from '../components/layout/Screen';
 import SignInPlaceholder from '../components/layout/SignInPlaceholder';
@@ -45,7 +45,7 @@ export default function MeScreen({ navigation }) {
 
   return (
     <Screen
-      coverHeader={<ProfileHeader user={me.data} isGuest={!isSignedIn} />}
+      coverHeader={<AccountHeader user={me.data} isGuest={!isSignedIn} />}
       onRefresh={isSignedIn ? me.refetch : undefined}
     >
       <SyncNotice />

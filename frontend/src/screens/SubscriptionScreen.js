@@ -1,8 +1,8 @@
 import { FREE_AI_PLANS_PER_DAY, FREE_PREVIEW_COUNT } from '@cavalcade/core/schemas/account';
 import { useTranslation } from 'react-i18next';
-import PlanCard from '../components/billing/PlanCard';
 import PlusFeatureList from '../components/billing/PlusFeatureList';
 import QuotaMeter from '../components/billing/QuotaMeter';
+import SubscriptionSummary from '../components/billing/SubscriptionSummary';
 import AppHeader from '../components/layout/AppHeader';
 import Screen from '../components/layout/Screen';
 import Button from '../components/ui/Button';
@@ -79,7 +79,7 @@ export default function SubscriptionScreen({ navigation }) {
       <QueryState query={me}>
         {(user) => (
           <>
-            <PlanCard user={user} subscription={subscription} />
+            <SubscriptionSummary user={user} subscription={subscription} />
             {!isSubscriber && <FreeQuotas user={user} />}
             <Section
               title={t(

@@ -24,5 +24,5 @@ export default function MeetingMap({ point, route }) {
 }
 
 const styles = StyleSheet.create({
-  card: { height: 180, overflow: 'hidden' },
+  card: { height: 180 },
 });

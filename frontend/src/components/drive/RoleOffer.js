@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateAttendance } from '../../queries/attendance';
 import { ROLE_ICONS } from '../../utils/driveDisplay';
 import IconTile from '../ui/IconTile';
-import DecisionCard from './DecisionCard';
+import RequestCard from './RequestCard';
 
 /** The organizer's request to be lead or sweep, if there is one. */
 export default function RoleOffer({ drive }) {
@@ -11,7 +11,7 @@ export default function RoleOffer({ drive }) {
   const role = drive.attendance.offeredRole;
   if (!role) return null;
   return (
-    <DecisionCard
+    <RequestCard
       leading={<IconTile icon={ROLE_ICONS[role]} />}
       title={t(`drives.roleOffer.${role}.title`)}
       subtitle={`${t(`drives.roleOffer.${role}.duty`)} ${t('drives.roleOffer.consequence')}`}

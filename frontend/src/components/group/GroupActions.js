@@ -6,7 +6,7 @@ import { useOverlays } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { selectGroupView, selectIsInGroup } from '../../store/live';
 import Button from '../ui/Button';
-import { useLeaveDrive } from './useLeaveDrive';
+import { useLeaveGroup } from './useLeaveGroup';
 
 /** The main action of the Group screen: regroup for those who lead, leaving for everyone else. */
 export default function GroupActions() {
@@ -15,7 +15,7 @@ export default function GroupActions() {
   const { showError } = useOverlays();
   const { self, regroup, nextRegroupStop } = useSelector(selectGroupView);
   const isInGroup = useSelector(selectIsInGroup);
-  const { confirmLeaving, isLeaving } = useLeaveDrive();
+  const { confirmLeaving, isLeaving } = useLeaveGroup();
   const regroupToggle = useMutation({
     mutationFn: () => (regroup ? live.endRegroup() : live.requestRegroup(nextRegroupStop.id)),
     onError: showError,

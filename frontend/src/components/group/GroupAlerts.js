@@ -14,14 +14,14 @@ function getTone({ type, report }) {
   return type === 'split' || type === 'stopped' ? 'caution' : 'brand';
 }
 
-export default function GroupAlerts({ style }) {
+export default function GroupAlerts() {
   const units = useUnits();
   const notices = useSelector(selectGroupNotices);
   const { height } = useWindowDimensions();
   const maxAlertCount = Math.max(1, Math.floor(height / WINDOW_HEIGHT_PER_ALERT));
   if (notices.length === 0) return null;
   return (
-    <View style={[styles.stack, style]}>
+    <View style={styles.stack}>
       {notices.slice(0, maxAlertCount).map((notice) => (
         <AlertPill key={notice.type} tone={getTone(notice)} {...describeNotice(notice, units)} />
       ))}

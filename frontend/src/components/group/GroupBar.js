@@ -26,7 +26,7 @@ function findRoleCar(cars) {
   );
 }
 
-export default function GroupBar({ style }) {
+export default function GroupBar() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -43,7 +43,7 @@ export default function GroupBar({ style }) {
       label={summary}
       accessibilityHint={t('group.bar.hint')}
       onPress={() => navigation.navigate('Group', { driveId })}
-      style={[styles.bar, { backgroundColor: colors.card }, style]}
+      style={[styles.bar, { backgroundColor: colors.card }]}
     >
       <Icon name="car-multiple" />
       <View style={styles.texts}>

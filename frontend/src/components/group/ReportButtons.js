@@ -15,7 +15,7 @@ import ReportStatus from './ReportStatus';
 
 const BUTTON_HEIGHT = 64;
 
-export default function ReportButtons({ style }) {
+export default function ReportButtons() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { live } = useServices();
@@ -28,7 +28,7 @@ export default function ReportButtons({ style }) {
   }
 
   return (
-    <View style={[styles.stack, style]}>
+    <View style={styles.stack}>
       <View style={styles.row}>
         {REPORT_KINDS.map((kind) => (
           <Touchable

@@ -6,7 +6,7 @@ import IconButton from '../ui/IconButton';
 
 const BUTTON_SIZE = 52;
 
-export default function SharingButton({ style }) {
+export default function SharingButton() {
   const { t } = useTranslation();
   const { isSharing, toggleSharing } = useSharing();
   const isInGroup = useSelector(selectIsInGroup);
@@ -20,7 +20,6 @@ export default function SharingButton({ style }) {
       variant={isSharing ? 'positive' : 'raised'}
       size={BUTTON_SIZE}
       onPress={toggleSharing}
-      style={style}
     />
   );
 }

@@ -5,13 +5,12 @@ import { useLayoutSize } from './useLayoutSize';
 import { useStableValue } from './useStableValue';
 
 /** The route `geometry` in yellow over its roads in blue. Without tiles it shows the line alone. */
-export default function RouteCover({ geometry, stops, align, padding, style, children }) {
+export default function RouteCover({ geometry, stops, align, padding, style }) {
   const [size, handleLayout] = useLayoutSize();
   const cover = useStableValue({ geometry, stops, align, padding, ...size });
   return (
     <View testID="route-cover" style={[styles.cover, style]} onLayout={handleLayout}>
       {Boolean(size && geometry) && <CoverPicture cover={cover} />}
-      {children}
     </View>
   );
 }

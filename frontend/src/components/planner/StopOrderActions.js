@@ -11,7 +11,7 @@ export default function StopOrderActions({ stop, onEdit }) {
   const { t } = useTranslation();
   const stops = getDistinctStops(useSelector(selectPlan).stops);
   const index = stops.findIndex(({ id }) => id === stop.id);
-  const moveTo = (toIndex) => onEdit((plan) => reorderStops(plan, index, toIndex));
+  const moveStop = (toIndex) => onEdit((plan) => reorderStops(plan, index, toIndex));
   return (
     <WrapRow>
       {index > 0 && (
@@ -20,7 +20,7 @@ export default function StopOrderActions({ stop, onEdit }) {
           variant="secondary"
           icon="arrow-up"
           label={t('planner.stop.earlier')}
-          onPress={() => moveTo(index - 1)}
+          onPress={() => moveStop(index - 1)}
         />
       )}
       {index < stops.length - 1 && (
@@ -29,7 +29,7 @@ export default function StopOrderActions({ stop, onEdit }) {
           variant="secondary"
           icon="arrow-down"
           label={t('planner.stop.later')}
-          onPress={() => moveTo(index + 1)}
+          onPress={() => moveStop(index + 1)}
         />
       )}
       <Button

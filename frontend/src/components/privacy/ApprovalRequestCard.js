@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAnswerApprovalRequest } from '../../queries/approvals';
-import DecisionCard from '../drive/DecisionCard';
+import RequestCard from '../drive/RequestCard';
 import PersonAvatar from '../ui/PersonAvatar';
 
 export default function ApprovalRequestCard({ request }) {
@@ -16,7 +16,7 @@ export default function ApprovalRequestCard({ request }) {
   }
 
   return (
-    <DecisionCard
+    <RequestCard
       leading={<PersonAvatar name={request.name} />}
       title={t('drives.privacy.requestTitle', { name: request.name })}
       subtitle={t('drives.privacy.requestMessage', { driveTitle: request.driveTitle })}

@@ -114,5 +114,5 @@ export default function RecordingView({ recording }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 320, overflow: 'hidden' },
+  map: { height: 320 },
 });

@@ -3,9 +3,9 @@ import Card from './Card';
 import Divider from './Divider';
 
 /** A card of rows with dividers between them. */
-export default function RowGroup({ style, children }) {
+export default function RowGroup({ children }) {
   return (
-    <Card isPadded={false} style={style}>
+    <Card isPadded={false}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

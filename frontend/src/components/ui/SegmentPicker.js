@@ -6,7 +6,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** One choice among a few `options`, each `{ value, label }`. */
-export default function SegmentPicker({ label, options, value, onChange, style }) {
+export default function SegmentPicker({ label, options, value, onChange }) {
   const { colors } = useTheme();
   const selectedSurface = { backgroundColor: colors.brand, borderColor: colors.brandOutline };
 
@@ -19,7 +19,7 @@ export default function SegmentPicker({ label, options, value, onChange, style }
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.inset }, style]}
+      style={[styles.track, { backgroundColor: colors.inset }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

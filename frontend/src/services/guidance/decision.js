@@ -5,7 +5,7 @@ import { describeJoinOffer, formatStopNames, getStopName } from './stopText';
 const SKIP_OFFER_DISTANCE_M = 3000;
 const JOIN_OFFER_DISTANCE_M = 60;
 
-function isStopInDoubt({ canSkipStop, nextStop, phase, isWrongDirection }) {
+function isStopLikelyUnreachable({ canSkipStop, nextStop, phase, isWrongDirection }) {
   const hasTurnedAway = phase === 'offRoute' || isWrongDirection;
   return canSkipStop && hasTurnedAway && nextStop.distanceM <= SKIP_OFFER_DISTANCE_M;
 }
@@ -38,7 +38,7 @@ export function describeDecision(guidance, summary, units) {
       actions: [{ label, icon: 'undo', variant: 'secondary', onPress: guidance.undoSkipStop }],
     };
   }
-  if (isStopInDoubt(summary)) {
+  if (isStopLikelyUnreachable(summary)) {
     const label = i18n.t('guidance.actions.skipStop');
     return {
       title: i18n.t('guidance.decision.unreachable', { name: getStopName(summary.nextStop) }),

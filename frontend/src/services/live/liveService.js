@@ -77,12 +77,9 @@ export function createLiveService(services) {
     };
   }
 
-  function captureReportLocation() {
-    return session?.captureReportLocation() ?? null;
-  }
-
   /** Queues a report of `kind`. Returns false during the cooldown and without a fix. */
-  function sendReport(kind, location = captureReportLocation()) {
+  function sendReport(kind) {
+    const location = session?.captureReportLocation();
     if (!location || !selectCanReport(store.getState())) return false;
     session.addReport({ id: randomUUID(), kind, ...location });
     return true;
@@ -105,7 +102,6 @@ export function createLiveService(services) {
   const unsubscribe = guidance.subscribe(handleGuidanceEvent);
   return {
     watchDrive,
-    captureReportLocation,
     sendReport,
     leaveDrive,
     requestRegroup: (stopId) => session.driveChannel.sendRequest('regroup', { stopId }),

@@ -11,7 +11,7 @@ import PersonAvatar from '../ui/PersonAvatar';
 import Text from '../ui/Text';
 
 /** `user` is undefined for a guest, and until the account has loaded. */
-export default function ProfileHeader({ user, isGuest }) {
+export default function AccountHeader({ user, isGuest }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();

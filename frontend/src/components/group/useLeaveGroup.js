@@ -5,7 +5,7 @@ import { useOverlays } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 
 /** "I'm leaving here": confirms, tells the group, ends guidance and closes the screen. */
-export function useLeaveDrive() {
+export function useLeaveGroup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { live } = useServices();

@@ -16,7 +16,7 @@ function describeActivePlan(t, user, subscription) {
   return t(willRenew ? 'billing.subscription.renews' : 'billing.subscription.ends', { plan, date });
 }
 
-export default function PlanCard({ user, subscription }) {
+export default function SubscriptionSummary({ user, subscription }) {
   const { t } = useTranslation();
   const isSubscriber = isSubscriptionActive(user);
   return (

@@ -5,7 +5,7 @@ import Card from '../ui/Card';
 import Row from '../ui/Row';
 
 /** A request that waits for an answer. Each action holds the props of a `Button`. */
-export default function DecisionCard({ acceptAction, declineAction, ...rowProps }) {
+export default function RequestCard({ acceptAction, declineAction, ...rowProps }) {
   return (
     <Card isPadded={false}>
       <Row {...rowProps} />
