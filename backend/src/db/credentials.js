@@ -25,6 +25,10 @@ export async function deleteMatchingEmailCode(database, { emailHash, codeHash })
   return rows.length > 0;
 }
 
+export async function deleteEmailCode(database, emailHash) {
+  await database.queryRows('DELETE FROM email_codes WHERE email_hash = $1', [emailHash]);
+}
+
 /** Returns false if the nonce has been used before. */
 export async function insertUsedNonce(database, nonceHash, expiresAt) {
   const rows = await database.queryRows(

@@ -77,6 +77,16 @@ export async function clearStoredDriveReplies(database, organizerId) {
   );
 }
 
-export async function deleteUserRow(database, userId) {
-  await database.queryRows('DELETE FROM users WHERE id = $1', [userId]);
+/** The stored reply to another attendee's write can list the name of `userId` in `goingNames`. */
+export async function clearStoredGoingNames(database, userId) {
+  await database.queryRows(
+    `UPDATE idempotency_keys SET reply = jsonb_set(reply::jsonb, '{goingNames}', '[]')
+     WHERE reply ->> 'id' IN (SELECT drive_id::text FROM attendances WHERE user_id = $1)`,
+    [userId],
+  );
+}
+
+/** Returns `{ email }` of the deleted user, or null. */
+export function deleteUserRow(database, userId) {
+  return database.queryRow('DELETE FROM users WHERE id = $1 RETURNING email', [userId]);
 }

@@ -1,4 +1,6 @@
-import { clearStoredDriveReplies, deleteUserRow } from '../db/users.js';
+import { deleteEmailCode } from '../db/credentials.js';
+import { clearStoredDriveReplies, clearStoredGoingNames, deleteUserRow } from '../db/users.js';
+import { computeSha256 } from '../hashing.js';
 import { revokeAppleTokens } from './appleTokens.js';
 import { publishEvent } from './domainEvents.js';
 import { cancelOrganizerDrives } from './driveLifecycle.js';
@@ -8,8 +10,10 @@ export async function deleteAccount(context, { userId }) {
   await revokeAppleTokens(context, userId);
   await context.database.runTransaction(async () => {
     await clearStoredDriveReplies(context.database, userId);
+    await clearStoredGoingNames(context.database, userId);
     await cancelOrganizerDrives(context, userId);
-    await deleteUserRow(context.database, userId);
+    const user = await deleteUserRow(context.database, userId);
+    if (user?.email) await deleteEmailCode(context.database, computeSha256(user.email));
     publishEvent(context, 'sessionsRevoked', { userId });
   });
 }

@@ -6,6 +6,7 @@ import {
   updateAttendanceRow,
 } from '../db/attendances.js';
 import { lockDriveShared } from '../db/drives.js';
+import { clearStoredGoingNames } from '../db/users.js';
 import { HttpError } from '../errors.js';
 import { publishEvent } from './domainEvents.js';
 import {
@@ -98,6 +99,8 @@ export async function leaveDrive(context, actor, driveId) {
   if (attendee.isOrganizer) {
     throw new HttpError(409, 'organizerMustAttend', 'The organizer cannot leave the drive');
   }
+  // Without the attendance, a later account deletion could not find these replies.
+  await clearStoredGoingNames(context.database, actor.userId);
   await deleteAttendance(context.database, attendee.id);
   publishEvent(context, 'attendanceUpdated', { driveId });
 }

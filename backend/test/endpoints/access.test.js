@@ -2,6 +2,7 @@ import pg from 'pg';
 import { createExpressApp } from '../../src/api/expressApp.js';
 import { CLIENT_EVENT_HANDLERS } from '../../src/realtime/clientEvents.js';
 import { startDrive } from '../../src/services/driveLifecycle.js';
+import { requestEmailCode } from '../support/signIn.js';
 import { closeClients, connectClient } from '../support/sockets.js';
 import { ENDPOINT_STATUSES, ENDPOINTS, ROLES, SOCKET_EVENT_STATUSES } from './accessTable.js';
 import { createFixture, PRIVATE_TEXT, setUpEndpointServer } from './fixture.js';
@@ -156,5 +157,31 @@ describe('a repeat with the same idempotency key', () => {
     const actual = [await sendRequest(fixture, role, request), await computeTableChecksums()];
 
     expect(actual).toEqual(expected);
+  });
+});
+
+describe("deleting an attendee's account", () => {
+  test.each([
+    ['while attending', ['DELETE /me']],
+    ['after leaving', ['DELETE /drives/:id/attendance', 'DELETE /me']],
+  ])("%s removes the name from the organizer's stored reply", async (_description, endpoints) => {
+    const fixture = await createFixture(server);
+    const headers = { 'Idempotency-Key': 'queued-write' };
+    const request = { ...createSampleRequest('PATCH /drives/:id', fixture), headers };
+    await sendRequest(fixture, 'owner', request);
+
+    for (const endpoint of endpoints) await sendSample(fixture, 'attendee', endpoint);
+
+    const { text } = await sendRequest(fixture, 'owner', request);
+    expect(JSON.parse(text).goingNames).toEqual([]);
+  });
+
+  test('discards the sign-in code of its address', async () => {
+    const { client, email } = await server.createUser();
+    const code = await requestEmailCode(server, email);
+
+    await client.delete('/me');
+
+    await server.client.post('/auth/email/verify').send({ email, code }).expect(401);
   });
 });
