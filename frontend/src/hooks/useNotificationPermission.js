@@ -13,6 +13,7 @@ export function useNotificationPermission() {
   const { data: permission } = useQuery({
     queryKey: PERMISSION_KEY,
     queryFn: notifier.getPermission,
+    gcTime: Infinity,
   });
 
   async function requestPermission() {
