@@ -1,3 +1,4 @@
+import { isDriveActive } from '@cavalcade/core/drive/lifecycle';
 import { getUserQueryOptions } from '../services/currentUser';
 import { driveKeys, getDriveListOptions } from '../services/driveCache';
 import { getPagedQueryOptions, selectItems } from '../services/pagedQuery';
@@ -24,7 +25,8 @@ export function readTrips(queryClient) {
   );
   const [drives, routes] = queries.map((query) => (query?.data ? selectItems(query.data) : []));
   return {
-    drives,
+    // The phone's list keeps a cancelled drive until its date.
+    drives: drives.filter(isDriveActive),
     routes,
     isLoading: queries.some((query) => query?.fetchStatus === 'fetching'),
     error: queries.find((query) => query?.error)?.error ?? null,

@@ -19,15 +19,26 @@ const selectUnsentRecordings = createSelector(selectWrites, (writes) =>
     .reverse(),
 );
 
-const selectDeletedPaths = createSelector(selectWrites, (writes) =>
-  writes.filter(({ method }) => method === 'DELETE').map(({ path }) => path),
-);
+function getRecordingPath(recordingId) {
+  return `/recordings/${recordingId}`;
+}
+
+function findLastWrite(writes, method, recording) {
+  const path = getRecordingPath(recording.id);
+  return writes.findLast(
+    (write) => write.method === method && write.path === path && !write.failure,
+  );
+}
+
+function applyUnsentRename(recording, writes) {
+  return { ...recording, ...findLastWrite(writes, 'PATCH', recording)?.body };
+}
 
 /** The user's recordings, newest first, as they will be once the unsent writes have gone through. */
 export function useRecordings() {
   const isSignedIn = useSelector(selectIsSignedIn);
   const unsentRecordings = useSelector(selectUnsentRecordings);
-  const deletedPaths = useSelector(selectDeletedPaths);
+  const writes = useSelector(selectWrites);
   const query = usePagedQuery({
     queryKey: recordingKeys.list,
     path: '/recordings',
@@ -37,29 +48,31 @@ export function useRecordings() {
     if (!query.data && unsentRecordings.length === 0) return undefined;
     const unsentIds = unsentRecordings.map(({ id }) => id);
     const storedRecordings = (query.data ?? []).filter(({ id }) => !unsentIds.includes(id));
-    return [...unsentRecordings, ...storedRecordings].filter(
-      ({ id }) => !deletedPaths.includes(`/recordings/${id}`),
-    );
-  }, [query.data, unsentRecordings, deletedPaths]);
+    return [...unsentRecordings, ...storedRecordings]
+      .filter((recording) => !findLastWrite(writes, 'DELETE', recording))
+      .map((recording) => applyUnsentRename(recording, writes));
+  }, [query.data, unsentRecordings, writes]);
   return { ...query, data };
 }
 
 export function useRecording(recordingId) {
   const { api } = useServices();
+  const writes = useSelector(selectWrites);
   const unsentRecording = useSelector(selectUnsentRecordings).find(({ id }) => id === recordingId);
   const query = useQuery({
     queryKey: recordingKeys.getDetail(recordingId),
-    queryFn: ({ signal }) => api.get(`/recordings/${recordingId}`, { signal }),
+    queryFn: ({ signal }) => api.get(getRecordingPath(recordingId), { signal }),
     enabled: Boolean(recordingId) && !unsentRecording,
   });
-  return { ...query, data: unsentRecording ?? query.data };
+  const recording = unsentRecording ?? query.data;
+  return { ...query, data: recording && applyUnsentRename(recording, writes) };
 }
 
 export function useRenameRecording(recordingId) {
   const { t } = useTranslation();
   return useWrite(({ title }) => ({
     method: 'PATCH',
-    path: `/recordings/${recordingId}`,
+    path: getRecordingPath(recordingId),
     body: { title },
     label: t('recording.writes.rename', { title }),
     invalidates: [recordingKeys.list, recordingKeys.getDetail(recordingId)],
@@ -72,7 +85,7 @@ export function useDeleteRecording() {
   return useWrite(
     ({ id, title }) => ({
       method: 'DELETE',
-      path: `/recordings/${id}`,
+      path: getRecordingPath(id),
       label: t('recording.writes.delete', { title }),
       invalidates: [recordingKeys.list, ME_KEY],
     }),

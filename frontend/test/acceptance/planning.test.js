@@ -1,7 +1,7 @@
 import { getDistanceM, getPathLengthM } from '@cavalcade/core/geometry/distance';
 import { createPoint } from '@cavalcade/core/test/support/drafts';
 import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { fillField, pressControl } from '../support/controls';
@@ -121,6 +121,31 @@ describe('the map', () => {
     dragMarker(route.stops[1].id, createPoint(3000, 4000));
 
     await waitFor(() => expect(getLineLengthKm()).toBe(7));
+  });
+});
+
+describe('the search key', () => {
+  const SEARCH_LABEL = 'Search or tap the map';
+  const pressSearchKey = () => fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
+
+  beforeEach(async () => {
+    await editSavedRoute();
+    await fillField(SEARCH_LABEL, 'Lakeside');
+    await screen.findByRole('button', { name: 'Lakeside' });
+  });
+
+  test('adds the first result', () => {
+    pressSearchKey();
+
+    expect(getStopNames()).toEqual(['Millbrook', 'Fairview', 'Lakeside']);
+  });
+
+  test('adds no result of an earlier text', () => {
+    fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), 'Millbrook');
+
+    pressSearchKey();
+
+    expect(getStopNames()).toEqual(['Millbrook', 'Fairview']);
   });
 });
 

@@ -45,6 +45,16 @@ describe('the list', () => {
     );
   });
 
+  test('leaves out a cancelled drive', async () => {
+    await fixture.organizer.client.post(`/drives/${fixture.drive.id}/cancel`);
+
+    const { services } = await launchFromCar({ server, user: fixture.organizer });
+
+    await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
+    await findRow('Lake Run');
+    expect(listRows().map((row) => row.title.text)).toEqual(['Lake Run']);
+  });
+
   test('tells a signed-out driver to open a link', async () => {
     await launchFromCar({ server });
 

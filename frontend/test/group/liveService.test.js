@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { createDraft } from '@cavalcade/core/test/support/drafts';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -25,10 +26,9 @@ import {
   createReportEvent,
   createSnapshotScript,
 } from '../support/liveEvents';
-import { getMapMarkers, getNativeProps } from '../support/mapsMock';
+import { getMapMarkers, getNativeProps, listRenderedPolylines } from '../support/mapsMock';
 import { killServices, openScreen, renderApp, startServices } from '../support/renderApp';
 
-const MINUTE_MS = 60_000;
 const clock = setUpDeviceClock();
 const user = { id: randomUUID(), token: 'session-token' };
 const drive = { id: randomUUID(), title: 'Lake Run', status: 'live', isOrganizer: false };
@@ -124,7 +124,7 @@ describe('sharing', () => {
     await loseSignal();
 
     services.guidance.setSharing(false);
-    clock.advanceBy(MINUTE_MS);
+    clock.advanceBy(millisecondsInMinute);
     await regainSignal(1500);
 
     await waitFor(() => expect(server.getPayloads('sharing:stop')).toHaveLength(1));
@@ -146,7 +146,7 @@ describe('after a 5 minute outage', () => {
     await startDrive();
     server.script = createSnapshotScript({ events: [createReportEvent('police', 1900)] });
 
-    clock.advanceBy(5 * MINUTE_MS);
+    clock.advanceBy(5 * millisecondsInMinute);
     emitFix(services, 1000);
 
     await waitFor(() => expect(selectVisibleReports(services.store.getState())).toHaveLength(1));
@@ -157,10 +157,10 @@ describe('after a 5 minute outage', () => {
     await flushEvents();
     await loseSignal();
     for (const northM of [700, 900, 1100, 1300]) {
-      clock.advanceBy(MINUTE_MS);
+      clock.advanceBy(millisecondsInMinute);
       emitFix(services, northM);
     }
-    clock.advanceBy(MINUTE_MS);
+    clock.advanceBy(millisecondsInMinute);
 
     await regainSignal(1500);
     services.location.emitLocations([]);
@@ -181,7 +181,7 @@ test('a failed connection is not retried before its backoff delay', async () => 
 });
 
 test('ages are measured on the clock of the server', async () => {
-  const ts = Date.now() - 10 * MINUTE_MS;
+  const ts = Date.now() - 10 * millisecondsInMinute;
   server.script = createSnapshotScript({ ts, events: [createPositionEvent('jo', 900, { ts })] });
 
   await startDrive();
@@ -205,10 +205,10 @@ describe('the report queue', () => {
   test('sends only the newest of two queued reports at first', async () => {
     await loseSignal();
     services.live.sendReport('police');
-    clock.advanceBy(MINUTE_MS);
+    clock.advanceBy(millisecondsInMinute);
     emitFix(services, 1000);
     services.live.sendReport('animal');
-    clock.advanceBy(MINUTE_MS);
+    clock.advanceBy(millisecondsInMinute);
 
     await regainSignal(1500);
 
@@ -219,7 +219,7 @@ describe('the report queue', () => {
   test('discards a report after 60 minutes', async () => {
     await loseSignal();
     services.live.sendReport('police');
-    clock.advanceBy(60 * MINUTE_MS);
+    clock.advanceBy(60 * millisecondsInMinute);
 
     await regainSignal(1500);
 
@@ -246,7 +246,7 @@ describe('the report queue', () => {
     services.live.sendReport('hazard');
     await waitFor(async () => expect(await loadReportQueue(user.id, drive.id)).not.toBeNull());
     killServices(services);
-    clock.advanceBy(10 * MINUTE_MS);
+    clock.advanceBy(10 * millisecondsInMinute);
     server.isReachable = true;
 
     ({ services } = await startServices({ server }));
@@ -333,11 +333,8 @@ describe('on screen', () => {
     server.replayEvents([createPositionEvent('unknown', 900)]);
 
     await screen.findByText('1 ahead · 1 behind');
-    const renderedLines = getNativeProps('polyline').filter(
-      (props) => !linePropsBefore.includes(props),
-    );
     expect(linePropsBefore).not.toEqual([]);
-    expect(renderedLines).toEqual([]);
+    expect(listRenderedPolylines(linePropsBefore)).toEqual([]);
   });
 
   test('the Group screen lists the cars in road order', async () => {

@@ -14,6 +14,7 @@ import {
   getMapLines,
   getMapMarkers,
   getNativeProps,
+  listRenderedPolylines,
   panMap,
   pressMap,
   pressMarker,
@@ -42,11 +43,6 @@ function createCars(offsetM, label = 'Driver') {
 
 function countRedraws() {
   return getNativeProps('marker').flatMap(({ redraw }) => redraw.mock.calls).length;
-}
-
-/** Polylines whose props object is new, which means that they rendered again. */
-function listRenderedPolylines(earlierPolylines) {
-  return getNativeProps('polyline').filter((props) => !earlierPolylines.includes(props));
 }
 
 describe('lines', () => {

@@ -53,6 +53,11 @@ export function getNativeProps(componentName) {
     .map(({ props }) => props.nativeProps);
 }
 
+/** Polylines whose props object is new, which means that they rendered again. */
+export function listRenderedPolylines(earlierPolylines) {
+  return getNativeProps('polyline').filter((props) => !earlierPolylines.includes(props));
+}
+
 function getMarkerProps(id) {
   return getNativeProps('marker').find(({ identifier }) => identifier === id);
 }

@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePlaceSearch } from '../../queries/places';
+import { MIN_QUERY_LENGTH, usePlaceSearch } from '../../queries/places';
 import { shadows, spacing } from '../../theme/tokens';
 import BackButton from '../layout/BackButton';
 import Card from '../ui/Card';
 import SearchField, { SEARCH_FIELD_HEIGHT } from '../ui/SearchField';
 import PlaceResults from './PlaceResults';
 
-const MIN_SEARCH_LENGTH = 2;
 // The results end above the keyboard.
 const RESULTS_HEIGHT_FRACTION = 0.42;
 
@@ -28,7 +27,7 @@ export default function PlannerSearch({ near, mapInsets, onSelect }) {
   }
 
   function selectFirstPlace() {
-    if (!query.isFetching && query.data?.length > 0) selectPlace(query.data[0]);
+    if (query.isCurrent && query.data?.length > 0) selectPlace(query.data[0]);
   }
 
   return (
@@ -45,7 +44,7 @@ export default function PlannerSearch({ near, mapInsets, onSelect }) {
           style={styles.field}
         />
       </View>
-      {text.trim().length >= MIN_SEARCH_LENGTH && (
+      {text.trim().length >= MIN_QUERY_LENGTH && (
         <Card
           isPadded={false}
           style={[shadows.raised, { maxHeight: height * RESULTS_HEIGHT_FRACTION }]}
