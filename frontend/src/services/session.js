@@ -52,6 +52,14 @@ export function createSession(services) {
     }
   }
 
+  /** Continues signed out. The account's files wait for its next sign-in. */
+  function skipRestore() {
+    resumeRestore(async () => {
+      await deletePreferences();
+      return NO_CREDENTIALS;
+    });
+  }
+
   /** Takes the `{ token, user }` reply of a sign-in request. */
   async function signIn({ token, user }) {
     const nextCredentials = { token, userId: user.id, guestDrives: [] };
@@ -133,7 +141,7 @@ export function createSession(services) {
   return {
     restoreSession,
     retryRestore: () => resumeRestore(loadCredentials),
-    skipRestore: () => resumeRestore(() => NO_CREDENTIALS),
+    skipRestore,
     closeSession,
     signIn,
     signOut,

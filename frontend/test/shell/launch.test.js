@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import * as SplashScreen from 'expo-splash-screen';
@@ -48,7 +49,9 @@ describe('a launch that cannot read the stored credentials', () => {
     expect(await screen.findByRole('tab', { name: 'Drives' })).toBeVisible();
   });
 
-  test('lets the user sign in again', async () => {
+  test('lets the user sign in again even with damaged preferences', async () => {
+    await AsyncStorage.setItem('preferences', '{"uni');
+
     await pressControl('Sign in again');
 
     expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeVisible();
