@@ -6,6 +6,7 @@ import { fillField, pressControl } from '../support/controls';
 import { createFakeLocation } from '../support/fakeLocation';
 import { setUpRealServer } from '../support/realServer';
 import { renderApp } from '../support/renderApp';
+import { createStallingFetch } from '../support/stalledRequests';
 
 const TEXT = 'Millbrook to Fairview, no tolls, with the Miata club';
 
@@ -22,12 +23,6 @@ async function openDescribeScreen({ usedPlanCount = 0, deviceServices } = {}) {
 async function submitText(text) {
   await fillField('Your drive', text);
   await pressControl('Plan my drive');
-}
-
-function stallUntilAborted(signal) {
-  return new Promise((_resolve, reject) => {
-    signal.addEventListener('abort', () => reject(new Error('The request was aborted')));
-  });
 }
 
 test('acceptance check 7: the third plan of a free day opens the paywall', async () => {
@@ -80,11 +75,7 @@ test('offers to correct a place name', async () => {
 });
 
 test('returns to the text when a slow plan is cancelled', async () => {
-  const fetch = (url, request) =>
-    url.endsWith('/describe')
-      ? stallUntilAborted(request.signal)
-      : globalThis.nodeFetch(url, request);
-  await openDescribeScreen({ deviceServices: { fetch } });
+  await openDescribeScreen({ deviceServices: { fetch: createStallingFetch('/describe') } });
   await submitText(TEXT);
 
   await pressControl('Cancel');

@@ -33,7 +33,7 @@ test('acceptance check 5: leaving the route by 60 m for 10 s plays the falling c
   expect(services.audio.chimes).toEqual(['offRoute']);
 });
 
-test('acceptance check 5: the way back ends at the unreached stop that the car has overshot', async () => {
+test('acceptance check 5: the rejoin path ends at the unreached stop that the car has overshot', async () => {
   await leaveRoute(WAYPOINT_M - 60);
 
   const { points } = await findRejoinLine();
@@ -42,7 +42,7 @@ test('acceptance check 5: the way back ends at the unreached stop that the car h
   expect(screen.getByText('Next: Orchard View · 2 stops left')).toBeVisible();
 });
 
-test('acceptance check 5: following the way back returns to the unchanged route', async () => {
+test('acceptance check 5: following the rejoin path returns to the unchanged route', async () => {
   await car.missTurn();
 
   await car.emitFixes(simulateDrive((await findRejoinLine()).points, { startM: 160 }));

@@ -14,7 +14,9 @@ import {
 } from '../support/mapsMock';
 import { setUpRealServer } from '../support/realServer';
 import { renderApp } from '../support/renderApp';
+import { createStallingFetch } from '../support/stalledRequests';
 
+const SEARCH_LABEL = 'Search or tap the map';
 const MILLBROOK = { name: 'Millbrook', ...createPoint(0, 0) };
 const FAIRVIEW = { name: 'Fairview', ...createPoint(6000, 4000) };
 const LAKESIDE = { name: 'Lakeside', ...createPoint(6000, -2000) };
@@ -69,7 +71,7 @@ test('acceptance check 1: a saved 3-stop route appears in Plan with its totals',
   await pressControl('New route');
   await pressControl('Balanced', 'radio');
   for (const { name } of [MILLBROOK, FAIRVIEW, LAKESIDE]) {
-    await fillField('Search or tap the map', name);
+    await fillField(SEARCH_LABEL, name);
     await pressControl(name);
   }
 
@@ -125,7 +127,6 @@ describe('the map', () => {
 });
 
 describe('the search key', () => {
-  const SEARCH_LABEL = 'Search or tap the map';
   const pressSearchKey = () => fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
 
   beforeEach(async () => {
@@ -201,7 +202,7 @@ test('continues a new drive with the route that was planned for it', async () =>
   await screen.findByText('Start with the roads');
   await pressControl('Plan a new route');
   for (const { name } of [MILLBROOK, FAIRVIEW]) {
-    await fillField('Search or tap the map', name);
+    await fillField(SEARCH_LABEL, name);
     await pressControl(name);
   }
 
@@ -223,11 +224,7 @@ test('keeps the last route when routing fails', async () => {
 });
 
 test('cancels a slow routing call', async () => {
-  const fetchSlowly = (url, request) =>
-    url.endsWith('/directions')
-      ? new Promise((_resolve, reject) => request.signal.addEventListener('abort', reject))
-      : globalThis.nodeFetch(url, request);
-  await editSavedRoute({ deviceServices: { fetch: fetchSlowly } });
+  await editSavedRoute({ deviceServices: { fetch: createStallingFetch('/directions') } });
   pressMap(LAKESIDE);
 
   await pressControl('Cancel');

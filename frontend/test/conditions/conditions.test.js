@@ -6,6 +6,7 @@ import { pressControl } from '../support/controls';
 import { getMapLines } from '../support/mapsMock';
 import { setUpRealServer } from '../support/realServer';
 import { openScreen, renderApp } from '../support/renderApp';
+import { postDrive } from '../support/sharedDrive';
 
 // Tomorrow at midday in Vermont, when the sun is high.
 const START_MS =
@@ -22,12 +23,8 @@ async function renderDrive(screenName, { isSubscriber = true } = {}) {
   const user = await server.createUser({ isSubscriber });
   await user.client.patch('/me', { units: 'metric' });
   const route = await user.client.post('/routes', { title: 'Lake Road', ...createDraft() });
-  const drive = await user.client.post('/drives', {
-    routeId: route.id,
+  const drive = await postDrive(user, route, {
     title: 'Sunday Lake Run',
-    meetPlace: 'Village Green',
-    meetLat: ORIGIN.lat,
-    meetLon: ORIGIN.lon,
     startsAt: new Date(START_MS).toISOString(),
   });
   return renderApp({ server, user, screenName, params: { driveId: drive.id } });

@@ -7,6 +7,7 @@ import { createFakeLocation } from '../support/fakeLocation';
 import { getMapMarkers, pressMarker } from '../support/mapsMock';
 import { setUpRealServer } from '../support/realServer';
 import { openScreen, renderApp } from '../support/renderApp';
+import { postDrive } from '../support/sharedDrive';
 
 const server = setUpRealServer({ hasRegion: true });
 let event;
@@ -63,14 +64,7 @@ async function renderWithReminder(path) {
 
 async function createDrive() {
   const route = await user.client.post('/routes', { title: 'Lake Road', ...createDraft() });
-  return user.client.post('/drives', {
-    routeId: route.id,
-    title: 'Sunday Lake Run',
-    meetPlace: 'Village Green',
-    meetLat: ORIGIN.lat,
-    meetLon: ORIGIN.lon,
-    startsAt: '2047-06-16T12:00:00Z',
-  });
+  return postDrive(user, route, { title: 'Sunday Lake Run', startsAt: '2047-06-16T12:00:00Z' });
 }
 
 test('orders the list by distance under Nearest', async () => {

@@ -1,38 +1,25 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { randomUUID } from 'node:crypto';
-import { createDraft } from '@cavalcade/core/test/support/drafts';
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { loadReportQueue } from '../../src/database/queuedReports';
 import { selectGuidanceSession } from '../../src/store/guidance';
-import {
-  selectCars,
-  selectGroupView,
-  selectQueuedReportCount,
-  selectVisibleReports,
-} from '../../src/store/live';
+import { selectCars, selectQueuedReportCount, selectVisibleReports } from '../../src/store/live';
 import { startFakeSocketServer } from '../support/fakeSocketServer';
 import {
   emitFix,
-  listSpeech,
   setUpDeviceClock,
   startDriving,
   waitForConnectionStatus,
   waitForState,
 } from '../support/groupDriving';
 import {
-  createParticipant,
   createPositionEvent,
-  createPresenceEvent,
   createReportEvent,
   createSnapshotScript,
 } from '../support/liveEvents';
-import { getMapMarkers, getNativeProps, listRenderedPolylines } from '../support/mapsMock';
-import { killServices, openScreen, renderApp, startServices } from '../support/renderApp';
+import { killServices, startServices } from '../support/renderApp';
+import { drive, flushEvents, loseSignal, route, user } from './liveFixture';
 
 const clock = setUpDeviceClock();
-const user = { id: randomUUID(), token: 'session-token' };
-const drive = { id: randomUUID(), title: 'Lake Run', status: 'live', isOrganizer: false };
-const route = { ...createDraft(), id: randomUUID(), title: 'Lake Road', version: 1 };
 let server;
 let services;
 
@@ -46,20 +33,9 @@ function startDrive(options) {
   return startDriving(services, { route, drive, northM: 500, ...options });
 }
 
-/** Resolves after a round trip, by which time every earlier event has arrived on both sides. */
-function flushEvents() {
-  return services.live.endRegroup();
-}
-
 async function listSentProgress() {
-  await flushEvents();
+  await flushEvents(services);
   return server.getPayloads('position').map((position) => Math.round(position.routeProgressM));
-}
-
-async function loseSignal() {
-  server.isReachable = false;
-  server.dropConnections();
-  await waitForConnectionStatus(services, 'reconnecting');
 }
 
 async function regainSignal(northM) {
@@ -87,7 +63,7 @@ describe('sharing', () => {
     await startDrive({ isSharing: true });
 
     for (let elapsedS = 1; elapsedS <= 6; elapsedS++) {
-      await flushEvents();
+      await flushEvents(services);
       clock.advanceBy(1000);
       emitFix(services, 500 + elapsedS * 20);
     }
@@ -100,7 +76,7 @@ describe('sharing', () => {
     ['a car in a tunnel sends nothing more', 20, 1],
   ])('without fixes, %s', async (_name, speedMps, expectedCount) => {
     await startDrive({ isSharing: true, speedMps });
-    await flushEvents();
+    await flushEvents(services);
 
     clock.advanceBy(20_000);
     services.location.emitLocations([]);
@@ -121,7 +97,7 @@ describe('sharing', () => {
 
   test('switching it off without signal withdraws the marker on reconnection', async () => {
     await startDrive({ isSharing: true });
-    await loseSignal();
+    await loseSignal(server, services);
 
     services.guidance.setSharing(false);
     clock.advanceBy(millisecondsInMinute);
@@ -154,8 +130,8 @@ describe('after a 5 minute outage', () => {
 
   test('only the latest position is sent', async () => {
     await startDrive({ isSharing: true });
-    await flushEvents();
-    await loseSignal();
+    await flushEvents(services);
+    await loseSignal(server, services);
     for (const northM of [700, 900, 1100, 1300]) {
       clock.advanceBy(millisecondsInMinute);
       emitFix(services, northM);
@@ -171,7 +147,7 @@ describe('after a 5 minute outage', () => {
 
 test('a failed connection is not retried before its backoff delay', async () => {
   await startDrive();
-  await loseSignal();
+  await loseSignal(server, services);
 
   for (let index = 0; index < 10; index++) services.location.emitLocations([]);
   clock.advanceBy(1000);
@@ -203,7 +179,7 @@ describe('the report queue', () => {
   });
 
   test('sends only the newest of two queued reports at first', async () => {
-    await loseSignal();
+    await loseSignal(server, services);
     services.live.sendReport('police');
     clock.advanceBy(millisecondsInMinute);
     emitFix(services, 1000);
@@ -217,7 +193,7 @@ describe('the report queue', () => {
   });
 
   test('discards a report after 60 minutes', async () => {
-    await loseSignal();
+    await loseSignal(server, services);
     services.live.sendReport('police');
     clock.advanceBy(60 * millisecondsInMinute);
 
@@ -230,7 +206,7 @@ describe('the report queue', () => {
   test('repeats a report with the same id after a server failure', async () => {
     server.acknowledgement = { ok: false, error: { status: 503, code: 'unavailable' } };
     services.live.sendReport('police');
-    await expect(flushEvents()).rejects.toMatchObject({ status: 503 });
+    await expect(flushEvents(services)).rejects.toMatchObject({ status: 503 });
 
     server.acknowledgement = { ok: true };
     clock.advanceBy(5000);
@@ -242,7 +218,7 @@ describe('the report queue', () => {
   });
 
   test('survives a kill with the location of the tap', async () => {
-    await loseSignal();
+    await loseSignal(server, services);
     services.live.sendReport('hazard');
     await waitFor(async () => expect(await loadReportQueue(user.id, drive.id)).not.toBeNull());
     killServices(services);
@@ -254,102 +230,5 @@ describe('the report queue', () => {
 
     const expected = { progressM: expect.closeTo(500, -1), ageS: expect.closeTo(600, -2) };
     await waitFor(() => expect(server.getPayloads('report')).toMatchObject([expected]));
-  });
-});
-
-describe('speech', () => {
-  test('a report is silent until the car approaches it', async () => {
-    server.script = createSnapshotScript({ events: [createReportEvent('police', 1500)] });
-
-    await startDrive();
-
-    expect(listSpeech(services, 'hazard')).toEqual([]);
-  });
-
-  test('two reports of one incident are spoken once on approach', async () => {
-    const events = [createReportEvent('police', 1500), createReportEvent('police', 1540)];
-    server.script = createSnapshotScript({ events });
-    await startDrive({ northM: 900 });
-
-    for (const northM of [1100, 1300]) {
-      clock.advanceBy(10_000);
-      emitFix(services, northM);
-    }
-
-    expect(listSpeech(services, 'hazard')).toEqual([expect.stringMatching(/^Police reported in/)]);
-  });
-
-  const splitEvent = () => createPositionEvent('jo', 300);
-  const stoppedEvent = () => createPositionEvent('jo', 900, { isStopped: true });
-  const fadedEvent = () => createPositionEvent('jo', 900, { isStopped: true, ageS: 240 });
-  const leftEvent = () => createPresenceEvent([createParticipant('unknown', { hasLeft: true })]);
-
-  test.each([
-    ['lead', 'a split', splitEvent, ['The group has split. 1 car is falling behind.']],
-    [null, 'a split', splitEvent, []],
-    ['sweep', 'a stopped car', stoppedEvent, ['Jo has stopped, half a mile behind.']],
-    ['sweep', 'a car without signal', fadedEvent, []],
-    ['sweep', 'a car that leaves', leftEvent, ['A car has left the drive.']],
-  ])('what the role %s hears of %s', async (role, _name, createEvent, expected) => {
-    server.script = createSnapshotScript({ self: { role } });
-    await startDrive({ northM: 1700 });
-
-    server.replayEvents([createEvent(), createEvent()]);
-
-    await flushEvents();
-    expect(listSpeech(services, 'group')).toEqual(expected);
-  });
-
-  test('a regroup is announced to everyone', async () => {
-    await startDrive();
-
-    server.replayEvents([['drive:updated', { status: 'live', regroupStopId: route.stops[1].id }]]);
-
-    await waitForState(services, (state) => selectGroupView(state).regroup);
-    expect(listSpeech(services, 'group')).toEqual(['Regroup at Overlook.']);
-  });
-});
-
-describe('on screen', () => {
-  beforeEach(async () => {
-    killServices(services);
-    ({ services } = await renderApp({ server, user }));
-    const events = [
-      createPositionEvent('unknown', 300, { ageS: 240 }),
-      createPositionEvent('jo', 1500),
-    ];
-    server.script = createSnapshotScript({ events });
-    await startDrive({ northM: 1000 });
-    await screen.findByText('1 ahead · 0 behind');
-  });
-
-  test('a car without signal is dimmed on the map', () => {
-    expect(getMapMarkers().find(({ id }) => id === 'car:unknown').opacity).toBeLessThan(1);
-  });
-
-  test('a position does not render the route line again', async () => {
-    const linePropsBefore = getNativeProps('polyline');
-
-    server.replayEvents([createPositionEvent('unknown', 900)]);
-
-    await screen.findByText('1 ahead · 1 behind');
-    expect(linePropsBefore).not.toEqual([]);
-    expect(listRenderedPolylines(linePropsBefore)).toEqual([]);
-  });
-
-  test('the Group screen lists the cars in road order', async () => {
-    await openScreen('Group', { driveId: drive.id });
-
-    const names = await screen.findAllByText(/^(Jo|You|Driver)$/);
-
-    expect(names.map((name) => name.props.children)).toEqual(['Jo', 'You', 'Driver']);
-  });
-
-  test('the Group screen keeps "last seen" while this phone has no signal', async () => {
-    await loseSignal();
-
-    await openScreen('Group', { driveId: drive.id });
-
-    expect(await screen.findByText('Last seen 4 min ago')).toBeOnTheScreen();
   });
 });

@@ -79,7 +79,11 @@ describe('music', () => {
     await audio.speak(TURN_TEXT, TURN_OPTIONS);
     await finishPlayback();
 
-    expect(mockDevice).toMatchObject({ heardTexts: [TURN_TEXT], heardChimeCount: 1 });
+    expect(mockDevice).toMatchObject({
+      heardTexts: [TURN_TEXT],
+      heardChimeCount: 1,
+      duckingCount: 1,
+    });
   });
 
   test.each([

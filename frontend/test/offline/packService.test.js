@@ -12,6 +12,7 @@ import { saveRidgeRoute } from '../support/driving';
 import { downloadPack, getPack, renameStop, waitForPackStatus } from '../support/packs';
 import { setUpRealServer } from '../support/realServer';
 import { killServices, startServices } from '../support/renderApp';
+import { stallUntilAborted } from '../support/stalledRequests';
 
 const FIRST_CHUNK_BYTES = 1000;
 const MISSED_TURN = {
@@ -36,8 +37,7 @@ async function fetchWithFaults(url, request) {
 }
 
 function stallDownloads() {
-  network.readSecondChunk = (signal) =>
-    new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+  network.readSecondChunk = stallUntilAborted;
 }
 
 function cutOffDownloads() {
@@ -72,7 +72,7 @@ async function startStalledDownload() {
 }
 
 /** Probes at once, where the app would after a few seconds without signal. */
-function reconnectUntil(status) {
+function probeUntilStatus(status) {
   return waitFor(() => {
     if (!selectIsOnline(getState())) services.connection.probeServer();
     expect(getStatus()).toBe(status);
@@ -136,7 +136,7 @@ describe('a first download', () => {
 
     network.isOnline = true;
 
-    await reconnectUntil('ready');
+    await probeUntilStatus('ready');
   });
 
   test('waits for the queued save of its route', async () => {
@@ -159,7 +159,7 @@ describe('a first download', () => {
 
     network.isOnline = true;
 
-    await reconnectUntil('ready');
+    await probeUntilStatus('ready');
   });
 
   test('is recorded on the server', async () => {
@@ -263,7 +263,7 @@ describe('a stale pack', () => {
     beforeEach(async () => {
       injectFault();
       services.packs.queueDownload(route);
-      await reconnectUntil('failed');
+      await probeUntilStatus('failed');
     });
 
     test(`fails with ${code}`, () => {

@@ -5,6 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 import { selectGuidanceSummary, selectLocation } from '../../src/store/guidance';
 import { pressControl } from './controls';
 import { renderApp } from './renderApp';
+import { postDrive } from './sharedDrive';
 
 export const TURN_M = 4000;
 export const WAYPOINT_M = 6000;
@@ -21,8 +22,7 @@ export async function saveRidgeRoute(user) {
 }
 
 export function saveDrive(user, route, { startsInMinutes = 5, meetingPoint = route.stops[0] }) {
-  return user.client.post('/drives', {
-    routeId: route.id,
+  return postDrive(user, route, {
     title: 'Club run',
     meetPlace: 'Village Green',
     meetLat: meetingPoint.lat,

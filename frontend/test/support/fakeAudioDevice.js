@@ -13,6 +13,7 @@ export function createFakeAudioDevice({ wakeDelayMs = 0 } = {}) {
     /** 'done', 'error', or 'none' for a speech engine that never reports an outcome. */
     speechOutcome: 'done',
     isInCall: false,
+    duckingCount: 0,
     heardChimeCount: 0,
     heardTexts: [],
     isDucking: () => playingPlayers.size > 0,
@@ -30,7 +31,10 @@ export function createFakeAudioDevice({ wakeDelayMs = 0 } = {}) {
       play() {
         if (device.isInCall) throw new Error('Session activation failed');
         if (playingPlayers.has(player)) return;
-        if (playingPlayers.size === 0) awakeAtMs = Date.now() + wakeDelayMs;
+        if (playingPlayers.size === 0) {
+          awakeAtMs = Date.now() + wakeDelayMs;
+          device.duckingCount++;
+        }
         playingPlayers.add(player);
         if (!player.loop && Date.now() >= awakeAtMs) device.heardChimeCount++;
         timer = player.loop

@@ -15,9 +15,9 @@ const runningServices = new Set();
 /** Stops `services` as the end of the process would: nothing is saved, sent or ended. */
 export function killServices(services) {
   runningServices.delete(services);
-  services.live.dispose?.();
-  services.guidance.dispose?.();
-  services.planner.dispose?.();
+  services.live.dispose();
+  services.guidance.dispose();
+  services.planner.dispose();
   services.notifier.dispose();
   services.stopMonitoring();
   services.session.closeSession();
