@@ -16,7 +16,7 @@ export const PIN_CIRCLE = {
 };
 export const PIN_TEXT = { dy: 4, fill: COVER_PALETTE.onPin, fontSize: 11.5, textAnchor: 'middle' };
 
-const TITLE_WIDTH_FRACTION = 0.52;
+const TITLE_WIDTH_FRACTION = 0.55;
 const MARGIN_FRACTION = 0.12;
 const MAX_MARGIN_PX = 26;
 const MAX_THUMBNAIL_WIDTH_PX = 160;

@@ -41,7 +41,7 @@ function Conditions({ route, drive }) {
       <PopularTimesSection trip={trip} />
       {weatherQuery.data?.status === 'ready' && (
         <TripQueryState query={weatherQuery}>
-          {({ stops }) => <StopWeatherSection stops={stops} timeZone={timeZone} />}
+          {({ stops }) => <StopWeatherSection route={route} stops={stops} timeZone={timeZone} />}
         </TripQueryState>
       )}
     </>

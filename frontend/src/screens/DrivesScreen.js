@@ -39,6 +39,7 @@ export default function DrivesScreen({ navigation }) {
   const isUpcoming = period === 'upcoming';
   const visibleUnsentDrives = isUpcoming ? unsentDrives : [];
   const query = isUpcoming ? upcomingQuery : historyQuery;
+  const hasLoadFailed = query.isError && !query.data;
   const isEmpty = query.data?.length === 0 && visibleUnsentDrives.length === 0;
   const createAction = {
     label: t('drives.list.create'),
@@ -51,10 +52,11 @@ export default function DrivesScreen({ navigation }) {
       query={query}
       skeletonHeights={SKELETON_HEIGHTS}
       renderItem={isUpcoming ? renderUpcomingItem : renderHistoryItem}
-      floatingAction={isEmpty ? undefined : createAction}
+      floatingAction={isEmpty || hasLoadFailed ? undefined : createAction}
       listHeader={
         <>
           <DriveListHeader
+            hasContent={Boolean(query.data)}
             upcomingCount={formatUpcomingCount(upcomingQuery)}
             period={period}
             onChangePeriod={setPeriod}

@@ -18,7 +18,7 @@ export default function GarageScreen({ navigation }) {
   return (
     <ListScreen
       header={<AppHeader title={t('garage.title')} />}
-      listHeader={<SyncNotice />}
+      listHeader={<SyncNotice hasContent={Boolean(vehicles.data)} />}
       query={vehicles}
       skeletonHeights={[260, 260]}
       floatingAction={vehicles.data?.length > 0 && addAction}

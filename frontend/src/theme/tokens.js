@@ -84,6 +84,7 @@ export const sizes = {
   sidePanel: 400,
   content: 640,
   narrowWindow: 360,
+  shortWindow: 700,
   wideWindow: 820,
 };
 

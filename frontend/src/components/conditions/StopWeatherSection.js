@@ -1,3 +1,4 @@
+import { getStopNumber } from '@cavalcade/core/route/roundTrip';
 import { formatTime } from '@cavalcade/core/text/dateTime';
 import { formatSpeed } from '@cavalcade/core/text/format';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +12,11 @@ import Section from '../ui/Section';
 import HourStrip from './HourStrip';
 
 /** `stops` are those of the weather reply. */
-export default function StopWeatherSection({ stops, timeZone }) {
+export default function StopWeatherSection({ route, stops, timeZone }) {
   const { t } = useTranslation();
   const units = useUnits();
   const { visibleStops, showMoreRow } = useVisibleStops(stops);
+  const getNumber = (stop) => getStopNumber(route.stops, stop.id);
 
   function formatArrival({ arrivesAt, hours: [{ sky, windSpeedMps }] }) {
     const facts = [
@@ -28,11 +30,11 @@ export default function StopWeatherSection({ stops, timeZone }) {
 
   return (
     <Section title={t('conditions.weather.atStops')}>
-      {visibleStops.map((stop, index) => (
+      {visibleStops.map((stop) => (
         <RowGroup key={stop.id}>
           <Row
-            leading={<NumberDisc number={index + 1} />}
-            title={formatStopName(stop, index + 1)}
+            leading={<NumberDisc number={getNumber(stop)} />}
+            title={formatStopName(stop, getNumber(stop))}
             subtitle={formatArrival(stop)}
           />
           <HourStrip hours={stop.hours} timeZone={timeZone} />

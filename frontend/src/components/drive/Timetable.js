@@ -21,6 +21,7 @@ function TimetableRow({ drive, entry, stopNumber }) {
   const facts = [
     arrivalDate !== formatDate(startsAt, timeZone) && arrivalDate,
     stop.kind === 'start' ? t('planner.stop.start') : formatDistance(stop.progressM, units),
+    stop.kind === 'destination' && t('planner.stop.finish'),
     stop.purpose && t(`planner.purposes.${stop.purpose}`),
     stop.dwellS > 0 && t('drives.timetable.leave', { time: formatTime(departureMs, timeZone) }),
   ];

@@ -56,7 +56,7 @@ function AccountSummary({ upcomingCount }) {
   );
 }
 
-export default function DriveListHeader({ upcomingCount, period, onChangePeriod }) {
+export default function DriveListHeader({ hasContent, upcomingCount, period, onChangePeriod }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSignedIn = useSelector(selectIsSignedIn);
@@ -84,7 +84,7 @@ export default function DriveListHeader({ upcomingCount, period, onChangePeriod 
           action={{ label: t('signIn'), onPress: () => navigation.navigate('SignIn') }}
         />
       )}
-      <SyncNotice />
+      <SyncNotice hasContent={hasContent} />
       <OutdatedPacksNotice />
       <SegmentPicker
         label={t('drives.list.title')}

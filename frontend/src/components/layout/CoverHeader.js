@@ -5,6 +5,12 @@ import BackButton from './BackButton';
 import HeaderSurface from './HeaderSurface';
 
 const LONG_TITLE_LENGTH = 20;
+const VERY_LONG_TITLE_LENGTH = 36;
+
+function getTitleVariant(title, windowWidth) {
+  if (title.length > VERY_LONG_TITLE_LENGTH) return 'heading';
+  return windowWidth < sizes.narrowWindow || title.length > LONG_TITLE_LENGTH ? 'title' : 'display';
+}
 
 /** A tall header over the picture `cover`. The titles leave its right side free. */
 export default function CoverHeader({
@@ -17,8 +23,7 @@ export default function CoverHeader({
   onBack,
   height = 260,
 }) {
-  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
-  const titleVariant = isNarrow || title.length > LONG_TITLE_LENGTH ? 'title' : 'display';
+  const titleVariant = getTitleVariant(title, useWindowDimensions().width);
   return (
     <HeaderSurface minHeight={height}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -34,7 +39,7 @@ export default function CoverHeader({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="onBrandSecondary">
+          <Text variant="caption" color="onBrandSecondary" style={styles.subtitle}>
             {subtitle}
           </Text>
         )}
@@ -47,5 +52,6 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
   backButton: { marginRight: 'auto' },
   titles: { gap: spacing.xs },
+  subtitle: { width: '66%' },
   title: { width: '56%' },
 });

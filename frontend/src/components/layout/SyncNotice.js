@@ -5,8 +5,11 @@ import { selectIsOnline } from '../../store/connection';
 import { selectUnsentWrites } from '../../store/writes';
 import Notice from '../ui/Notice';
 
-/** Says when there is no signal, or when changes are waiting or were refused. */
-export default function SyncNotice() {
+/**
+ * Says when there is no signal, or when changes are waiting or were refused. Without `hasContent`
+ * the screen's own failed state reports the missing signal.
+ */
+export default function SyncNotice({ hasContent = true }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
@@ -34,7 +37,6 @@ export default function SyncNotice() {
       />
     );
   }
-  return (
-    !isOnline && <Notice icon="signal-off" title={t('noSignal')} message={t('sync.offline')} />
-  );
+  if (isOnline || !hasContent) return null;
+  return <Notice icon="signal-off" title={t('noSignal')} message={t('sync.offline')} />;
 }

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, shadows, sizes, spacing } from '../../theme/tokens';
@@ -5,13 +6,21 @@ import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
+// Content fades out behind the bar, so that no cut line of text shows below it.
+const FADE_LOCATIONS = [0, 0.6];
+
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.position, { bottom: Math.max(insets.bottom, spacing.lg) }]}>
+    <View style={[styles.position, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+      <LinearGradient
+        colors={[`${colors.page}00`, colors.page]}
+        locations={FADE_LOCATIONS}
+        style={[StyleSheet.absoluteFill, styles.fade]}
+      />
       <View
         role="tablist"
-        style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.divider }]}
+        style={[styles.bar, { backgroundColor: colors.raised, borderColor: colors.divider }]}
       >
         {state.routes.map((route, index) => {
           const { title, icon } = descriptors[route.key].options;
@@ -28,7 +37,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
               <View
                 style={[
                   styles.pill,
-                  { backgroundColor: isSelected ? colors.highlight : colors.card },
+                  { backgroundColor: isSelected ? colors.highlight : colors.raised },
                 ]}
               >
                 <Icon name={icon} color={isSelected ? 'onHighlight' : 'textSecondary'} />
@@ -54,11 +63,14 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
 const styles = StyleSheet.create({
   position: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: { pointerEvents: 'none' },
   bar: {
     width: '100%',
     maxWidth: 440,

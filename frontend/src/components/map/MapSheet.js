@@ -50,6 +50,7 @@ export default function MapSheet({ ref, footer, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const windowHeight = useWindowDimensions().height;
   const { isSidePanel, snapPoints, mapInsets } = useMapSheetLayout({ hasFooter: Boolean(footer) });
   const surface = { backgroundColor: colors.page };
   const footerView = footer && (
@@ -74,6 +75,8 @@ export default function MapSheet({ ref, footer, children }) {
   return (
     <>
       <BottomSheet
+        // A mounted sheet can settle at the wrong snap point when its window is resized.
+        key={windowHeight}
         ref={ref}
         index={1}
         snapPoints={snapPoints}

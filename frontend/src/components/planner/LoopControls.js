@@ -2,7 +2,7 @@ import { getStopMarker } from '@cavalcade/core/route/stops';
 import { formatDistance } from '@cavalcade/core/text/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
@@ -63,10 +63,18 @@ export default function LoopControls({ onGenerate }) {
 
   return (
     <Card style={styles.card}>
-      <WrapRow style={styles.heading}>
-        <Text variant="heading">{distanceText}</Text>
-        <Chip hasMenu label={t(`planner.loop.directions.${direction}`)} onPress={chooseDirection} />
-      </WrapRow>
+      <View style={styles.heading}>
+        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.distance}>
+          {distanceText}
+        </Text>
+        <Button
+          isCompact
+          variant="highlight"
+          label={t(draft?.mode === 'loop' ? 'planner.loop.another' : 'planner.loop.generate')}
+          isLoading={isRouting}
+          onPress={generateLoop}
+        />
+      </View>
       <Slider
         label={t('planner.loop.length')}
         valueText={distanceText}
@@ -78,20 +86,21 @@ export default function LoopControls({ onGenerate }) {
           {t('planner.loop.closest', { distance: formatDistance(draft.distanceM, units) })}
         </Text>
       )}
-      <Button
-        isCompact
-        variant="highlight"
-        icon="autorenew"
-        label={t(draft?.mode === 'loop' ? 'planner.loop.another' : 'planner.loop.generate')}
-        isLoading={isRouting}
-        onPress={generateLoop}
-      />
+      <WrapRow>
+        <Chip
+          hasMenu
+          icon="compass-outline"
+          label={t(`planner.loop.directions.${direction}`)}
+          onPress={chooseDirection}
+        />
+      </WrapRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: spacing.sm },
-  heading: { justifyContent: 'space-between' },
+  card: { gap: 0, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  distance: { flex: 1, fontSize: 22 },
   note: { marginBottom: spacing.sm },
 });

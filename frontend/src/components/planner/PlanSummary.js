@@ -35,11 +35,16 @@ export default function PlanSummary() {
       {isRouting && (
         <ActivityIndicator aria-label={t('planner.routing')} color={colors.textSecondary} />
       )}
-      {draft && <RouteTraits route={draft} />}
+      {draft && (
+        <WrapRow style={styles.traits}>
+          <RouteTraits route={draft} />
+        </WrapRow>
+      )}
     </WrapRow>
   );
 }
 
 const styles = StyleSheet.create({
+  traits: { maxWidth: '100%' },
   heading: { flexGrow: 1, flexShrink: 1 },
 });

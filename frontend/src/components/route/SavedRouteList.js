@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useOpenPlanner } from '../../hooks/useOpenPlanner';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRoutes, useRoutesWithPendingChanges } from '../../queries/routes';
 import ListScreen from '../layout/ListScreen';
@@ -18,7 +17,6 @@ const MIN_SEARCHABLE_COUNT = 8;
 
 export default function SavedRouteList() {
   const { t } = useTranslation();
-  const openPlanner = useOpenPlanner();
   const [searchText, setSearchText] = useState('');
   const appliedSearchText = useDebouncedValue(searchText.trim());
   const query = useRoutes(appliedSearchText);
@@ -36,7 +34,7 @@ export default function SavedRouteList() {
       listHeader={
         <>
           <PageTitle overline={t('planner.list.overline')} title={t('planner.list.title')} />
-          <SyncNotice />
+          <SyncNotice hasContent={Boolean(query.data)} />
           <UnsavedPlanNotice />
           <PlanStarters />
           <Section title={t('planner.list.saved')}>
@@ -62,7 +60,6 @@ export default function SavedRouteList() {
             icon="map-marker-path"
             title={t('planner.list.emptyTitle')}
             message={t('planner.list.emptyMessage')}
-            action={{ label: t('planner.list.emptyAction'), onPress: () => openPlanner() }}
           />
         )
       }

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../theme/tokens';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { radii, sizes, spacing } from '../../theme/tokens';
 import RouteCover from '../map/RouteCover';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
@@ -15,10 +15,14 @@ export default function ThumbnailCard({
   style,
   children,
 }) {
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
   return (
     <Card isPadded={false} style={[styles.card, style]}>
       <Touchable label={title} accessibilityHint={subtitle} onPress={onPress} style={styles.main}>
-        <RouteCover geometry={geometry} style={styles.thumbnail} />
+        <RouteCover
+          geometry={geometry}
+          style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
+        />
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={2} style={styles.title}>
             {title}
@@ -36,6 +40,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
   thumbnail: { width: 84, height: 84, borderRadius: radii.sm, overflow: 'hidden' },
+  narrowThumbnail: { width: 60 },
   texts: { flex: 1, gap: 2 },
   title: { fontSize: 22, lineHeight: 25 },
 });

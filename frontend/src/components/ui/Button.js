@@ -7,7 +7,7 @@ import Touchable from './Touchable';
 
 const VARIANTS = {
   primary: { fill: 'brand', border: 'brandOutline', content: 'onBrand' },
-  secondary: { fill: 'card', border: 'divider', content: 'text' },
+  secondary: { fill: 'raised', border: 'divider', content: 'text' },
   highlight: { fill: 'highlight', border: 'highlight', content: 'onHighlight' },
   destructive: { fill: 'negativeSurface', border: 'negativeSurface', content: 'negative' },
   plain: { fill: 'transparent', border: 'transparent', content: 'accent' },

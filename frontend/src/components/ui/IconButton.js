@@ -10,7 +10,7 @@ const VARIANTS = {
   positive: { fill: 'positiveFill', content: 'onBrand', shadow: shadows.raised },
   onBrand: { fill: 'onBrandSurface', content: 'onBrand' },
   plain: { fill: 'transparent', content: 'textSecondary' },
-  square: { fill: 'card', content: 'text' },
+  square: { fill: 'raised', content: 'text' },
 };
 
 /** A round control. The `square` variant matches the height of a `Button` beside it. */

@@ -6,6 +6,9 @@ import Text from './Text';
 import { TONES } from './tones';
 import Touchable from './Touchable';
 
+// An action that would leave less than this for the text moves below it.
+const MIN_TEXT_WIDTH = 150;
+
 /** An inline message. `action` is `{ label, onPress }`. */
 export default function Notice({
   title,
@@ -20,25 +23,27 @@ export default function Notice({
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[fill] }, style]}>
       <Icon name={icon} color={content} />
-      <View style={styles.texts}>
-        {Boolean(title) && (
-          <Text variant="strong" color={content}>
-            {title}
-          </Text>
-        )}
-        {Boolean(message) && (
-          <Text variant="caption" color={content}>
-            {message}
-          </Text>
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          {Boolean(title) && (
+            <Text variant="strong" color={content}>
+              {title}
+            </Text>
+          )}
+          {Boolean(message) && (
+            <Text variant="caption" color={content}>
+              {message}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+            <Text variant="label" color={content} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
         )}
       </View>
-      {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={content} align="center" style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -51,10 +56,19 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,
   },
-  texts: { flex: 1, paddingVertical: spacing.md },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: '35%',
+    marginVertical: -spacing.md,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },

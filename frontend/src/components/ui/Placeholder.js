@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
 import Button from './Button';
 import Card from './Card';
 import IconTile from './IconTile';
@@ -7,10 +7,11 @@ import Text from './Text';
 
 /** An empty, failed, locked or denied state. Each action holds the props of a `Button`. */
 export default function Placeholder({ icon, title, message, action, secondaryAction }) {
+  const isShort = useWindowDimensions().height < sizes.shortWindow;
   return (
-    <Card style={styles.card}>
-      <IconTile icon={icon} size={64} />
-      <Text role="heading" variant="title" align="center">
+    <Card style={[styles.card, isShort && styles.shortCard]}>
+      <IconTile icon={icon} size={isShort ? 44 : 64} />
+      <Text role="heading" variant={isShort ? 'heading' : 'title'} align="center">
         {title}
       </Text>
       {Boolean(message) && (
@@ -35,6 +36,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
     paddingHorizontal: spacing.xl,
   },
+  shortCard: { gap: spacing.sm, paddingVertical: spacing.lg, paddingHorizontal: spacing.lg },
   message: { maxWidth: 360 },
   actions: { width: '100%', maxWidth: 360, gap: spacing.sm, marginTop: spacing.sm },
 });

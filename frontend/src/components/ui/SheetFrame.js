@@ -20,6 +20,7 @@ export default function SheetFrame({ title, footer, onClose, children }) {
   const isCentered = useIsWideWindow() && keyboardHeight === 0;
   const surface = {
     backgroundColor: colors.page,
+    borderColor: colors.divider,
     marginTop: insets.top + spacing.lg,
     paddingBottom: Math.max(keyboardHeight, insets.bottom, spacing.md),
   };
@@ -55,10 +56,11 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     flexShrink: 1,
+    borderTopWidth: 1,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
   },
-  wideSheet: { borderRadius: radii.lg, marginBottom: spacing.lg },
+  wideSheet: { borderWidth: 1, borderRadius: radii.lg, marginBottom: spacing.lg },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
