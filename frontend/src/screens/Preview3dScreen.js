@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import RouteGate from '../components/conditions/RouteGate';
 import AccountGate from '../components/layout/AccountGate';
 import RouteFlight from '../components/preview/RouteFlight';
+import RouteGate from '../components/route/RouteGate';
 
 export default function Preview3dScreen({ route: { params } }) {
   const { t } = useTranslation();

@@ -6,7 +6,6 @@ const sharedColors = {
   onBrandSurface: 'rgba(255, 255, 255, 0.16)',
   highlight: '#ffe27a',
   onHighlight: '#0e2249',
-  poorCoverage: '#767d8c',
   positiveFill: '#22704f',
   negativeFill: '#b93636',
   neutralFill: '#59627c',
@@ -33,8 +32,8 @@ export const dayColors = {
   negativeSurface: '#fbe9e7',
   caution: '#5f4300',
   cautionSurface: '#fff2c2',
-  iconSurface: '#fff2c2',
-  onIconSurface: '#14284d',
+  highlightSurface: '#fff2c2',
+  onHighlightSurface: '#14284d',
   star: '#b57a0c',
 };
 
@@ -57,8 +56,8 @@ export const nightColors = {
   negativeSurface: '#47222c',
   caution: '#ffe27a',
   cautionSurface: '#38331f',
-  iconSurface: '#27375a',
-  onIconSurface: '#ffe27a',
+  highlightSurface: '#27375a',
+  onHighlightSurface: '#ffe27a',
   star: '#ffe27a',
 };
 

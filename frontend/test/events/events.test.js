@@ -111,7 +111,7 @@ test('plans from a chosen town when location is denied', async () => {
   });
 
   await pressControl('Plan drive there');
-  await fillField('Search for a town or address', 'Lakeside');
+  await fillField('Search for a place or address', 'Lakeside');
   await pressControl('Lakeside');
 
   const expected = { stops: [{ name: 'Lakeside' }, { name: 'Fairview Meet' }] };

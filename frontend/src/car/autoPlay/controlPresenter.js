@@ -6,8 +6,11 @@ const MAX_TRAILING_BUTTON_COUNT = 2;
 // Android Auto draws its own button behind the glyph.
 const MAP_BUTTON_COLORS = Platform.select({
   ios: {
-    color: { lightColor: dayColors.onIconSurface, darkColor: nightColors.onIconSurface },
-    backgroundColor: { lightColor: dayColors.iconSurface, darkColor: nightColors.iconSurface },
+    color: { lightColor: dayColors.onHighlightSurface, darkColor: nightColors.onHighlightSurface },
+    backgroundColor: {
+      lightColor: dayColors.highlightSurface,
+      darkColor: nightColors.highlightSurface,
+    },
   },
 });
 // Only an empty array clears CarPlay's buttons, and Android Auto throws on one.

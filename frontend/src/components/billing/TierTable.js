@@ -73,7 +73,7 @@ export default function TierTable({ highlightedFeature }) {
             })}
             style={[
               styles.row,
-              name === highlightedFeature && { backgroundColor: colors.iconSurface },
+              name === highlightedFeature && { backgroundColor: colors.highlightSurface },
             ]}
           >
             <Text style={styles.name}>{title}</Text>

@@ -1,14 +1,11 @@
 import { fromLocalDateTime, toLocalDateTime } from '@cavalcade/core/drive/schedule';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import DateTimeInput from '../driveForm/DateTimeInput';
+import DateTimeRows from '../driveForm/DateTimeRows';
 import Button from '../ui/Button';
 import ModalSheet from '../ui/ModalSheet';
-import Row from '../ui/Row';
-import RowGroup from '../ui/RowGroup';
 import Text from '../ui/Text';
 
-const PICKER_MODES = ['date', 'time'];
 // A browser's field is empty while it is half typed.
 const COMPLETE_DATE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d$/;
 
@@ -26,20 +23,7 @@ export default function DepartureSheet({ departureMs, timeZone, onChange, onClos
 
   return (
     <ModalSheet title={t('conditions.departure.title')} onClose={onClose}>
-      <RowGroup>
-        {PICKER_MODES.map((mode) => {
-          const label = t(`conditions.departure.${mode}`);
-          const input = (
-            <DateTimeInput
-              mode={mode}
-              label={label}
-              value={localDeparture}
-              onChange={setLocalDeparture}
-            />
-          );
-          return <Row key={mode} title={label} trailing={input} />;
-        })}
-      </RowGroup>
+      <DateTimeRows value={localDeparture} onChange={setLocalDeparture} />
       <Text variant="caption" color={isValid ? 'textSecondary' : 'negative'} aria-live="polite">
         {t(isValid ? 'conditions.departure.hint' : 'conditions.departure.past')}
       </Text>

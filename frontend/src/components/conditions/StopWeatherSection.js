@@ -3,6 +3,7 @@ import { formatTime } from '@cavalcade/core/text/dateTime';
 import { formatSpeed } from '@cavalcade/core/text/format';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../hooks/useUnits';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatStopName } from '../../utils/stopDisplay';
 import { useVisibleStops } from '../route/useVisibleStops';
 import NumberDisc from '../ui/NumberDisc';
@@ -25,7 +26,7 @@ export default function StopWeatherSection({ route, stops, timeZone }) {
       windSpeedMps !== null &&
         t('conditions.weather.wind', { speed: formatSpeed(windSpeedMps, units) }),
     ];
-    return facts.filter(Boolean).join(' · ');
+    return joinDetails(facts);
   }
 
   return (

@@ -9,11 +9,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../hooks/useUnits';
 import MeetingMap from '../drive/MeetingMap';
+import PlaceSheet from '../planner/PlaceSheet';
 import Button from '../ui/Button';
 import FormTextField from '../ui/FormTextField';
 import Notice from '../ui/Notice';
 import Section from '../ui/Section';
-import PlaceSheet from './PlaceSheet';
 
 const USER_CHANGE = { shouldDirty: true, shouldValidate: true };
 
@@ -57,7 +57,14 @@ export default function MeetingPlaceFields({ form, route, meetingPoint }) {
       />
       {isSearching && (
         <PlaceSheet
-          routeStart={routeStart}
+          title={t('drives.meetingPlace')}
+          near={routeStart}
+          suggestion={{
+            icon: 'flag-outline',
+            title: t('drives.form.routeStart'),
+            subtitle: routeStart.name,
+            onPress: () => choosePlace(routeStart),
+          }}
           onChoose={choosePlace}
           onClose={() => setIsSearching(false)}
         />

@@ -6,8 +6,8 @@ import { useSelector } from 'react-redux';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { useOpenPlanner } from '../../hooks/useOpenPlanner';
 import { selectIsSignedIn } from '../../store/session';
+import PlaceSheet from '../planner/PlaceSheet';
 import Button from '../ui/Button';
-import StartPlaceSheet from './StartPlaceSheet';
 
 /** Opens the planner with a route from the user's location to `event`. */
 export default function PlanDriveButton({ event }) {
@@ -46,7 +46,12 @@ export default function PlanDriveButton({ event }) {
         onPress={isSignedIn ? planFromLocation : () => navigation.navigate('SignIn')}
       />
       {step === 'choosingStart' && (
-        <StartPlaceSheet venue={venue} onChoose={planDrive} onClose={() => setStep('idle')} />
+        <PlaceSheet
+          title={t('events.detail.startTitle')}
+          near={venue}
+          onChoose={planDrive}
+          onClose={() => setStep('idle')}
+        />
       )}
     </>
   );

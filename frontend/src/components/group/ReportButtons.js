@@ -36,10 +36,10 @@ export default function ReportButtons() {
             label={t(`group.reports.buttonLabels.${kind}`)}
             isDisabled={!canReport}
             onPress={() => sendReport(kind)}
-            style={[styles.button, { backgroundColor: colors.iconSurface }]}
+            style={[styles.button, { backgroundColor: colors.highlightSurface }]}
           >
-            <Icon name={REPORT_ICONS[kind]} size={26} color="onIconSurface" />
-            <Text variant="label" color="onIconSurface" numberOfLines={1} adjustsFontSizeToFit>
+            <Icon name={REPORT_ICONS[kind]} size={26} color="onHighlightSurface" />
+            <Text variant="label" color="onHighlightSurface" numberOfLines={1} adjustsFontSizeToFit>
               {t(`group.reports.kinds.${kind}`)}
             </Text>
           </Touchable>

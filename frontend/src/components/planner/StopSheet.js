@@ -14,7 +14,7 @@ import FormTextField from '../ui/FormTextField';
 import ModalSheet from '../ui/ModalSheet';
 import Section from '../ui/Section';
 import WrapRow from '../ui/WrapRow';
-import PlacePicker from './PlacePicker';
+import PlaceSheet from './PlaceSheet';
 import StopOrderActions from './StopOrderActions';
 
 const DWELL_CHOICES_S = [10, 15, 30, 45, 60, 90, 120].map((minutes) => minutes * 60);
@@ -51,18 +51,18 @@ export default function StopSheet({ stop, onClose }) {
   if (isSearching) {
     const endSearch = () => setIsSearching(false);
     return (
-      <ModalSheet title={t('planner.stop.changePlace')} onClose={endSearch}>
-        <PlacePicker
-          near={stop}
-          suggestion={{
-            icon: 'map-marker-outline',
-            title: t('planner.stop.keepPlace'),
-            subtitle: stop.name,
-            onPress: endSearch,
-          }}
-          onChoose={(place) => closeSheet((plan) => changePlace(plan, stop.id, place))}
-        />
-      </ModalSheet>
+      <PlaceSheet
+        title={t('planner.stop.changePlace')}
+        near={stop}
+        suggestion={{
+          icon: 'map-marker-outline',
+          title: t('planner.stop.keepPlace'),
+          subtitle: stop.name,
+          onPress: endSearch,
+        }}
+        onChoose={(place) => closeSheet((plan) => changePlace(plan, stop.id, place))}
+        onClose={endSearch}
+      />
     );
   }
   return (

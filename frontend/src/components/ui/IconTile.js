@@ -7,8 +7,8 @@ export default function IconTile({ icon, size = 40 }) {
   const { colors } = useTheme();
   const shape = { width: size, height: size, borderRadius: size * 0.35 };
   return (
-    <View style={[styles.tile, shape, { backgroundColor: colors.iconSurface }]}>
-      <Icon name={icon} size={size * 0.52} color="onIconSurface" />
+    <View style={[styles.tile, shape, { backgroundColor: colors.highlightSurface }]}>
+      <Icon name={icon} size={size * 0.52} color="onHighlightSurface" />
     </View>
   );
 }

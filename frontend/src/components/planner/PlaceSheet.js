@@ -1,27 +1,33 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaceSearch } from '../../queries/places';
-import PlaceResults from '../planner/PlaceResults';
 import Card from '../ui/Card';
 import ModalSheet from '../ui/ModalSheet';
+import Row from '../ui/Row';
 import SearchField from '../ui/SearchField';
+import PlaceResults from './PlaceResults';
 
-/** Asks where the drive to the point `venue` starts, when the user's location is unavailable. */
-export default function StartPlaceSheet({ venue, onChoose, onClose }) {
+/** A search for places around `near`. `suggestion` holds the props of an optional initial row. */
+export default function PlaceSheet({ title, near, suggestion, onChoose, onClose }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const query = usePlaceSearch(searchText, venue);
+  const query = usePlaceSearch(searchText, near);
   return (
-    <ModalSheet title={t('events.detail.startTitle')} onClose={onClose}>
+    <ModalSheet title={title} onClose={onClose}>
       <SearchField
         autoFocus
-        label={t('events.detail.startSearch')}
+        label={t('planner.search.place')}
         value={searchText}
         onChangeText={setSearchText}
       />
       {query.isEnabled && (
         <Card isPadded={false}>
           <PlaceResults query={query} onSelect={onChoose} />
+        </Card>
+      )}
+      {!query.isEnabled && suggestion && (
+        <Card isPadded={false}>
+          <Row {...suggestion} />
         </Card>
       )}
     </ModalSheet>
