@@ -1,14 +1,9 @@
-import { runDatabaseCommand } from '../src/command.js';
-import { StartupError } from '../src/errors.js';
+import { readCommandLine, runDatabaseCommand } from '../src/command.js';
 import { importCoverage } from '../src/importers/coverage/importCoverage.js';
 
-const REPLACE_OPTION = '--replace';
+const USAGE = 'npm run import:coverage -- [--replace] FILE.csv...';
 
 await runDatabaseCommand(async (context) => {
-  const filePaths = process.argv.slice(2).filter((argument) => argument !== REPLACE_OPTION);
-  if (filePaths.length === 0) {
-    throw new StartupError(`Usage: npm run import:coverage -- [${REPLACE_OPTION}] FILE.csv...`);
-  }
-  const isReplacing = process.argv.includes(REPLACE_OPTION);
-  await importCoverage(context, { filePaths, isReplacing, printLine: console.log });
+  const { filePaths, values } = readCommandLine(USAGE, { replace: { type: 'boolean' } });
+  await importCoverage(context, { filePaths, isReplacing: values.replace, printLine: console.log });
 });

@@ -1,30 +1,21 @@
-import { parseArgs } from 'node:util';
-import { runDatabaseCommand } from '../src/command.js';
+import { readCommandLine, runDatabaseCommand } from '../src/command.js';
 import { StartupError } from '../src/errors.js';
 import { DATE_ORDERS } from '../src/importers/events/dateCells.js';
 import { importEvents } from '../src/importers/events/importEvents.js';
 
 const USAGE =
-  'Usage: npm run import:events -- [--source NAME] [--date-order mdy|dmy] [--cancel-missing] FILE...';
+  'npm run import:events -- [--source NAME] [--date-order mdy|dmy] [--cancel-missing] FILE...';
 const OPTIONS = {
   source: { type: 'string' },
   'date-order': { type: 'string' },
   'cancel-missing': { type: 'boolean' },
 };
 
-function readArguments() {
-  try {
-    return parseArgs({ options: OPTIONS, allowPositionals: true });
-  } catch (error) {
-    throw new StartupError(`${error.message}\n${USAGE}`);
-  }
-}
-
 await runDatabaseCommand(async (context) => {
-  const { values, positionals: filePaths } = readArguments();
+  const { filePaths, values } = readCommandLine(USAGE, OPTIONS);
   const { source, 'date-order': dateOrder, 'cancel-missing': shouldCancelMissing } = values;
-  if (filePaths.length === 0 || (dateOrder && !DATE_ORDERS.includes(dateOrder))) {
-    throw new StartupError(USAGE);
+  if (dateOrder && !DATE_ORDERS.includes(dateOrder)) {
+    throw new StartupError(`--date-order must be mdy or dmy, received ${dateOrder}`);
   }
   const options = { filePaths, source, dateOrder, shouldCancelMissing, printLine: console.log };
   const result = await importEvents(context, options);

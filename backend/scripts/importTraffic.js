@@ -1,13 +1,9 @@
-import { runDatabaseCommand } from '../src/command.js';
+import { readCommandLine, runDatabaseCommand } from '../src/command.js';
 import { countUnlocatedStations } from '../src/db/traffic.js';
-import { StartupError } from '../src/errors.js';
 import { importTraffic } from '../src/importers/traffic/importTraffic.js';
 
 await runDatabaseCommand(async (context) => {
-  const filePaths = process.argv.slice(2);
-  if (filePaths.length === 0) {
-    throw new StartupError('Usage: npm run import:traffic -- FILE.STA... FILE.VOL...');
-  }
+  const { filePaths } = readCommandLine('npm run import:traffic -- FILE.STA... FILE.VOL...');
   await importTraffic(context, { filePaths, printLine: console.log });
   const unlocatedCount = await countUnlocatedStations(context.database);
   if (unlocatedCount > 0) {

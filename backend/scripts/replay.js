@@ -1,18 +1,16 @@
-import { parseArgs } from 'node:util';
 import { replayLocations } from '@cavalcade/core/guidance/replay';
-import { runCommand } from '../src/command.js';
+import { readCommandLine, runCommand } from '../src/command.js';
 import { StartupError } from '../src/errors.js';
 import { readLocationsFile, readRouteFile } from '../src/importers/replayFiles.js';
 
-const USAGE = 'Usage: npm run replay -- [--locations] ROUTE.json LOCATIONS';
+const USAGE = 'npm run replay -- [--locations] ROUTE.json LOCATIONS';
 
 await runCommand(async () => {
-  const { values, positionals } = parseArgs({ strict: false });
-  const hasUnknownOption = Object.keys(values).some((name) => name !== 'locations');
-  if (positionals.length !== 2 || hasUnknownOption) throw new StartupError(USAGE);
+  const { filePaths, values } = readCommandLine(USAGE, { locations: { type: 'boolean' } });
+  if (filePaths.length !== 2) throw new StartupError(`Usage: ${USAGE}`);
 
-  const route = await readRouteFile(positionals[0]);
-  const locations = await readLocationsFile(positionals[1]);
+  const route = await readRouteFile(filePaths[0]);
+  const locations = await readLocationsFile(filePaths[1]);
   for (const effect of replayLocations(route, locations)) {
     if (values.locations || effect.type !== 'location') console.log(JSON.stringify(effect));
   }

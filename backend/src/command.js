@@ -1,3 +1,4 @@
+import { parseArgs } from 'node:util';
 import { InputError } from '@cavalcade/core/errors';
 import { loadStorageConfig } from './config.js';
 import { connectDatabase, isConnectionError } from './db/database.js';
@@ -12,6 +13,18 @@ function isCorrectableError(error) {
   return (
     Boolean(error.syscall) || isConnectionError(error) || error.code === INSUFFICIENT_PRIVILEGE
   );
+}
+
+/** The `filePaths` and option `values` of the command line. `options` are those of `parseArgs`. */
+export function readCommandLine(usage, options = {}) {
+  let result;
+  try {
+    result = parseArgs({ options, allowPositionals: true });
+  } catch (error) {
+    throw new StartupError(`${error.message}\nUsage: ${usage}`);
+  }
+  if (result.positionals.length === 0) throw new StartupError(`Usage: ${usage}`);
+  return { filePaths: result.positionals, values: result.values };
 }
 
 /** Runs a command-line entry point. A failure that the operator can correct prints as one line. */

@@ -1,4 +1,4 @@
-import { isInUnitedStates } from '@cavalcade/backend/importers/events/eventVenue';
+import { isInUnitedStates } from '@cavalcade/backend/countries';
 import { listEvents } from '@cavalcade/backend/services/events';
 import { setEventReminder } from '@cavalcade/backend/services/reminders';
 import { importEventRows } from '@cavalcade/backend/test/support/events';

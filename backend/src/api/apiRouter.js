@@ -1,6 +1,8 @@
 import { Router } from 'express';
 import { createAccountRouter } from './routes/account.js';
+import { createAppLinksRouter } from './routes/appLinks.js';
 import { createApprovalsRouter } from './routes/approvals.js';
+import { createAttendanceRouter } from './routes/attendance.js';
 import { createAuthRouter } from './routes/auth.js';
 import { createBillingRouter } from './routes/billing.js';
 import { createConditionsRouter } from './routes/conditions.js';
@@ -29,7 +31,9 @@ import { createVehiclesRouter } from './routes/vehicles.js';
 export function createApiRouter(context) {
   const router = Router();
   router.use(createAccountRouter(context));
+  router.use(createAppLinksRouter(context));
   router.use(createApprovalsRouter(context));
+  router.use(createAttendanceRouter(context));
   router.use(createAuthRouter(context));
   router.use(createBillingRouter(context));
   router.use(createConditionsRouter(context));

@@ -3,6 +3,7 @@ import { createNotFoundError, HttpError } from '../errors.js';
 import { computeSha256 } from '../hashing.js';
 import { runIdempotentWrite } from '../services/idempotency.js';
 import { consumeRateLimit } from '../services/rateLimits.js';
+import { getActorId } from '../services/sessions.js';
 
 const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
 
@@ -38,7 +39,7 @@ export function createWriteHandler(context, write, { status = 200 } = {}) {
 /** Middleware that applies `limit` to each user or guest, or to each address when signed out. */
 export function createRateLimit(context, limit) {
   return async function limitRate(request, _response, next) {
-    const subject = request.actor?.userId ?? request.actor?.guestId ?? request.ip;
+    const subject = request.actor ? getActorId(request.actor) : request.ip;
     await consumeRateLimit(context, limit, subject);
     next();
   };

@@ -137,10 +137,3 @@ export async function transferAttendance(database, attendanceId, userId) {
     [attendanceId, userId],
   );
 }
-
-export async function deleteGuestSessions(database, { guestId, driveId }) {
-  await database.queryRows('DELETE FROM sessions WHERE guest_id = $1 AND drive_id = $2', [
-    guestId,
-    driveId,
-  ]);
-}

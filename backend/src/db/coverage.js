@@ -1,4 +1,6 @@
-const TILES_PER_STATEMENT = 500;
+import { splitIntoBatches } from '../batches.js';
+
+const UPSERT_BATCH_SIZE = 500;
 
 /** Text that changes with every coverage import, or null while there is no coverage data. */
 export async function selectCoverageRevision(database) {
@@ -23,9 +25,7 @@ export async function selectCoverage(database, tileIds) {
 
 /** Adds the covered cells of `tiles` to those already stored for `source`. */
 export async function mergeCoverageTiles(database, source, tiles) {
-  const allTileIds = [...tiles.keys()];
-  for (let start = 0; start < allTileIds.length; start += TILES_PER_STATEMENT) {
-    const tileIds = allTileIds.slice(start, start + TILES_PER_STATEMENT);
+  for (const tileIds of splitIntoBatches([...tiles.keys()], UPSERT_BATCH_SIZE)) {
     await database.queryRows(
       `INSERT INTO coverage_tiles (tile_id, source, cells)
        SELECT tile_id, $1, cells FROM unnest($2::integer[], $3::varbit[]) AS tile (tile_id, cells)

@@ -1,3 +1,5 @@
+import { splitIntoBatches } from '../batches.js';
+
 const UPSERT_BATCH_SIZE = 2000;
 
 /** Makes a second import wait for the caller's transaction. Reads and reminders are not blocked. */
@@ -17,7 +19,7 @@ export function selectRelatedEvents(database, sources, seriesKeys) {
 }
 
 export async function upsertEvents(database, events) {
-  for (let index = 0; index < events.length; index += UPSERT_BATCH_SIZE) {
+  for (const batch of splitIntoBatches(events, UPSERT_BATCH_SIZE)) {
     await database.queryRows(
       `INSERT INTO events (id, source, uid, occurrence_date, series_key, title, kind, starts_at,
          ends_at, expires_at, is_all_day, is_cancelled, lat, lon, time_zone, address, city, state,
@@ -39,7 +41,7 @@ export async function upsertEvents(database, events) {
          time_zone = excluded.time_zone, address = excluded.address, city = excluded.city,
          state = excluded.state, description = excluded.description, url = excluded.url,
          terms = excluded.terms`,
-      [JSON.stringify(events.slice(index, index + UPSERT_BATCH_SIZE))],
+      [JSON.stringify(batch)],
     );
   }
 }

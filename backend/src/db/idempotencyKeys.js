@@ -25,3 +25,21 @@ export async function updateIdempotentReply(database, { actorId, key }, reply) {
 export async function deleteIdempotencyKeysBefore(database, cutoffDate) {
   await database.queryRows('DELETE FROM idempotency_keys WHERE created_at < $1', [cutoffDate]);
 }
+
+/** The stored reply to an attendee's write can repeat the drive and its organizer's name. */
+export async function clearStoredDriveReplies(database, organizerId) {
+  await database.queryRows(
+    `UPDATE idempotency_keys SET reply = NULL
+     WHERE reply ->> 'id' IN (SELECT id::text FROM drives WHERE organizer_id = $1)`,
+    [organizerId],
+  );
+}
+
+/** The stored reply to another attendee's write can list the name of `userId` in `goingNames`. */
+export async function clearStoredGoingNames(database, userId) {
+  await database.queryRows(
+    `UPDATE idempotency_keys SET reply = jsonb_set(reply::jsonb, '{goingNames}', '[]')
+     WHERE reply ->> 'id' IN (SELECT drive_id::text FROM attendances WHERE user_id = $1)`,
+    [userId],
+  );
+}

@@ -49,14 +49,3 @@ export async function upsertRegroup(database, driveId, stopId) {
 export async function deleteRegroup(database, driveId) {
   await database.queryRows('DELETE FROM regroups WHERE drive_id = $1', [driveId]);
 }
-
-/** The indexes of the entries of `tokenHashes` that no longer belong to a session. */
-export async function selectRevokedTokenIndexes(database, tokenHashes) {
-  const rows = await database.queryRows(
-    `SELECT (ordinality - 1)::integer AS index
-     FROM unnest($1::bytea[]) WITH ORDINALITY AS tokens (token_hash, ordinality)
-     WHERE NOT EXISTS (SELECT FROM sessions WHERE sessions.token_hash = tokens.token_hash)`,
-    [tokenHashes],
-  );
-  return rows.map((row) => row.index);
-}

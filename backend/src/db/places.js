@@ -1,4 +1,5 @@
 import { getBounds } from '@cavalcade/core/geometry/bounds';
+import { splitIntoBatches } from '../batches.js';
 import { formatPoint } from './mercator.js';
 
 const INSERT_BATCH_SIZE = 5000;
@@ -11,8 +12,7 @@ function formatBox({ south, west, north, east }) {
 }
 
 async function insertInBatches(database, statement, regionName, records) {
-  for (let index = 0; index < records.length; index += INSERT_BATCH_SIZE) {
-    const batch = records.slice(index, index + INSERT_BATCH_SIZE);
+  for (const batch of splitIntoBatches(records, INSERT_BATCH_SIZE)) {
     await database.queryRows(statement, [regionName, JSON.stringify(batch)]);
   }
 }

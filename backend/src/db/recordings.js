@@ -71,8 +71,3 @@ export function selectRecordingTotals(database, userId, minDistanceM) {
     [userId, minDistanceM],
   );
 }
-
-export async function selectUserTimeZone(database, userId) {
-  const row = await database.queryRow('SELECT time_zone FROM users WHERE id = $1', [userId]);
-  return row.timeZone;
-}

@@ -1,4 +1,6 @@
+import { splitIntoBatches } from '../batches.js';
 import { formatPoint } from './mercator.js';
+import { BOUNDS_COLUMN } from './roads.js';
 
 const UPSERT_BATCH_SIZE = 500;
 
@@ -6,12 +8,13 @@ function formatOutline(points) {
   return `(${[...points, ...points.slice(1, -1).reverse()].map(formatPoint).join(',')})`;
 }
 
+function toRow(record) {
+  return { ...record, ...record.bounds, outline: formatOutline(record.outline) };
+}
+
 /** Inserts `records` (see `createRoadRecord`). A road whose id exists keeps its reviews. */
 export async function upsertRoads(database, records) {
-  for (let index = 0; index < records.length; index += UPSERT_BATCH_SIZE) {
-    const batch = records
-      .slice(index, index + UPSERT_BATCH_SIZE)
-      .map((record) => ({ ...record, ...record.bounds, outline: formatOutline(record.outline) }));
+  for (const batch of splitIntoBatches(records, UPSERT_BATCH_SIZE)) {
     await database.queryRows(
       `INSERT INTO roads (id, region_name, name, road_ref, description, source, regions, towns,
          parts, overview_parts, longest_part_index, length_m, curve_distance_m, score,
@@ -32,7 +35,7 @@ export async function upsertRoads(database, records) {
          curve_distance_m = excluded.curve_distance_m, score = excluded.score,
          south = excluded.south, west = excluded.west, north = excluded.north, east = excluded.east,
          outline = excluded.outline, terms = excluded.terms`,
-      [JSON.stringify(batch)],
+      [JSON.stringify(batch.map(toRow))],
     );
   }
 }
@@ -48,10 +51,7 @@ export function selectComputedRoads(database, { south, west, north, east }) {
 }
 
 export function selectCuratedRoads(database) {
-  return database.queryRows(
-    `SELECT id, name, json_build_object('south', south, 'west', west, 'north', north, 'east', east) AS bounds
-     FROM roads WHERE curated`,
-  );
+  return database.queryRows(`SELECT id, name, ${BOUNDS_COLUMN} FROM roads WHERE curated`);
 }
 
 /** Deletes the roads of the region `regionName` that have no review and are not among `keptIds`. */

@@ -1,9 +1,11 @@
 import { formatPoint } from './mercator.js';
 
+export const BOUNDS_COLUMN = `json_build_object('south', south, 'west', west, 'north', north, 'east', east) AS bounds`;
+
 const COMMON_COLUMNS = `
   id, name, road_ref, array_to_string(regions, ', ') AS region, towns, curated, length_m,
   curve_distance_m, score, rating_avg, rating_count,
-  json_build_object('south', south, 'west', west, 'north', north, 'east', east) AS bounds`;
+  ${BOUNDS_COLUMN}`;
 
 /**
  * Roads that pass `filter`, nearest to `filter.near` first, or best first without it. Each has the

@@ -17,3 +17,21 @@ export function deleteSession(database, tokenHash) {
     tokenHash,
   ]);
 }
+
+export async function deleteGuestSessions(database, { guestId, driveId }) {
+  await database.queryRows('DELETE FROM sessions WHERE guest_id = $1 AND drive_id = $2', [
+    guestId,
+    driveId,
+  ]);
+}
+
+/** The indexes of the entries of `tokenHashes` that no longer belong to a session. */
+export async function selectRevokedTokenIndexes(database, tokenHashes) {
+  const rows = await database.queryRows(
+    `SELECT (ordinality - 1)::integer AS index
+     FROM unnest($1::bytea[]) WITH ORDINALITY AS tokens (token_hash, ordinality)
+     WHERE NOT EXISTS (SELECT FROM sessions WHERE sessions.token_hash = tokens.token_hash)`,
+    [tokenHashes],
+  );
+  return rows.map((row) => row.index);
+}

@@ -8,6 +8,11 @@ export function selectUser(database, userId) {
   return database.queryRow(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
 }
 
+export async function selectUserTimeZone(database, userId) {
+  const row = await database.queryRow('SELECT time_zone FROM users WHERE id = $1', [userId]);
+  return row.timeZone;
+}
+
 /** Reads the user and blocks other callers of this function until the transaction ends. */
 export function selectUserForUpdate(database, userId) {
   return database.queryRow(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [
@@ -64,24 +69,6 @@ export async function updateAiPlanUsage(database, userId, { aiPlansToday, aiPlan
 export function incrementPreviewsUsed(database, userId) {
   return database.queryRow(
     'UPDATE users SET previews_used = previews_used + 1 WHERE id = $1 RETURNING previews_used',
-    [userId],
-  );
-}
-
-/** The stored reply to an attendee's write can repeat the drive and its organizer's name. */
-export async function clearStoredDriveReplies(database, organizerId) {
-  await database.queryRows(
-    `UPDATE idempotency_keys SET reply = NULL
-     WHERE reply ->> 'id' IN (SELECT id::text FROM drives WHERE organizer_id = $1)`,
-    [organizerId],
-  );
-}
-
-/** The stored reply to another attendee's write can list the name of `userId` in `goingNames`. */
-export async function clearStoredGoingNames(database, userId) {
-  await database.queryRows(
-    `UPDATE idempotency_keys SET reply = jsonb_set(reply::jsonb, '{goingNames}', '[]')
-     WHERE reply ->> 'id' IN (SELECT drive_id::text FROM attendances WHERE user_id = $1)`,
     [userId],
   );
 }

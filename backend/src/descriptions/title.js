@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@cavalcade/core/schemas/route';
-import { cleanText } from '../importers/outline/importedStops.js';
+import { cleanText } from '../cleanText.js';
 
 /** The town of a reverse-geocoded name such as "Mountain Road, Stowe". */
 function getShortName(stop) {

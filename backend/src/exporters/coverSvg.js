@@ -4,7 +4,7 @@ import { layOutCover, PIN_CIRCLE, PIN_TEXT } from '@cavalcade/core/map/coverLayo
 import { decodeTile } from '@cavalcade/core/map/decodeTile';
 import { COVER_PALETTE } from '@cavalcade/core/map/palette';
 import { buildBasePaths } from '@cavalcade/core/map/svgPaths';
-import { readMergedTile } from '../tiles/regionTiles.js';
+import { readMergedTiles } from '../tiles/regionTiles.js';
 
 const PIN_FONT = { fontFamily: 'Montserrat, sans-serif', fontWeight: 700 };
 
@@ -22,12 +22,8 @@ function formatPin({ x, y, label }) {
 }
 
 async function loadTiles(regions, canvas) {
-  const tiles = [];
-  for (const address of listCanvasTiles(canvas)) {
-    const bytes = await readMergedTile(regions, address);
-    if (bytes) tiles.push({ address, layers: decodeTile(bytes) });
-  }
-  return tiles;
+  const tiles = await readMergedTiles(regions, listCanvasTiles(canvas));
+  return tiles.map(({ address, bytes }) => ({ address, layers: decodeTile(bytes) }));
 }
 
 /** The route `cover.geometry` over the roads of `regions`, as an SVG element. */

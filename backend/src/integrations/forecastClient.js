@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
+import { splitIntoBatches } from '../batches.js';
 
 // Shorter than the 10 s after which the app offers Retry.
 const DEFAULT_TIMEOUT_MS = 8000;
@@ -85,8 +86,7 @@ export function createForecastClient({ weatherUrl }, { timeoutMs = DEFAULT_TIMEO
     const locationsByKey = new Map(locations.map((location) => [location.key, location]));
     const requests = new Map(locations.map(({ key }) => [key, cache.get(key)]));
     const missingLocations = [...locationsByKey.values()].filter(({ key }) => !requests.get(key));
-    for (let start = 0; start < missingLocations.length; start += MAX_BATCH_SIZE) {
-      const batch = missingLocations.slice(start, start + MAX_BATCH_SIZE);
+    for (const batch of splitIntoBatches(missingLocations, MAX_BATCH_SIZE)) {
       const batchRequest = fetchBatch(weatherUrl, batch, timeoutMs);
       batch.forEach(({ key }, index) => {
         requests.set(key, readForecast(batchRequest, index, key));

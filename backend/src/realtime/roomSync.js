@@ -1,5 +1,6 @@
 import { isDriveActive } from '@cavalcade/core/drive/lifecycle';
-import { findRevokedTokens, loadLiveDrive } from '../services/liveDrives.js';
+import { loadLiveDrive } from '../services/liveDrives.js';
+import { findRevokedTokens } from '../services/sessions.js';
 import { applyDrive } from './driveEvents.js';
 import { mergeStates } from './participantStates.js';
 import { applyAttendees } from './presence.js';

@@ -1,4 +1,4 @@
-import { toHttpError } from '../api/middleware/errorHandler.js';
+import { toHttpError } from '../toHttpError.js';
 
 /** The `{ status, code, message, details }` that describes `error` to a socket client. */
 export function describeSocketError(context, error) {

@@ -1,5 +1,6 @@
 import { deleteEmailCode } from '../db/credentials.js';
-import { clearStoredDriveReplies, clearStoredGoingNames, deleteUserRow } from '../db/users.js';
+import { clearStoredDriveReplies, clearStoredGoingNames } from '../db/idempotencyKeys.js';
+import { deleteUserRow } from '../db/users.js';
 import { computeSha256 } from '../hashing.js';
 import { revokeAppleTokens } from './appleTokens.js';
 import { publishEvent } from './domainEvents.js';

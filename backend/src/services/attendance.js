@@ -6,7 +6,7 @@ import {
   updateAttendanceRow,
 } from '../db/attendances.js';
 import { lockDriveShared } from '../db/drives.js';
-import { clearStoredGoingNames } from '../db/users.js';
+import { clearStoredGoingNames } from '../db/idempotencyKeys.js';
 import { HttpError } from '../errors.js';
 import { publishEvent } from './domainEvents.js';
 import {

@@ -5,6 +5,7 @@ import { createNotFoundError, HttpError } from '../errors.js';
 import { NO_ROLE, saveAttendee } from './attendance.js';
 import { assertDriveActive, lockOrganizedDrive, requireAttendee } from './driveAccess.js';
 import { resolveListLabel } from './labels.js';
+import { createLastPage } from './pagination.js';
 
 function toListItem(viewer, subject) {
   const isSelf = subject.id === viewer.id;
@@ -40,7 +41,7 @@ export async function getAttendeeList(context, actor, driveId) {
   const items = attendees
     .filter((attendee) => viewer.isOrganizer || !attendee.isRemoved)
     .map((attendee) => toListItem(viewer, attendee));
-  return { items: items.sort(compareListItems), nextCursor: null };
+  return createLastPage(items.sort(compareListItems));
 }
 
 async function removeAttendee(context, drive, attendee) {

@@ -3,7 +3,7 @@ import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import { decodeLine, getPointAt } from '@cavalcade/core/geometry/line';
 import { selectOwnReviews } from '../db/reviews.js';
 import { selectRoads } from '../db/roads.js';
-import { createPointIndex } from '../importers/places/pointIndex.js';
+import { createPointIndex } from '../pointIndex.js';
 
 const MAX_CANDIDATE_COUNT = 500;
 const MAX_ROAD_COUNT = 5;

@@ -13,7 +13,7 @@ import { HttpError } from '../errors.js';
 import { publishEvent } from './domainEvents.js';
 import { assertDriveActive, lockOrganizedDrive, requireAttendee } from './driveAccess.js';
 import { buildDriveReplies, buildDriveReply, loadDriveReply } from './driveReplies.js';
-import { createPage, decodeCursor } from './pagination.js';
+import { loadPage } from './pagination.js';
 import { loadRoute } from './routes.js';
 import { createShareToken } from './shareLinks.js';
 
@@ -43,15 +43,12 @@ export async function getSharedDrive(context, actor, drive) {
   };
 }
 
-export async function listDrives(context, actor, { period, cursor, limit }) {
-  const selectDrives = period === 'upcoming' ? selectUpcomingDrives : selectPastDrives;
-  const rows = await selectDrives(context.database, actor, {
-    now: context.getNow(),
-    after: decodeCursor(cursor, sortKeySchema),
-    limit: limit + 1,
-  });
-  const page = createPage(rows, limit, ({ startsAt, id }) => ({ startsAt, id }));
-  return { ...page, items: await buildDriveReplies(context, actor, page.items) };
+export async function listDrives(context, actor, query) {
+  const selectDrives = query.period === 'upcoming' ? selectUpcomingDrives : selectPastDrives;
+  const { items, nextCursor } = await loadPage(query, sortKeySchema, (page) =>
+    selectDrives(context.database, actor, { ...page, now: context.getNow() }),
+  );
+  return { items: await buildDriveReplies(context, actor, items), nextCursor };
 }
 
 export function createDrive(context, actor, input) {

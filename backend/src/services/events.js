@@ -11,7 +11,7 @@ import {
 import { createNotFoundError, HttpError } from '../errors.js';
 import { buildTermQuery, createTokens } from '../places/terms.js';
 import { splitWords } from '../places/words.js';
-import { createPage, decodeCursor } from './pagination.js';
+import { loadPage } from './pagination.js';
 
 const WORLD_BOUNDS = { south: -90, west: -180, north: 90, east: 180 };
 // A large circle is wider on its poleward side than `getBoundsAround` assumes.
@@ -72,14 +72,8 @@ async function findNearestEvents(database, filter, page) {
 /** A page of the events that have not ended. `actor` is null without a token. */
 export async function listEvents(context, actor, query) {
   const filter = buildFilter(context, actor, query);
-  const page = { after: decodeCursor(query.cursor, sortKeySchema), limit: query.limit + 1 };
   const findEvents = query.sort === 'distance' ? findNearestEvents : selectEventsByDate;
-  const events = await findEvents(context.database, filter, page);
-  return createPage(events, query.limit, ({ startsAt, id, distanceM }) => ({
-    startsAt,
-    id,
-    distanceM,
-  }));
+  return loadPage(query, sortKeySchema, (page) => findEvents(context.database, filter, page));
 }
 
 export async function requireEvent(context, eventId) {

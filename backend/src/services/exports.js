@@ -1,9 +1,9 @@
 import { createFileName } from '@cavalcade/core/text/fileName';
 import QRCode from 'qrcode';
+import { getLocalUnits } from '../countries.js';
 import { describeRouteSheet } from '../exporters/routeSheet.js';
 import { renderTemplate } from '../templates/renderTemplate.js';
 import { renderCoverSvg } from './covers.js';
-import { getLocalUnits } from './localUnits.js';
 import { getShareUrl } from './shareLinks.js';
 
 const WRITE_GPX_TASK = new URL('../roadData/tasks/writeGpx.js', import.meta.url);

@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import {
-  deleteAttendance,
-  deleteGuestSessions,
-  selectActorAttendee,
-  transferAttendance,
-} from '../db/attendances.js';
+import { deleteAttendance, selectActorAttendee, transferAttendance } from '../db/attendances.js';
 import { lockDrive } from '../db/drives.js';
+import { deleteGuestSessions } from '../db/sessions.js';
 import { assertJoinable } from './attendance.js';
 import { publishEvent } from './domainEvents.js';
 import { findAttendee } from './driveAccess.js';

@@ -6,6 +6,7 @@ import {
   updateIdempotentReply,
 } from '../db/idempotencyKeys.js';
 import { HttpError } from '../errors.js';
+import { getActorId } from './sessions.js';
 
 const KEY_RETENTION_DAYS = 30;
 
@@ -14,7 +15,7 @@ const KEY_RETENTION_DAYS = 30;
  * same transaction as the write, so a crash leaves either both or neither.
  */
 export function runIdempotentWrite({ database }, { actor, key, requestHash }, write) {
-  const record = { actorId: actor.userId ?? actor.guestId, userId: actor.userId, key, requestHash };
+  const record = { actorId: getActorId(actor), userId: actor.userId, key, requestHash };
   return database.runTransaction(async () => {
     if (await insertIdempotencyKey(database, record)) {
       const reply = await write();

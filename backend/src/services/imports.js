@@ -3,10 +3,10 @@ import { decodePolyline, encodePolyline } from '@cavalcade/core/geometry/polylin
 import { getRouteOptions } from '@cavalcade/core/route/options';
 import { completeStops } from '@cavalcade/core/route/stops';
 import { MAX_TITLE_LENGTH } from '@cavalcade/core/schemas/route';
+import { cleanText } from '../cleanText.js';
 import { createLinkError } from '../importers/links/linkError.js';
 import { readLink } from '../importers/links/readLink.js';
 import { buildOutline } from '../importers/outline/buildOutline.js';
-import { cleanText } from '../importers/outline/importedStops.js';
 import { isSamePlace } from '../importers/outline/lineStops.js';
 import { attachCoverage } from './coverage.js';
 import { planRoute } from './directions.js';

@@ -4,10 +4,10 @@ import { formatDate, formatDateTime, formatTime } from '@cavalcade/core/text/dat
 import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
 import { tzName } from '@date-fns/tz';
 import { createAsyncCache } from '../asyncCache.js';
+import { getLocalUnits } from '../countries.js';
 import { renderTemplate } from '../templates/renderTemplate.js';
 import { renderCoverPng, renderCoverSvg } from './covers.js';
 import { getSharedDrive } from './drives.js';
-import { getLocalUnits } from './localUnits.js';
 import { getRouteVersionKey, loadRoute } from './routes.js';
 
 const COVER_SIZE = { width: 420, height: 270 };

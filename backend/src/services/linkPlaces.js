@@ -1,7 +1,7 @@
 import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import { MAX_STOP_NAME_LENGTH } from '@cavalcade/core/schemas/route';
+import { cleanText } from '../cleanText.js';
 import { createLinkError } from '../importers/links/linkError.js';
-import { cleanText } from '../importers/outline/importedStops.js';
 import { resolvePlace } from './places.js';
 
 // A match this far from everything else in the link is a namesake in another country.

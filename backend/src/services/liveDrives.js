@@ -5,13 +5,11 @@ import {
   deleteRegroup,
   selectParticipantStates,
   selectRegroup,
-  selectRevokedTokenIndexes,
   upsertParticipantStates,
   upsertRegroup,
 } from '../db/liveDrives.js';
 import { selectRouteVersion } from '../db/routes.js';
 import { HttpError } from '../errors.js';
-import { computeSha256 } from '../hashing.js';
 import { findDrive, listAttendees } from './driveAccess.js';
 import { publishEvent } from './domainEvents.js';
 import { listReports, saveReport } from './reports.js';
@@ -70,11 +68,4 @@ export function saveParticipantStates(context, driveId, states) {
 /** Deletes the positions of finished drives and removed attendees; only of `driveId` if given. */
 export function deleteObsoletePositions(context, driveId = null) {
   return deleteObsoleteParticipantStates(context.database, driveId);
-}
-
-/** The set of the entries of `tokens` whose session has ended. */
-export async function findRevokedTokens(context, tokens) {
-  const tokenHashes = tokens.map((token) => computeSha256(token));
-  const indexes = await selectRevokedTokenIndexes(context.database, tokenHashes);
-  return new Set(indexes.map((index) => tokens[index]));
 }

@@ -1,13 +1,6 @@
 import { deletePackRecords, selectPackRecords, upsertPackRecord } from '../db/packs.js';
-import { selectOwnedRoute } from '../db/routes.js';
 import { computeSha256 } from '../hashing.js';
-import { isAttendingRoute } from './routeDrives.js';
-
-/** Whether `actor` may read `version` of the route; null stands for the latest. */
-async function canReadRoute(context, actor, routeId, version) {
-  if (await selectOwnedRoute(context.database, routeId, actor.userId)) return true;
-  return isAttendingRoute(context, actor, routeId, version);
-}
+import { canReadRoute } from './routeAccess.js';
 
 /** An edit that `actor` may not read, such as one made after the drive ended, changes nothing. */
 async function describeRecord(context, actor, record) {

@@ -1,22 +1,32 @@
 import { HttpError } from '../errors.js';
 
-/**
- * Builds a list reply from `rows`, which the query fetched with `LIMIT limit + 1`.
- * `getSortKey(row)` returns the JSON value from which the next page continues.
- */
-export function createPage(rows, limit, getSortKey) {
-  const items = rows.slice(0, limit);
-  if (rows.length <= limit) return { items, nextCursor: null };
-  const sortKey = JSON.stringify(getSortKey(items.at(-1)));
-  return { items, nextCursor: Buffer.from(sortKey).toString('base64url') };
+function encodeCursor(row, sortKeySchema) {
+  const entries = Object.keys(sortKeySchema.shape).map((field) => [field, row[field]]);
+  return Buffer.from(JSON.stringify(Object.fromEntries(entries))).toString('base64url');
 }
 
-/** The sort key inside `cursor`, checked against `sortKeySchema`; null for the first page. */
-export function decodeCursor(cursor, sortKeySchema) {
-  if (!cursor) return null;
+function decodeCursor(cursor, sortKeySchema) {
   try {
     return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
     throw new HttpError(400, 'invalidRequest', 'cursor must be the nextCursor of an earlier reply');
   }
+}
+
+/**
+ * The list reply of up to `limit` rows after `cursor`. `sortKeySchema` declares the fields that order
+ * the rows. `selectRows({ after, limit })` continues after that sort key, which is null on page one.
+ */
+export async function loadPage({ cursor, limit }, sortKeySchema, selectRows) {
+  const after = cursor ? decodeCursor(cursor, sortKeySchema) : null;
+  // The extra row shows whether there is another page.
+  const rows = await selectRows({ after, limit: limit + 1 });
+  if (rows.length <= limit) return createLastPage(rows);
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: encodeCursor(items.at(-1), sortKeySchema) };
+}
+
+/** The list reply for `items` when no page follows. */
+export function createLastPage(items) {
+  return { items, nextCursor: null };
 }

@@ -4,10 +4,9 @@ import { expandBounds, getBounds } from '@cavalcade/core/geometry/bounds';
 import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import { decodeLine } from '@cavalcade/core/geometry/line';
 import { groupItems } from '@cavalcade/core/groupItems';
-import { projectPoint } from '@cavalcade/core/map/mercator';
-import { iso1A2Code } from '@rapideditor/country-coder';
-import Flatbush from 'flatbush';
+import { isInUnitedStates } from '../countries.js';
 import { selectCountedStations, selectVolumes } from '../db/traffic.js';
+import { createPointIndex } from '../pointIndex.js';
 import { resolveRoute } from './conditions.js';
 import { requireSubscriber } from './entitlements.js';
 
@@ -17,22 +16,12 @@ const MAX_NEARBY_STATION_COUNT = 3;
 const SAMPLE_SPACING_M = 100;
 const MAX_SAMPLE_COUNT = 20_000;
 
-/** Returns a function that gives the distance from a point to the nearest of `points`. */
-function createDistanceLookup(points) {
-  const index = new Flatbush(points.length);
-  for (const { x, y } of points.map(projectPoint)) index.add(x, y);
-  index.finish();
-  return function getNearestDistanceM(point) {
-    const { x, y } = projectPoint(point);
-    return getDistanceM(point, points[index.neighbors(x, y, 1)[0]]);
-  };
-}
-
 /** The stations on `route`, or failing that the nearest few: most back roads have no counter. */
 async function findStations(database, route) {
   const segments = divideLine(decodeLine(route.geometry), SAMPLE_SPACING_M, MAX_SAMPLE_COUNT);
   const points = segments.map((segment) => segment.point);
-  const getRouteDistanceM = createDistanceLookup(points);
+  const findNearest = createPointIndex(points);
+  const getRouteDistanceM = (station) => getDistanceM(station, findNearest(station, 1)[0]);
   const bounds = expandBounds(getBounds(points), NEARBY_DISTANCE_M);
   const nearbyStations = (await selectCountedStations(database, bounds))
     .map((station) => ({ ...station, distanceM: getRouteDistanceM(station) }))
@@ -41,10 +30,6 @@ async function findStations(database, route) {
   const stations = nearbyStations.filter((station) => station.distanceM <= ON_ROUTE_DISTANCE_M);
   if (stations.length > 0) return { stations, isOnRoute: true };
   return { stations: nearbyStations.slice(0, MAX_NEARBY_STATION_COUNT), isOnRoute: false };
-}
-
-function isInUnitedStates({ lat, lon }) {
-  return iso1A2Code([lon, lat]) === 'US';
 }
 
 /** A route without counts says so to everyone, so that nobody subscribes for an empty heatmap. */

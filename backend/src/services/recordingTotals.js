@@ -1,6 +1,7 @@
 import { getLocalDate } from '@cavalcade/core/text/dateTime';
 import { computeStreak, MIN_STREAK_DISTANCE_M } from '@cavalcade/core/recording/streak';
-import { selectRecordingTotals, selectUserTimeZone } from '../db/recordings.js';
+import { selectRecordingTotals } from '../db/recordings.js';
+import { selectUserTimeZone } from '../db/users.js';
 
 /** Derived from the recordings on every call, so that a late upload repairs the streak. */
 export async function getRecordingTotals(context, userId) {

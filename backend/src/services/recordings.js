@@ -6,11 +6,11 @@ import {
   insertRecording,
   selectRecording,
   selectRecordingSummaries,
-  selectUserTimeZone,
   updateRecordingTitle,
 } from '../db/recordings.js';
+import { selectUserTimeZone } from '../db/users.js';
 import { createNotFoundError } from '../errors.js';
-import { createPage, decodeCursor } from './pagination.js';
+import { loadPage } from './pagination.js';
 
 const sortKeySchema = recordingSummarySchema.pick({ startedAt: true, id: true });
 
@@ -23,12 +23,10 @@ export async function getRecording(context, actor, recordingId) {
   return requireRecording(await selectRecording(context.database, actor.userId, recordingId));
 }
 
-export async function listRecordings(context, actor, { cursor, limit }) {
-  const rows = await selectRecordingSummaries(context.database, actor.userId, {
-    after: decodeCursor(cursor, sortKeySchema),
-    limit: limit + 1,
-  });
-  return createPage(rows, limit, ({ startedAt, id }) => ({ startedAt, id }));
+export function listRecordings(context, actor, query) {
+  return loadPage(query, sortKeySchema, (page) =>
+    selectRecordingSummaries(context.database, actor.userId, page),
+  );
 }
 
 /** A second upload with the same `input.id` returns the stored recording. */

@@ -10,6 +10,7 @@ import {
 import { HttpError } from '../errors.js';
 import { assertDriveActive, lockAttendedDrive, requireAttendee } from './driveAccess.js';
 import { requireEvent } from './events.js';
+import { createLastPage } from './pagination.js';
 
 function computeTiming(context, target, leadS) {
   const remindAt = getRemindAt(target, leadS, context.getNow().getTime());
@@ -35,7 +36,7 @@ export async function listReminders(context, actor) {
   for (const reminder of await selectReminders(context.database, actor, context.getNow())) {
     items.push(await refreshReminder(context, reminder));
   }
-  return { items, nextCursor: null };
+  return createLastPage(items);
 }
 
 export async function setEventReminder(context, { userId }, eventId, { leadS }) {

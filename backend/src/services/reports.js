@@ -6,16 +6,13 @@ import {
   selectReport,
   selectUnexpiredReports,
 } from '../db/reports.js';
-import { selectOwnedRoute } from '../db/routes.js';
 import { createNotFoundError, HttpError } from '../errors.js';
-import { isAttendingRoute } from './routeDrives.js';
-
-function getSenderId(actor) {
-  return actor.userId ?? actor.guestId;
-}
+import { createLastPage } from './pagination.js';
+import { canReadRoute } from './routeAccess.js';
+import { getActorId } from './sessions.js';
 
 export function isOwnReport(actor, report) {
-  return report.senderId === getSenderId(actor);
+  return report.senderId === getActorId(actor);
 }
 
 /** The fields of the stored `report` that other drivers may see. */
@@ -52,7 +49,7 @@ export async function saveReport(context, actor, { routeId, driveId }, { ageS, .
     ...fields,
     routeId,
     driveId,
-    senderId: getSenderId(actor),
+    senderId: getActorId(actor),
     userId: actor.userId,
     createdAt: new Date(createdAtMs),
     expiresAt: new Date(createdAtMs + REPORT_LIFETIME_MS),
@@ -67,9 +64,7 @@ export function listReports(context, { routeId, driveId }) {
 }
 
 async function assertRouteAccess(context, actor, routeId) {
-  if (await selectOwnedRoute(context.database, routeId, actor.userId)) return;
-  if (await isAttendingRoute(context, actor, routeId)) return;
-  throw createNotFoundError('The route');
+  if (!(await canReadRoute(context, actor, routeId))) throw createNotFoundError('The route');
 }
 
 export async function createSoloReport(context, actor, routeId, input) {
@@ -82,7 +77,7 @@ export async function listSoloReports(context, actor, routeId) {
   await assertRouteAccess(context, actor, routeId);
   const reports = await listReports(context, { routeId, driveId: null });
   const items = reports.filter((report) => !isOwnReport(actor, report)).map(toReportReply);
-  return { items, nextCursor: null };
+  return createLastPage(items);
 }
 
 export function deleteExpiredReports(context) {

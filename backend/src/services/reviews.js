@@ -7,26 +7,21 @@ import {
   upsertReview,
 } from '../db/reviews.js';
 import { createNotFoundError } from '../errors.js';
-import { createPage, decodeCursor } from './pagination.js';
+import { loadPage } from './pagination.js';
 import { requireRoad } from './roads.js';
 
 const sortKeySchema = z.object({ updatedAt: dateTimeSchema, id: idSchema });
 
-async function readReviewPage({ cursor, limit }, selectRows) {
-  const rows = await selectRows({ after: decodeCursor(cursor, sortKeySchema), limit: limit + 1 });
-  return createPage(rows, limit, ({ updatedAt, id }) => ({ updatedAt, id }));
-}
-
 /** Reviews are public, so they hold nothing about their author. `actor` may be null. */
-export async function listRoadReviews(context, actor, roadId, pageQuery) {
+export async function listRoadReviews(context, actor, roadId, query) {
   await requireRoad(context, roadId);
-  return readReviewPage(pageQuery, (page) =>
+  return loadPage(query, sortKeySchema, (page) =>
     selectRoadReviews(context.database, { roadId, viewerId: actor?.userId }, page),
   );
 }
 
-export function listOwnReviews(context, actor, pageQuery) {
-  return readReviewPage(pageQuery, (page) =>
+export function listOwnReviews(context, actor, query) {
+  return loadPage(query, sortKeySchema, (page) =>
     selectUserReviews(context.database, actor.userId, page),
   );
 }

@@ -8,7 +8,7 @@ import { selectRoad, selectRoadRegions, selectRoads } from '../db/roads.js';
 import { createNotFoundError } from '../errors.js';
 import { attachCoverage } from './coverage.js';
 import { runLineTask } from './matching.js';
-import { createPage, decodeCursor } from './pagination.js';
+import { createLastPage, loadPage } from './pagination.js';
 import { createSearchFilter } from './roadSearch.js';
 import { nameStops } from './stopNames.js';
 
@@ -22,20 +22,18 @@ export async function requireRoad(context, roadId) {
   return road;
 }
 
-/** A page of roads for `query`, which satisfies `roadListQuerySchema`. */
+/** A page of roads for a query that satisfies `roadListQuerySchema`. */
 export async function listRoads(context, { q = '', lat, lon, cursor, limit, ...filter }) {
   const near = lat === undefined ? null : { lat, lon };
-  const rows = await selectRoads(
-    context.database,
-    { ...filter, near, ...(await createSearchFilter(context, q, near)) },
-    { after: decodeCursor(cursor, sortKeySchema), limit: limit + 1 },
+  const roadFilter = { ...filter, near, ...(await createSearchFilter(context, q, near)) };
+  const { items, nextCursor } = await loadPage({ cursor, limit }, sortKeySchema, (page) =>
+    selectRoads(context.database, roadFilter, page),
   );
-  const page = createPage(rows, limit, ({ sortValue, id }) => ({ sortValue, id }));
-  return { ...page, items: page.items.map(({ sortValue: _sortValue, ...road }) => road) };
+  return { items: items.map(({ sortValue, ...road }) => road), nextCursor };
 }
 
 export async function listRoadRegions(context) {
-  return { items: await selectRoadRegions(context.database), nextCursor: null };
+  return createLastPage(await selectRoadRegions(context.database));
 }
 
 /** `actor` may be null. `starCounts[0]` is the number of one-star reviews. */

@@ -9,6 +9,7 @@ import { getDistinctStops } from '@cavalcade/core/route/roundTrip';
 import { MAX_DISTANCE_M, routeSummarySchema } from '@cavalcade/core/schemas/route';
 import { createAsyncCache } from '../asyncCache.js';
 import { selectCoverageRevision } from '../db/coverage.js';
+import { selectRouteDrives } from '../db/drives.js';
 import {
   deleteRouteRow,
   incrementRouteVersion,
@@ -25,8 +26,8 @@ import { createNotFoundError, HttpError } from '../errors.js';
 import { waitForOwnIteration } from '../eventLoop.js';
 import { attachCoverage } from './coverage.js';
 import { publishEvent } from './domainEvents.js';
-import { createPage, decodeCursor } from './pagination.js';
-import { isAttendingRoute, listRouteDrives } from './routeDrives.js';
+import { loadPage } from './pagination.js';
+import { isAttendingRoute } from './routeAccess.js';
 
 const MAX_ROUTE_DURATION_S = 365 * 24 * 3600;
 const MAX_CACHED_JSON_LENGTH = 50_000_000;
@@ -97,7 +98,7 @@ export async function loadRoute(context, routeId, version) {
 export async function getRoute(context, actor, routeId, version) {
   if (await selectOwnedRoute(context.database, routeId, actor.userId)) {
     const route = await loadRoute(context, routeId, version);
-    const drives = await listRouteDrives(context, routeId);
+    const drives = await selectRouteDrives(context.database, routeId);
     return { ...route, ownerId: actor.userId, activeDrives: drives.filter(isDriveActive) };
   }
   if (await isAttendingRoute(context, actor, routeId, version))
@@ -105,13 +106,10 @@ export async function getRoute(context, actor, routeId, version) {
   throw createNotFoundError('The route');
 }
 
-export async function listRoutes(context, actor, { q, cursor, limit }) {
-  const rows = await selectRouteSummaries(context.database, actor.userId, {
-    searchText: q,
-    after: decodeCursor(cursor, sortKeySchema),
-    limit: limit + 1,
-  });
-  return createPage(rows, limit, ({ updatedAt, id }) => ({ updatedAt, id }));
+export function listRoutes(context, actor, query) {
+  return loadPage(query, sortKeySchema, (page) =>
+    selectRouteSummaries(context.database, actor.userId, { ...page, searchText: query.q }),
+  );
 }
 
 export async function createRoute(context, actor, input) {
@@ -145,7 +143,7 @@ export async function updateRoute(context, actor, routeId, input) {
 
 export async function deleteRoute(context, actor, routeId) {
   await requireOwnedRoute(context, actor.userId, routeId);
-  const drives = await listRouteDrives(context, routeId);
+  const drives = await selectRouteDrives(context.database, routeId);
   const activeDrive = drives.find(isDriveActive);
   if (activeDrive) {
     const message = `The route is used by the ${activeDrive.status} drive ${activeDrive.id}`;

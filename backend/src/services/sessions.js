@@ -1,5 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { deleteSession, insertSession, selectSession } from '../db/sessions.js';
+import {
+  deleteSession,
+  insertSession,
+  selectRevokedTokenIndexes,
+  selectSession,
+} from '../db/sessions.js';
 import { computeSha256 } from '../hashing.js';
 import { publishEvent } from './domainEvents.js';
 
@@ -17,8 +22,20 @@ export function findActor(context, token) {
   return selectSession(context.database, computeSha256(token));
 }
 
+/** The user id or the guest id of `actor`. */
+export function getActorId(actor) {
+  return actor.userId ?? actor.guestId;
+}
+
 /** Ends the session of `token`. The user's sessions on other devices continue. */
 export async function revokeSession(context, token) {
   const session = await deleteSession(context.database, computeSha256(token));
   if (session?.userId) publishEvent(context, 'sessionsRevoked', { userId: session.userId });
+}
+
+/** The set of the entries of `tokens` whose session has ended. */
+export async function findRevokedTokens(context, tokens) {
+  const tokenHashes = tokens.map((token) => computeSha256(token));
+  const indexes = await selectRevokedTokenIndexes(context.database, tokenHashes);
+  return new Set(indexes.map((index) => tokens[index]));
 }

@@ -1,6 +1,6 @@
 import { getStopMarker } from '@cavalcade/core/route/stops';
 import { MAX_STOP_NAME_LENGTH } from '@cavalcade/core/schemas/route';
-import { cleanText } from '../importers/outline/importedStops.js';
+import { cleanText } from '../cleanText.js';
 import { nameLocations } from './places.js';
 
 /** Names each unnamed stop after its surroundings. Shaping points are never shown by name. */

@@ -8,6 +8,7 @@ import {
   upsertVehicle,
 } from '../db/vehicles.js';
 import { createNotFoundError, HttpError } from '../errors.js';
+import { createLastPage } from './pagination.js';
 import { runWithUserLock } from './userLock.js';
 
 function addPhotoUrls(context, vehicle) {
@@ -25,7 +26,7 @@ export async function requireOwnedVehicle(context, userId, vehicleId) {
 /** The whole garage, which `MAX_VEHICLE_COUNT` keeps to one page. */
 export async function listVehicles(context, actor) {
   const vehicles = await selectVehicles(context.database, actor.userId);
-  return { items: vehicles.map((vehicle) => addPhotoUrls(context, vehicle)), nextCursor: null };
+  return createLastPage(vehicles.map((vehicle) => addPhotoUrls(context, vehicle)));
 }
 
 /** Repeating it with the same `input.id`, as after a failed photo upload, adds no second vehicle. */

@@ -1,5 +1,6 @@
 import { getTileKey } from '@cavalcade/core/map/tileGrid';
 import { LRUCache } from 'lru-cache';
+import { createAsyncCache } from '../asyncCache.js';
 import { mergeTiles } from './encodeTile.js';
 import { openTileArchive } from './tileArchive.js';
 
@@ -7,14 +8,11 @@ const MAX_OPEN_ARCHIVE_COUNT = 256;
 const MAX_MERGED_TILE_COUNT = 500;
 
 // Each import has its own directory, so entries keyed by directory never become stale.
-const archivesByDirectory = new LRUCache({
-  max: MAX_OPEN_ARCHIVE_COUNT,
-  fetchMethod: (directory) => openTileArchive(directory),
-});
+const fetchCachedArchive = createAsyncCache({ max: MAX_OPEN_ARCHIVE_COUNT });
 const mergedTilesByKey = new LRUCache({ max: MAX_MERGED_TILE_COUNT });
 
 async function readRegionTile(directory, address) {
-  const archive = await archivesByDirectory.fetch(directory);
+  const archive = await fetchCachedArchive(directory, () => openTileArchive(directory));
   return archive.readTile(address);
 }
 
@@ -30,4 +28,14 @@ export async function readMergedTile(regions, address) {
   const key = [getTileKey(address), ...directories].join();
   if (!mergedTilesByKey.has(key)) mergedTilesByKey.set(key, mergeTiles(tiles));
   return mergedTilesByKey.get(key);
+}
+
+/** `{ address, bytes }` for each of `addresses` whose tile is not empty. */
+export async function readMergedTiles(regions, addresses) {
+  const tiles = [];
+  for (const address of addresses) {
+    const bytes = await readMergedTile(regions, address);
+    if (bytes) tiles.push({ address, bytes });
+  }
+  return tiles;
 }

@@ -8,11 +8,9 @@ import { finishDrive, startDrive } from '../../services/driveLifecycle.js';
 import { createDrive, getDrive, listDrives, updateDrive } from '../../services/drives.js';
 import { createWriteHandler, getIdParameter } from '../handlers.js';
 import { requireActor, requireUser } from '../middleware/authentication.js';
-import { createAttendanceRouter } from './attendance.js';
 
 export function createDrivesRouter(context) {
   const router = Router();
-  router.use(createAttendanceRouter(context));
 
   router.get('/drives', requireActor, async (request, response) => {
     const query = driveListQuerySchema.parse(request.query);

@@ -2,9 +2,8 @@ import { Router } from 'express';
 import { buildDriveCalendar } from '../../services/driveCalendar.js';
 import { renderInvitationPage, renderInvitationPicture } from '../../services/invitation.js';
 import { renderTemplate } from '../../templates/renderTemplate.js';
-import { toHttpError } from '../middleware/errorHandler.js';
+import { toHttpError } from '../../toHttpError.js';
 import { createSharedDriveLookup } from '../middleware/sharedDrive.js';
-import { createAppLinksRouter } from './appLinks.js';
 
 const PICTURE_HEADERS = {
   'Cache-Control': 'public, max-age=3600',
@@ -15,7 +14,6 @@ const PICTURE_HEADERS = {
 export function createInvitationRouter(context) {
   const router = Router();
   const lookUpSharedDrive = createSharedDriveLookup(context);
-  router.use(createAppLinksRouter(context));
 
   router.get('/d/:shareToken', lookUpSharedDrive, async (request, response) => {
     response

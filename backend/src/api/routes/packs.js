@@ -3,6 +3,7 @@ import { packListSchema } from '@cavalcade/core/schemas/pack';
 import { Router } from 'express';
 import { listPackRecords, replacePackRecords } from '../../services/packRecords.js';
 import { buildOfflinePack } from '../../services/packs.js';
+import { createLastPage } from '../../services/pagination.js';
 import { createRateLimit, createWriteHandler, getIdParameter } from '../handlers.js';
 import { getBearerToken, requireActor, requireUser } from '../middleware/authentication.js';
 
@@ -19,7 +20,7 @@ export function createPacksRouter(context) {
 
   router.get('/offline-packs', requireUser, async (request, response) => {
     const items = await listPackRecords(context, request.actor, getBearerToken(request));
-    response.json({ items, nextCursor: null });
+    response.json(createLastPage(items));
   });
 
   router.put(

@@ -1,6 +1,7 @@
 import { pointQuerySchema } from '@cavalcade/core/schemas/common';
 import { placeQuerySchema } from '@cavalcade/core/schemas/place';
 import { Router } from 'express';
+import { createLastPage } from '../../services/pagination.js';
 import { nameLocations, searchPlaces } from '../../services/places.js';
 import { createRateLimit } from '../handlers.js';
 
@@ -12,7 +13,7 @@ export function createPlacesRouter(context) {
 
   router.get('/places', limitRate, async (request, response) => {
     const items = await searchPlaces(context, placeQuerySchema.parse(request.query));
-    response.json({ items, nextCursor: null });
+    response.json(createLastPage(items));
   });
 
   router.get('/places/reverse', limitRate, async (request, response) => {

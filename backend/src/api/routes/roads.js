@@ -7,6 +7,7 @@ import {
 } from '@cavalcade/core/schemas/road';
 import { Router } from 'express';
 import { listDrivenRoads } from '../../services/drivenRoads.js';
+import { createLastPage } from '../../services/pagination.js';
 import {
   deleteReview,
   listOwnReviews,
@@ -56,7 +57,7 @@ export function createRoadsRouter(context) {
   router.post('/roads/driven', requireUser, limitMatching, async (request, response) => {
     const input = drivenRoadsRequestSchema.parse(request.body);
     const items = await listDrivenRoads(context, request.actor, input);
-    response.json({ items, nextCursor: null });
+    response.json(createLastPage(items));
   });
 
   router.post('/roads/:id/draft', requireUser, limitMatching, async (request, response) => {

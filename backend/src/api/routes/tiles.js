@@ -1,6 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 import { tileAddressSchema } from '@cavalcade/core/schemas/tile';
 import { Router } from 'express';
+import { createLastPage } from '../../services/pagination.js';
 import { listMappedRegions, readTile } from '../../services/tiles.js';
 
 const TILE_CACHE_CONTROL = 'public, max-age=86400, stale-while-revalidate=604800';
@@ -24,7 +25,7 @@ export function createTilesRouter(context) {
   });
 
   router.get('/regions', async (_request, response) => {
-    response.json({ items: await listMappedRegions(context), nextCursor: null });
+    response.json(createLastPage(await listMappedRegions(context)));
   });
 
   return router;

@@ -1,4 +1,4 @@
-import { isIn } from '@rapideditor/country-coder';
+import { isInUnitedStates } from '../../countries.js';
 import { resolvePlace } from '../../services/places.js';
 import { STATE_NAMES_BY_COUNTRY } from '../places/stateNames.js';
 
@@ -10,10 +10,6 @@ const STATE_CODES_BY_NAME = new Map(
 );
 const COUNTRY_SUFFIX = /,? (?:usa?|united states(?: of america)?)$/i;
 const ZIP_CODE_SUFFIX = /,? \d{5}(?:-\d{4})?$/;
-
-export function isInUnitedStates({ lat, lon }) {
-  return isIn([lon, lat], 'US');
-}
 
 function findStateCode(text = '') {
   return STATE_CODES_BY_NAME.get(text.toLowerCase());

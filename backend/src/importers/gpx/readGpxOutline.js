@@ -1,8 +1,8 @@
 import { InputError } from '@cavalcade/core/errors';
 import { getPathLengthM } from '@cavalcade/core/geometry/distance';
 import { MAX_TITLE_LENGTH } from '@cavalcade/core/schemas/route';
+import { cleanText } from '../../cleanText.js';
 import { buildOutline } from '../outline/buildOutline.js';
-import { cleanText } from '../outline/importedStops.js';
 import { getPartPath, listGpxParts } from './gpxParts.js';
 import { parseGpx } from './parseGpx.js';
 import { isTurnCue, markShapingPoints } from './pointLists.js';

@@ -4,7 +4,8 @@ import { encodePolyline } from '@cavalcade/core/geometry/polyline';
 import { getAnnouncedStops } from '@cavalcade/core/route/stops';
 import { getDistinctPoints } from '@cavalcade/core/routing/matching/distinctPoints';
 import { MAX_TITLE_LENGTH } from '@cavalcade/core/schemas/route';
-import { cleanText, createImportedStop, reduceStops } from './importedStops.js';
+import { cleanText } from '../../cleanText.js';
+import { createImportedStop, reduceStops } from './importedStops.js';
 import {
   addEndStops,
   createLineProjector,

@@ -1,5 +1,4 @@
 import { selectEvenly } from '@cavalcade/core/geometry/sampling';
-import { createTextSchema } from '@cavalcade/core/schemas/common';
 import {
   MAX_DWELL_S,
   MAX_STOP_COUNT,
@@ -7,8 +6,7 @@ import {
   MAX_STOP_NOTES_LENGTH,
   STOP_PURPOSES,
 } from '@cavalcade/core/schemas/route';
-
-const textSchema = createTextSchema({ maxLength: Infinity });
+import { cleanText } from '../../cleanText.js';
 
 // Our own purposes, Garmin's symbols and the point types of Ride with GPS.
 const PURPOSES_BY_LABEL = new Map([
@@ -21,13 +19,6 @@ const PURPOSES_BY_LABEL = new Map([
   ['rest_stop', 'rest'],
   ['viewpoint', 'photo'],
 ]);
-
-/** `text` on one line, shortened to `maxLength` so that the imported route can be saved. */
-export function cleanText(text, maxLength) {
-  const line = textSchema.parse(text ?? '').replace(/\s+/g, ' ');
-  if (line.length <= maxLength) return line;
-  return `${textSchema.parse(line.slice(0, maxLength - 1))}…`;
-}
 
 /** The stop for `point`, a waypoint or route point of a file or link. */
 export function createImportedStop(point) {

@@ -1,8 +1,8 @@
 import { groupItems } from '@cavalcade/core/groupItems';
-import { feature as findCountry } from '@rapideditor/country-coder';
+import { getCountry } from '../../countries.js';
 import { buildAreaTerms } from '../../places/terms.js';
 import { splitWords } from '../../places/words.js';
-import { createPointIndex } from './pointIndex.js';
+import { createPointIndex } from '../../pointIndex.js';
 import { STATE_NAMES_BY_COUNTRY } from './stateNames.js';
 
 // Extracts rarely hold a whole state boundary, so nearby features with these tags vote instead.
@@ -53,7 +53,7 @@ function getAcronym(name = '') {
 export function createAreaFinder(extract) {
   const findNearestHints = createPointIndex(collectStateHints(extract));
   return function findArea(point) {
-    const { iso1A2, iso1A3, nameEn } = findCountry([point.lon, point.lat])?.properties ?? {};
+    const { iso1A2, iso1A3, nameEn } = getCountry(point);
     const stateNames = STATE_NAMES_BY_COUNTRY[iso1A2] ?? {};
     const stateCode = electStateCode(findNearestHints(point, VOTE_COUNT), stateNames);
     const fullNames = [stateNames[stateCode], nameEn];

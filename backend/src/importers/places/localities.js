@@ -1,6 +1,6 @@
 import { getDistanceM } from '@cavalcade/core/geometry/distance';
+import { createPointIndex } from '../../pointIndex.js';
 import { createAreaFinder } from './areas.js';
-import { createPointIndex } from './pointIndex.js';
 
 const NEARBY_TOWN_COUNT = 10;
 

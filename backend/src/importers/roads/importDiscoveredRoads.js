@@ -8,8 +8,8 @@ import {
   selectComputedRoads,
   upsertRoads,
 } from '../../db/roadImports.js';
+import { createPointIndex } from '../../pointIndex.js';
 import { truncateName } from '../places/placeTags.js';
-import { createPointIndex } from '../places/pointIndex.js';
 import { findBestRoads } from './findBestRoads.js';
 import { listRegionNames } from './regionNames.js';
 import { createRoadRecord } from './roadRecord.js';

@@ -1,11 +1,8 @@
 import { feature as findCountry } from '@rapideditor/country-coder';
+import { getCountry } from '../../countries.js';
 import { STATE_NAMES_BY_COUNTRY } from '../places/stateNames.js';
 
 const SUBDIVISION_CODE = /^([A-Z]{2})-([A-Z0-9]{1,3})$/;
-
-function getCountry({ lat, lon }) {
-  return findCountry([lon, lat])?.properties ?? {};
-}
 
 function findStateName(countryCode, text) {
   const states = Object.entries(STATE_NAMES_BY_COUNTRY[countryCode] ?? {});

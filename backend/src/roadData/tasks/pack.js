@@ -3,16 +3,7 @@ import { decodeLine } from '@cavalcade/core/geometry/line';
 import { listCorridorTiles } from '@cavalcade/core/map/tileGrid';
 import { CORRIDOR_RADIUS_M, extractCorridorGraph } from '@cavalcade/core/pack/corridor';
 import { writePack } from '@cavalcade/core/pack/format';
-import { readMergedTile } from '../../tiles/regionTiles.js';
-
-async function readCorridorTiles(regions, line) {
-  const tiles = [];
-  for (const address of listCorridorTiles(line.points, CORRIDOR_RADIUS_M)) {
-    const bytes = await readMergedTile(regions, address);
-    if (bytes) tiles.push({ address, bytes });
-  }
-  return tiles;
-}
+import { readMergedTiles } from '../../tiles/regionTiles.js';
 
 export default async function runPackTask(regionGraph, { route, regions }) {
   const line = decodeLine(route.geometry);
@@ -21,5 +12,6 @@ export default async function runPackTask(regionGraph, { route, regions }) {
     const message = `No imported road is within ${CORRIDOR_RADIUS_M} m of the route`;
     throw new InputError('packOutsideRoadData', message);
   }
-  return writePack({ route, graph, tiles: await readCorridorTiles(regions, line) });
+  const tiles = await readMergedTiles(regions, listCorridorTiles(line.points, CORRIDOR_RADIUS_M));
+  return writePack({ route, graph, tiles });
 }

@@ -1,0 +1,8 @@
+/** `items` as consecutive arrays of at most `batchSize` items. */
+export function splitIntoBatches(items, batchSize) {
+  const batches = [];
+  for (let index = 0; index < items.length; index += batchSize) {
+    batches.push(items.slice(index, index + batchSize));
+  }
+  return batches;
+}
