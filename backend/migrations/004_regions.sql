@@ -3,6 +3,5 @@
 CREATE TABLE regions (
   name text PRIMARY KEY,
   import_id uuid NOT NULL,
-  bounds jsonb NOT NULL,
-  imported_at timestamptz(3) NOT NULL DEFAULT now()
+  bounds jsonb NOT NULL
 );

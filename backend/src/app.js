@@ -22,9 +22,9 @@ export async function createApp({ config, database, integrations }) {
     events: new EventEmitter(),
     getNow: integrations.clock.getNow,
   };
-  context.roadData = await openRoadData(context);
+  context.roadData = openRoadData(context);
   const httpServer = createServer(createExpressApp(context));
-  const realtimeServer = await startRealtimeServer(context, httpServer);
+  const realtimeServer = startRealtimeServer(context, httpServer);
   const stopMaintenance = startMaintenance(context);
 
   /** Resolves to the bound port. */

@@ -20,11 +20,23 @@ const FILTER = `lat BETWEEN $3 AND $4 AND lon BETWEEN $5 AND $6
   AND ($13::uuid IS NOT NULL OR NOT is_cancelled)
   AND ($13 IS NULL OR id = ANY (ARRAY(SELECT event_id FROM reminders WHERE user_id = $13)))`;
 
+/** The parameters $1 to $13 of `FILTER`. */
 function listFilterValues(filter) {
   const { origin, bounds, from, isNextOfSeries, to, kind, termQuery, radiusM } = filter;
   return [
-    ...[origin?.lat, origin?.lon, bounds.south, bounds.north, bounds.west, bounds.east],
-    ...[from, isNextOfSeries, to, kind, termQuery, radiusM, filter.reminderUserId],
+    origin?.lat,
+    origin?.lon,
+    bounds.south,
+    bounds.north,
+    bounds.west,
+    bounds.east,
+    from,
+    isNextOfSeries,
+    to,
+    kind,
+    termQuery,
+    radiusM,
+    filter.reminderUserId,
   ];
 }
 

@@ -1,4 +1,5 @@
 import { InputError } from '@cavalcade/core/errors';
+import { sumValues } from '@cavalcade/core/sums';
 import { generateCandidates } from './candidates.js';
 import { getRepeatedFraction } from './detours.js';
 import { getLengthError, hasLengthTarget } from './lengthTarget.js';
@@ -19,7 +20,7 @@ function computeCost(trip, { draft, venues, unmetRequests }, firstCandidate) {
   const unmetCount = unmetRequests.length + (isDirectionMet(trip, draft) ? 0 : 1);
   const repeatedFraction = trip.isOutAndBack ? 0 : getRepeatedFraction(draft);
   const avoidedKinds = new Set(trip.allowUnpaved ? trip.avoid : [...trip.avoid, 'unpaved']);
-  const avoidedM = [...avoidedKinds].reduce((sum, kind) => sum + getAvoidedLengthM(draft, kind), 0);
+  const avoidedM = sumValues([...avoidedKinds], (kind) => getAvoidedLengthM(draft, kind));
   return (
     Math.abs(getLengthError(trip, draft)) +
     GROWTH_WEIGHT * growth +

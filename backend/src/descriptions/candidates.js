@@ -18,7 +18,7 @@ const ANY_DIRECTION_BEARINGS_DEG = [0, 180, 90, 270, 45, 225];
 const RETURN_DETOUR_FRACTION = 0.25;
 const MIN_TRIP_DISTANCE_M = 300;
 
-function getRouteOptions({ avoid, allowUnpaved }) {
+function toRouteOptions({ avoid, allowUnpaved }) {
   return {
     allowUnpaved,
     avoidMotorways: avoid.includes('motorways'),
@@ -33,11 +33,11 @@ function toStop({ name, lat, lon }) {
 
 function createRouteRequest(trip, places) {
   const stops = places.map((place) => ({ ...toStop(place), ...place.stopDetails }));
-  return { mode: trip.mode, ...getRouteOptions(trip), stops };
+  return { mode: trip.mode, ...toRouteOptions(trip), stops };
 }
 
 /** The generated waypoints of a loop were not asked for, so they only hold its shape. */
-function silenceWaypoints(draft) {
+function convertToShapingPoints(draft) {
   const stops = draft.stops.map((stop) =>
     stop.kind === 'waypoint' ? { ...stop, name: '', isShapingPoint: true } : stop,
   );
@@ -46,7 +46,7 @@ function silenceWaypoints(draft) {
 
 async function* generateLoops(context, trip, options) {
   const request = {
-    ...getRouteOptions(trip),
+    ...toRouteOptions(trip),
     start: toStop(trip.start),
     bearingDeg: getDirectionBearingDeg(trip.direction),
   };
@@ -55,7 +55,7 @@ async function* generateLoops(context, trip, options) {
     const distanceM = Math.round(getTargetDistanceM(trip, draft));
     const targetDistanceM = clampValue(distanceM, MIN_LOOP_DISTANCE_M, MAX_LOOP_DISTANCE_M);
     draft = await planLoop(context, { ...request, targetDistanceM, seed }, options);
-    yield silenceWaypoints(draft);
+    yield convertToShapingPoints(draft);
   }
 }
 
@@ -116,12 +116,12 @@ async function* generateItineraries(context, trip, options) {
     ...trip.via,
     trip.destination ?? trip.start,
   ]);
-  const direct = await planDirectRoute(context, request, options);
-  yield direct;
-  const extraM = getDetourLengthM(trip, direct);
+  const directDraft = await planDirectRoute(context, request, options);
+  yield directDraft;
+  const extraM = getDetourLengthM(trip, directDraft);
   if (extraM <= 0) return;
-  const legIndex = findLongestLegIndex(direct);
-  const [from, to] = direct.stops.slice(legIndex);
+  const legIndex = findLongestLegIndex(directDraft);
+  const [from, to] = directDraft.stops.slice(legIndex);
   for await (const points of generateDetours(context, from, to, extraM)) {
     const stops = request.stops.toSpliced(legIndex + 1, 0, ...points);
     const draft = await planOptionalRoute(context, { ...request, stops }, options);

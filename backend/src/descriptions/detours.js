@@ -1,4 +1,5 @@
 import { getBearingDeg, movePoint } from '@cavalcade/core/geometry/bearing';
+import { getPointKey } from '@cavalcade/core/geometry/coordinates';
 import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import { decodeLine, interpolatePoint } from '@cavalcade/core/geometry/line';
 import { findPlacesNear } from '../services/places.js';
@@ -9,6 +10,8 @@ const DETOUR_SCALES = [1, 0.75, 1.3, 0.5];
 // Through one point, a detour this many times longer than its leg would return on its own road.
 const MAX_TRIANGLE_RATIO = 2.5;
 const CORNER_ANGLES_DEG = [-30, 30];
+// How far a town may lie from a corner, as a fraction of the path.
+const TOWN_RADIUS_FRACTION = 0.25;
 const MIN_TOWN_RADIUS_M = 5000;
 
 /** The settlement nearest to `point`. Settlements lie on through roads, unlike arbitrary points. */
@@ -24,6 +27,7 @@ function listCorners(from, to, pathM, side) {
   const middle = interpolatePoint(from, to, 0.5);
   const normalDeg = getBearingDeg(from, to) - 90 * side;
   if (pathM > MAX_TRIANGLE_RATIO * directM) {
+    // The two corners and `middle` form an equilateral triangle whose perimeter is `pathM`.
     return CORNER_ANGLES_DEG.map((angleDeg) =>
       movePoint(middle, normalDeg + angleDeg * side, pathM / 3),
     );
@@ -39,7 +43,7 @@ export async function* generateDetours(context, from, to, extraM) {
       const pathM = getDistanceM(from, to) + (scale * extraM) / ROAD_CIRCUITY;
       const towns = await Promise.all(
         listCorners(from, to, pathM, side).map((corner) =>
-          findTownNear(context, corner, pathM / 4),
+          findTownNear(context, corner, pathM * TOWN_RADIUS_FRACTION),
         ),
       );
       const points = towns
@@ -57,8 +61,8 @@ export function getRepeatedFraction(draft) {
   const { points, distancesM, lengthM } = decodeLine(draft.geometry);
   const seenKeys = new Set();
   let repeatedM = 0;
-  points.forEach(({ lat, lon }, index) => {
-    const key = `${lat},${lon}`;
+  points.forEach((point, index) => {
+    const key = getPointKey(point);
     if (seenKeys.has(key)) repeatedM += distancesM[index] - distancesM[index - 1];
     seenKeys.add(key);
   });

@@ -3,8 +3,10 @@ import { getRouteOptions } from '@cavalcade/core/route/options';
 import { planOptionalRoute } from './optionalRoute.js';
 import { findStopAlongRoute, getStopDetails } from './stopSearch.js';
 
-/** The directions request for `draft` with `stop` added to the leg that holds `progressM`. */
-function createInsertionRequest(draft, stop, progressM) {
+/** The directions request for `draft` with a stop at `venue`, in the leg that passes it. */
+function createInsertionRequest(draft, venue, stopRequest) {
+  const { name, lat, lon, progressM } = venue;
+  const stop = { name, lat, lon, ...getStopDetails(stopRequest) };
   const legIndex = draft.stops.slice(0, -1).findLastIndex((other) => other.progressM <= progressM);
   const section = insertStop(
     {
@@ -29,28 +31,17 @@ export async function addRequestedStops(context, baseDraft, requests, options) {
   const venues = [];
   const unmetRequests = [];
   for (const [index, request] of requests.entries()) {
-    const place = await findStopAlongRoute(
-      context,
-      draft,
-      request,
-      (index + 1) / (requests.length + 1),
-    );
-    const stop = place && {
-      name: place.name,
-      lat: place.lat,
-      lon: place.lon,
-      ...getStopDetails(request),
-    };
+    const evenFraction = (index + 1) / (requests.length + 1);
+    const venue = await findStopAlongRoute(context, draft, request, evenFraction);
     const nextDraft =
-      stop &&
-      (await planOptionalRoute(
-        context,
-        createInsertionRequest(draft, stop, place.progressM),
-        options,
-      ));
-    if (nextDraft) venues.push(place);
-    else unmetRequests.push(request);
-    draft = nextDraft ?? draft;
+      venue &&
+      (await planOptionalRoute(context, createInsertionRequest(draft, venue, request), options));
+    if (nextDraft) {
+      draft = nextDraft;
+      venues.push(venue);
+    } else {
+      unmetRequests.push(request);
+    }
   }
   return { draft, venues, unmetRequests };
 }

@@ -46,7 +46,7 @@ export async function findStopAlongRoute(context, draft, request, defaultFractio
     radiusM: windowM + MAX_OFF_ROUTE_M,
     limit: CANDIDATE_COUNT,
   });
-  const window = { startM: idealM - windowM, endM: idealM + windowM };
+  const searchRange = { startM: idealM - windowM, endM: idealM + windowM };
   const getCost = (place) =>
     Math.abs(place.progressM - idealM) + OFF_ROUTE_WEIGHT * place.distanceM;
   const [venue] = places
@@ -54,7 +54,7 @@ export async function findStopAlongRoute(context, draft, request, defaultFractio
       (place) =>
         !draft.stops.some((stop) => stop.markerLat === place.lat && stop.markerLon === place.lon),
     )
-    .map((place) => ({ ...place, ...projectOntoLine(line, place, window) }))
+    .map((place) => ({ ...place, ...projectOntoLine(line, place, searchRange) }))
     .filter((place) => place.distanceM <= MAX_OFF_ROUTE_M)
     .sort((left, right) => getCost(left) - getCost(right));
   if (!venue) return null;

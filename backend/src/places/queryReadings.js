@@ -6,10 +6,10 @@ const POSTAL_CODE = /\s(?:[a-z]\d[a-z] ?\d[a-z]\d|\d{4,5}(?:-\d{4})?)\s*(?=,|$)/
 const NEAR_ME_PHRASE = /\b(?:near me|nearby|nearest|closest)\b/gi;
 
 function splitParts(text) {
-  const cleanText = text.replace(NEAR_ME_PHRASE, '');
+  const searchText = text.replace(NEAR_ME_PHRASE, '');
   // In "Forest Road 1234" the number is part of the name.
-  const hasPostalCode = /,|\d{5}/.test(cleanText);
-  return (hasPostalCode ? cleanText.replace(POSTAL_CODE, '') : cleanText).split(',');
+  const hasPostalCode = /,|\d{5}/.test(searchText);
+  return (hasPostalCode ? searchText.replace(POSTAL_CODE, '') : searchText).split(',');
 }
 
 function readWords(parts) {

@@ -1,4 +1,5 @@
 import { getDistanceM } from '@cavalcade/core/geometry/distance';
+import { getMean } from '@cavalcade/core/sums';
 import { TERM_PREFIX } from './terms.js';
 import { listSynonyms, splitWords } from './words.js';
 
@@ -11,8 +12,8 @@ const COVERAGE_WEIGHT = 1.5;
 const DISTANCE_WEIGHT = 0.25;
 const DISTANCE_SCALE_M = 2000;
 const SAME_PLACE_RADIUS_M = 3000;
-// The lead of a town over a hamlet, or of a place that is about three times nearer.
-const CLEAR_SCORE_LEAD = 0.24;
+// The score margin of a town over a hamlet, or of a place that is about three times nearer.
+const MIN_SCORE_MARGIN = 0.24;
 
 function getMatchQuality(token, words) {
   if (words.includes(token.word)) return EXACT_QUALITY;
@@ -29,7 +30,7 @@ function getMeanQuality({ terms }, tokens) {
   const qualities = tokens.map((token) =>
     Math.max(...Object.keys(ROLE_WEIGHTS).map((role) => getRoleQuality(token, terms, role))),
   );
-  return qualities.reduce((sum, quality) => sum + quality, 0) / tokens.length;
+  return getMean(qualities);
 }
 
 function isWordMatched(word, tokens) {
@@ -74,6 +75,6 @@ export function selectClearMatch(rankedCandidates, tokens) {
   const [best] = matches;
   const isElsewhere = (candidate) => getDistanceM(best, candidate) > SAME_PLACE_RADIUS_M;
   if (!best || isElsewhere(rankedCandidates[0])) return null;
-  const rival = matches.find(isElsewhere);
-  return rival && best.score - rival.score < CLEAR_SCORE_LEAD ? null : best;
+  const secondBest = matches.find(isElsewhere);
+  return secondBest && best.score - secondBest.score < MIN_SCORE_MARGIN ? null : best;
 }

@@ -28,7 +28,7 @@ export function buildAreaTerms(areaNames) {
 }
 
 /** The terms of a place of `kind` called `names`. `addressNames` are its street and towns. */
-export function buildTerms({ kind, names, addressNames, areaTerms }) {
+export function buildTerms({ kind, names, addressNames = [], areaTerms = [] }) {
   const terms = [
     ...createTerms(TERM_PREFIX.name, names),
     ...createTerms(TERM_PREFIX.category, [CATEGORY_TEXT_BY_KIND[kind]]),

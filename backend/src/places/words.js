@@ -49,6 +49,11 @@ export function splitWords(text) {
   return significantWords.length > 0 ? significantWords : words;
 }
 
+/** Equal for names that differ only in case, accents, punctuation or stop words. */
+export function getNameKey(name) {
+  return splitWords(name).join(' ');
+}
+
 export function isNumeric(word) {
   return /^\d/.test(word);
 }

@@ -12,7 +12,7 @@ function isRoomAffected(room, { driveId, routeId, userId }) {
   return [...room.sockets].some((socket) => socket.data.actor.userId === userId);
 }
 
-/** Keeps `rooms` in step with the writes of this server and with the other servers. */
+/** Synchronizes `rooms` with the writes of this server and with the other servers. */
 export function subscribeToChanges(context, io, rooms) {
   function invalidateRooms(change) {
     for (const room of rooms.listRooms()) {

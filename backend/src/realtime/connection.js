@@ -12,7 +12,7 @@ const FLOOD_LIMIT = { points: 200, duration: 10 };
 const POSITION_POINTS = 1;
 const QUERY_POINTS = 5;
 
-// A phone that changes networks leaves dead sockets behind, so the oldest one gives way.
+// A phone that changes networks leaves stale sockets open, so the oldest one is closed.
 function disconnectSurplusSocket(room, participantId) {
   const sockets = [...room.sockets].filter((other) => other.data.participantId === participantId);
   if (sockets.length >= MAX_SOCKETS_PER_PARTICIPANT) sockets[0].disconnect(true);
@@ -72,11 +72,11 @@ export function createConnectionHandler(rooms) {
       room.sockets.delete(socket);
     });
 
-    const joined = joinRoom(room, socket);
+    const joinPromise = joinRoom(room, socket);
     socket.onAny(async (eventName, ...eventArguments) => {
       const points = eventName === 'position' ? POSITION_POINTS : QUERY_POINTS;
       if (!(await consumePoints(socket, points))) socket.disconnect(true);
-      else if (await joined) await answerEvent(room, socket, eventName, eventArguments);
+      else if (await joinPromise) await answerEvent(room, socket, eventName, eventArguments);
     });
   };
 }

@@ -1,6 +1,6 @@
 import { emitToRoom } from './room.js';
 
-/** Replaces the drive record of `room` and tells its sockets what changed. */
+/** Replaces the drive record of `room` and emits the changes to its sockets. */
 export function applyDrive(room, drive) {
   const previous = room.drive;
   room.drive = drive;

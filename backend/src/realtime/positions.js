@@ -14,7 +14,7 @@ export function broadcastPositions(room, states) {
   if (states.length > 0) emitToRoom(room, 'position', createPositionEvent(room, states));
 }
 
-/** Broadcasts the changed positions as one event. A position that came too early waits its turn. */
+/** Broadcasts the changed positions as one event. One that is not due yet stays queued. */
 export function broadcastChangedPositions(room) {
   const nowMs = getNowMs(room);
   const states = [];

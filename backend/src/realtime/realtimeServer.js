@@ -8,7 +8,7 @@ import { createRoomRegistry } from './roomRegistry.js';
 const MAX_MESSAGE_BYTES = 4096;
 
 /** Serves Socket.IO on `httpServer`, with one room for each drive. */
-export async function startRealtimeServer(context, httpServer) {
+export function startRealtimeServer(context, httpServer) {
   const io = new Server(httpServer, {
     // Without HTTP long-polling, several servers need no sticky sessions.
     transports: ['websocket'],

@@ -33,7 +33,7 @@ function createWorkerPool(maxThreads) {
  * Gives access to the imported regions, and runs searches on them in worker threads. The list of
  * regions is read on each use, so a running server sees an import at once.
  */
-export async function openRoadData(context) {
+export function openRoadData(context) {
   const loadGraph = createGraphCache(context.logger);
   const mainPool = createWorkerPool(context.config.workerCount);
   const shortTaskPool = createWorkerPool(1);

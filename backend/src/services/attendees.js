@@ -22,15 +22,15 @@ function toListItem(viewer, subject) {
 }
 
 // Only visible fields decide the order: any other order could match a name to a marker.
-function compareListItems(first, second) {
+function compareListItems(left, right) {
   return (
-    second.isOrganizer - first.isOrganizer ||
-    first.isRemoved - second.isRemoved ||
-    RSVP_STATES.indexOf(first.rsvp) - RSVP_STATES.indexOf(second.rsvp) ||
-    Boolean(second.role) - Boolean(first.role) ||
-    first.anonymous - second.anonymous ||
-    first.label.localeCompare(second.label) ||
-    first.id.localeCompare(second.id)
+    right.isOrganizer - left.isOrganizer ||
+    left.isRemoved - right.isRemoved ||
+    RSVP_STATES.indexOf(left.rsvp) - RSVP_STATES.indexOf(right.rsvp) ||
+    Boolean(right.role) - Boolean(left.role) ||
+    left.anonymous - right.anonymous ||
+    left.label.localeCompare(right.label) ||
+    left.id.localeCompare(right.id)
   );
 }
 

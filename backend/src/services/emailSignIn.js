@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_S } from '@cavalcade/core/schemas/account';
+import { addSeconds } from 'date-fns/addSeconds';
 import {
   deleteMatchingEmailCode,
   incrementCodeAttempts,
@@ -31,7 +32,7 @@ export async function sendEmailCode(context, email) {
   await consumeRateLimit(context, DAILY_RESEND_LIMIT, email);
 
   const code = generateCode();
-  const expiresAt = new Date(context.getNow().getTime() + EMAIL_CODE_LIFETIME_S * 1000);
+  const expiresAt = addSeconds(context.getNow(), EMAIL_CODE_LIFETIME_S);
   await upsertEmailCode(context.database, { ...hashCode(email, code), expiresAt });
 
   const values = { code, lifetimeMinutes: EMAIL_CODE_LIFETIME_S / 60 };

@@ -1,6 +1,6 @@
 import { getBoundsAround } from '@cavalcade/core/geometry/bounds';
 import { dateTimeSchema, idSchema } from '@cavalcade/core/schemas/common';
-import { max as getLatestDate } from 'date-fns';
+import { max as getLatestDate } from 'date-fns/max';
 import { z } from 'zod';
 import {
   selectEvent,

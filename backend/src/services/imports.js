@@ -99,5 +99,6 @@ export async function importRecording(context, actor, recordingId, { signal }) {
   if (!outline.geometry) {
     throw new InputError('lineTooShort', 'The recording must hold at least 2 distinct points');
   }
+  // A route's `source` has no value for a recording, whose track is equivalent to a GPX track.
   return createImportReply(context, outline, 'gpx', signal);
 }

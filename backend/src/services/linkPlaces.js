@@ -4,7 +4,7 @@ import { cleanText } from '../cleanText.js';
 import { createLinkError } from '../importers/links/linkError.js';
 import { resolvePlace } from './places.js';
 
-// A match this far from everything else in the link is a namesake in another country.
+// A match this far from everything else in the link is another place of the same name.
 const MAX_MATCH_DISTANCE_M = 2_000_000;
 // Map apps allow about 25 stops.
 const MAX_LOOKUP_COUNT = 50;

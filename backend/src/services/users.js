@@ -1,3 +1,4 @@
+import { subHours } from 'date-fns/subHours';
 import { selectUser, updateUserSettings, updateUserTimeZone } from '../db/users.js';
 import { createNotFoundError } from '../errors.js';
 import { publishUserAttendance } from './attendance.js';
@@ -5,7 +6,7 @@ import { getAiPlanUsage, isSubscriber } from './entitlements.js';
 import { getRecordingTotals } from './recordingTotals.js';
 import { runWithUserLock } from './userLock.js';
 
-const TIME_ZONE_CHANGE_INTERVAL_MS = 24 * 3_600_000;
+const TIME_ZONE_CHANGE_INTERVAL_HOURS = 24;
 
 /** The account as its owner sees it, with entitlement and quota evaluated at the current time. */
 export async function getUser(context, userId) {
@@ -26,7 +27,7 @@ export async function getUser(context, userId) {
  */
 export async function changeTimeZone(context, userId, timeZone) {
   const now = context.getNow();
-  const unchangedSince = new Date(now.getTime() - TIME_ZONE_CHANGE_INTERVAL_MS);
+  const unchangedSince = subHours(now, TIME_ZONE_CHANGE_INTERVAL_HOURS);
   await updateUserTimeZone(context.database, userId, { timeZone, now, unchangedSince });
 }
 

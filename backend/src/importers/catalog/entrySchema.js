@@ -1,3 +1,4 @@
+import { isValidPoint } from '@cavalcade/core/geometry/coordinates';
 import { getPathLengthM } from '@cavalcade/core/geometry/distance';
 import { createTextSchema } from '@cavalcade/core/schemas/common';
 import { MAX_REGION_NAME_LENGTH } from '@cavalcade/core/schemas/road';
@@ -11,7 +12,7 @@ const MIN_PART_LENGTH_M = 5;
 
 function isPosition(position) {
   const [lon, lat] = Array.isArray(position) ? position : [];
-  return [lon, lat].every(Number.isFinite) && Math.abs(lon) <= 180 && Math.abs(lat) <= 90;
+  return isValidPoint({ lat, lon });
 }
 
 function isLine(line) {

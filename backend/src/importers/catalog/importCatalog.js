@@ -3,8 +3,9 @@ import { basename } from 'node:path';
 import { expandBounds, getBoundsCenter, isPointInBounds } from '@cavalcade/core/geometry/bounds';
 import { getDistanceM, getPathLengthM } from '@cavalcade/core/geometry/distance';
 import { groupItems } from '@cavalcade/core/groupItems';
+import { sumValues } from '@cavalcade/core/sums';
 import { analyzeRoads, selectCuratedRoads, upsertRoads } from '../../db/roadImports.js';
-import { splitWords } from '../../places/words.js';
+import { getNameKey } from '../../places/words.js';
 import { runFileImport } from '../fileImport.js';
 import { getCurveWeight, getSegmentRadiiM } from '../osm/curvature.js';
 import { listRegionNames } from '../roads/regionNames.js';
@@ -15,10 +16,6 @@ import { orderParts } from './partOrder.js';
 
 const SAME_AREA_MARGIN_M = 1000;
 const MIN_REPORTED_SPUR_LENGTH_M = 1000;
-
-function getNameKey(road) {
-  return splitWords(road.name).join(' ');
-}
 
 function isInSameArea(road, otherRoad) {
   const containsCenter = (outer, inner) =>
@@ -33,7 +30,7 @@ function getCurvatureScore(parts) {
       (radiusM, index) => getCurveWeight(radiusM) * getDistanceM(points[index], points[index + 1]),
     ),
   );
-  return Math.round(weightedLengthsM.reduce((sum, lengthM) => sum + lengthM));
+  return Math.round(sumValues(weightedLengthsM));
 }
 
 function createDriveRecord({ name, description, sources, regions, lines }) {
@@ -59,7 +56,7 @@ async function* readDrives(filePath, report, printLine) {
       continue;
     }
     const record = createDriveRecord(data);
-    const givenLengthM = data.lines.reduce((sum, points) => sum + getPathLengthM(points), 0);
+    const givenLengthM = sumValues(data.lines, getPathLengthM);
     const spurLengthM = Math.round(givenLengthM - record.lengthM);
     if (spurLengthM >= MIN_REPORTED_SPUR_LENGTH_M) {
       printLine(`  ${record.name}: left out ${spurLengthM} m of spurs`);
@@ -69,20 +66,21 @@ async function* readDrives(filePath, report, printLine) {
 }
 
 async function importFile(database, drives, report) {
-  const storedRoadsByName = groupItems(await selectCuratedRoads(database), getNameKey);
+  const storedRoads = await selectCuratedRoads(database);
+  const storedRoadsByName = groupItems(storedRoads, (road) => getNameKey(road.name));
   const recordsByName = new Map();
   const usedIds = new Set();
   for await (const { record, location } of drives) {
-    const nameKey = getNameKey(record);
+    const nameKey = getNameKey(record.name);
     const isSameDrive = (road) => isInSameArea(road, record);
-    const namesakes = recordsByName.get(nameKey) ?? [];
+    const sameNameRecords = recordsByName.get(nameKey) ?? [];
     const id = storedRoadsByName.get(nameKey)?.find(isSameDrive)?.id ?? randomUUID();
-    if (usedIds.has(id) || namesakes.some(isSameDrive)) {
+    if (usedIds.has(id) || sameNameRecords.some(isSameDrive)) {
       report.skipRow(location, 'an earlier drive has the same name and area', record.name);
       continue;
     }
     usedIds.add(id);
-    recordsByName.set(nameKey, [...namesakes, { ...record, id }]);
+    recordsByName.set(nameKey, [...sameNameRecords, { ...record, id }]);
     report.acceptRow();
   }
   await upsertRoads(database, [...recordsByName.values()].flat());

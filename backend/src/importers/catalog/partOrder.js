@@ -1,11 +1,8 @@
 import { getDistanceM, getPathLengthM } from '@cavalcade/core/geometry/distance';
+import { sumValues } from '@cavalcade/core/sums';
 
 const MAX_JOINED_GAP_M = 100;
 const MAX_SPUR_FRACTION = 0.05;
-
-function sumLengthsM(parts) {
-  return parts.reduce((sum, points) => sum + getPathLengthM(points), 0);
-}
 
 /** Of the ways to attach one of `parts` to either end of `sequence`, the one with the least gap. */
 function findNearestAttachment(sequence, parts) {
@@ -37,7 +34,7 @@ export function orderParts(parts) {
   const [longestPart, ...otherParts] = parts.toSorted(
     (left, right) => getPathLengthM(right) - getPathLengthM(left),
   );
-  const maxSpurLengthM = sumLengthsM(parts) * MAX_SPUR_FRACTION;
+  const maxSpurLengthM = sumValues(parts, getPathLengthM) * MAX_SPUR_FRACTION;
   const sequence = [longestPart];
   const remainingParts = new Set(otherParts);
   while (remainingParts.size > 0) {

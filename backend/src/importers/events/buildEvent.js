@@ -3,7 +3,7 @@ import { createTextSchema } from '@cavalcade/core/schemas/common';
 import { getLocalDate } from '@cavalcade/core/text/dateTime';
 import { z } from 'zod';
 import { buildTerms } from '../../places/terms.js';
-import { splitWords } from '../../places/words.js';
+import { getNameKey } from '../../places/words.js';
 import { STATE_NAMES_BY_COUNTRY } from '../places/stateNames.js';
 import { classifyEvent } from './eventKind.js';
 import { buildSchedule, toInstant } from './eventSchedule.js';
@@ -64,11 +64,6 @@ function parseTexts(listing) {
   return data;
 }
 
-/** `title` without case, accents or punctuation. */
-export function getTitleKey(title) {
-  return splitWords(title).join(' ');
-}
-
 /**
  * The event record of a reader's `listing`. For an unusable listing it throws a RangeError whose
  * message is the reason and whose `cause` is the value at fault.
@@ -95,12 +90,12 @@ export async function buildEvent(listing, { source, locateVenue }) {
     occurrenceDate: originalStart
       ? getLocalDate(toInstant(originalStart, timeZone), timeZone)
       : null,
-    seriesKey: `${getTitleKey(title)}@${venueKey}`,
+    seriesKey: `${getNameKey(title)}@${venueKey}`,
     title,
     kind: classifyEvent(texts),
     description: texts.description,
     url: texts.url,
     isCancelled: CANCELLED_STATUS.test(texts.status) || title !== texts.title,
-    terms: buildTerms({ names, addressNames: [], areaTerms: [] }),
+    terms: buildTerms({ names }),
   };
 }

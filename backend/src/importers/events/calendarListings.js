@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { InputError } from '@cavalcade/core/errors';
 import { pointSchema, timeZoneSchema } from '@cavalcade/core/schemas/common';
-import { addDays, format, isDate } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isDate } from 'date-fns/isDate';
 import { decodeBuffer } from 'encoding-sniffer';
 import ical from 'node-ical';
 

@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(

@@ -2,17 +2,16 @@ import { fromLocalDateTime } from '@cavalcade/core/drive/schedule';
 import { dateTimeSchema } from '@cavalcade/core/schemas/common';
 import { getLocalDate } from '@cavalcade/core/text/dateTime';
 import { tzName } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 // A listing's `start` and `end` are `{ date, time, offset, zoneInitial }`, each part optional. A time
 // without an `offset` is in the venue's zone.
 
-const HOUR_MS = 3600 * 1000;
-const DAY_MS = 24 * HOUR_MS;
-const MAX_OVERNIGHT_DURATION_MS = 18 * HOUR_MS;
+const MAX_OVERNIGHT_DURATION_MS = 18 * millisecondsInHour;
 const MIDNIGHT = '00:00';
 
 function getNextDate(date) {
-  return new Date(Date.parse(date) + DAY_MS).toISOString().split('T')[0];
+  return new Date(Date.parse(date) + millisecondsInDay).toISOString().split('T')[0];
 }
 
 /** The Date of a listing's `start` or `end` at a venue in `timeZone`. */

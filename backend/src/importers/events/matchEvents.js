@@ -1,5 +1,6 @@
+import { groupItems } from '@cavalcade/core/groupItems';
 import { getLocalDate } from '@cavalcade/core/text/dateTime';
-import { getTitleKey } from './buildEvent.js';
+import { getNameKey } from '../../places/words.js';
 
 /** Equal for two listings of the same event, in any source. */
 export function getDuplicateKey({ seriesKey, startsAt }) {
@@ -24,18 +25,12 @@ function getKeyWithoutTitle({ source, startsAt, lat, lon }) {
 }
 
 function getKeyWithoutVenue({ source, title, startsAt, city, state }) {
-  return city && [source, getTitleKey(title), startsAt.getTime(), city, state].join('|');
+  return city && [source, getNameKey(title), startsAt.getTime(), city, state].join('|');
 }
 
+/** An event whose key is falsy matches nothing, so it is in no group. */
 function groupByKey(events, getKey) {
-  const groups = new Map();
-  for (const event of events) {
-    const key = getKey(event);
-    if (!key) continue;
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(event);
-  }
-  return groups;
+  return groupItems([...events].filter(getKey), getKey);
 }
 
 /** A new date is a postponement only if the series has one upcoming event, before and after. */
@@ -49,8 +44,8 @@ function createPostponementKeyGetter(eventLists, now) {
 }
 
 /**
- * Finds the entry of `storedEvents` that each of `events` updates, from the surest key to the least
- * sure. Returns `idsByEvent`, and the `unmatchedEvents` that remain of `storedEvents`.
+ * Finds the entry of `storedEvents` that each of `events` updates, trying the most specific key
+ * first. Returns `idsByEvent`, and the `unmatchedEvents` that remain of `storedEvents`.
  */
 export function matchEvents(events, storedEvents, now) {
   const keyGetters = [

@@ -7,7 +7,7 @@ import {
   selectRelatedEvents,
   upsertEvents,
 } from '../../db/eventImports.js';
-import { getTitleKey } from './buildEvent.js';
+import { getNameKey } from '../../places/words.js';
 import { getUidKey, matchEvents } from './matchEvents.js';
 
 function listDistinct(events, field) {
@@ -34,11 +34,11 @@ export async function saveEvents(
   );
   const { idsByEvent, unmatchedEvents } = matchEvents(events, storedEvents, now);
 
-  const skippedTitleKeys = new Set(skippedTitles.map(getTitleKey));
+  const skippedTitleKeys = new Set(skippedTitles.map(getNameKey));
   const listedUidKeys = new Set(events.map(getUidKey).filter(Boolean));
   const missingEvents = unmatchedEvents
     .filter((event) => sources.includes(event.source) && event.startsAt > now && !event.isCancelled)
-    .filter((event) => !skippedTitleKeys.has(getTitleKey(event.title)));
+    .filter((event) => !skippedTitleKeys.has(getNameKey(event.title)));
   const cancelledEvents = missingEvents.filter(
     (event) => shouldCancelMissing || listedUidKeys.has(getUidKey(event)),
   );

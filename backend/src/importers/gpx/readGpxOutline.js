@@ -1,6 +1,7 @@
 import { InputError } from '@cavalcade/core/errors';
 import { getPathLengthM } from '@cavalcade/core/geometry/distance';
 import { MAX_TITLE_LENGTH } from '@cavalcade/core/schemas/route';
+import { sumValues } from '@cavalcade/core/sums';
 import { cleanText } from '../../cleanText.js';
 import { buildOutline } from '../outline/buildOutline.js';
 import { getPartPath, listGpxParts } from './gpxParts.js';
@@ -19,7 +20,7 @@ function chooseTitle(gpx, part, fileName) {
 function listGapNotices(part) {
   const gapsM = part.gapsM.filter((gapM) => gapM >= MIN_DISCLOSED_GAP_M);
   if (gapsM.length === 0) return [];
-  const distanceM = Math.round(gapsM.reduce((sum, gapM) => sum + gapM));
+  const distanceM = Math.round(sumValues(gapsM));
   return [{ code: 'gapsJoined', count: gapsM.length, distanceM }];
 }
 

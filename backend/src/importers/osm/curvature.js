@@ -25,7 +25,7 @@ export function getSegmentRadiiM(points) {
   return pointRadiiM.slice(1).map((radiusM, index) => Math.min(radiusM, pointRadiiM[index]));
 }
 
-/** How much a metre of road with `radiusM` counts as a curve. A straight road counts 0. */
+/** How much a meter of road with `radiusM` counts as a curve. A straight road counts 0. */
 export function getCurveWeight(radiusM) {
   return CURVE_GRADES.find((grade) => radiusM < grade.maxRadiusM)?.weight ?? 0;
 }

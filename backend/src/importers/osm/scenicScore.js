@@ -2,7 +2,7 @@ import { getPointAt } from '@cavalcade/core/geometry/line';
 import { EDGE_FLAG, MAX_SCENIC_SCORE, ROAD_CLASS } from '@cavalcade/core/graph/attributes';
 
 const SAMPLE_SPACING_M = 150;
-// Weighted metres of curve in each metre of a road that bends all the time.
+// Weighted meters of curve in each meter of a road that bends all the time.
 const FULL_CURVATURE = 0.5;
 const CURVATURE_SHARE = 0.85;
 const WOODS_SHARE = 0.08;

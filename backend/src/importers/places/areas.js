@@ -5,7 +5,7 @@ import { splitWords } from '../../places/words.js';
 import { createPointIndex } from '../../pointIndex.js';
 import { STATE_NAMES_BY_COUNTRY } from './stateNames.js';
 
-// Extracts rarely hold a whole state boundary, so nearby features with these tags vote instead.
+// Extracts rarely hold a whole state boundary, so these tags of nearby features are read instead.
 const STATE_TAGS = [
   'addr:state',
   'addr:province',
@@ -15,7 +15,7 @@ const STATE_TAGS = [
   'is_in:province',
   'is_in',
 ];
-const VOTE_COUNT = 9;
+const NEARBY_HINT_COUNT = 9;
 
 function collectStateHints(extract) {
   const hints = [];
@@ -37,10 +37,10 @@ function findStateCode(text, stateNames) {
   );
 }
 
-function electStateCode(hints, stateNames) {
-  const votes = hints.map(({ text }) => findStateCode(text, stateNames)).filter(Boolean);
-  const tallies = [...groupItems(votes, (code) => code).values()];
-  return tallies.sort((left, right) => right.length - left.length)[0]?.[0];
+function findMostFrequentStateCode(hints, stateNames) {
+  const codes = hints.map(({ text }) => findStateCode(text, stateNames)).filter(Boolean);
+  const groups = [...groupItems(codes, (code) => code).values()];
+  return groups.sort((left, right) => right.length - left.length)[0]?.[0];
 }
 
 /** "PEI" for "Prince Edward Island". Shorter names are not known by their initials. */
@@ -55,7 +55,10 @@ export function createAreaFinder(extract) {
   return function findArea(point) {
     const { iso1A2, iso1A3, nameEn } = getCountry(point);
     const stateNames = STATE_NAMES_BY_COUNTRY[iso1A2] ?? {};
-    const stateCode = electStateCode(findNearestHints(point, VOTE_COUNT), stateNames);
+    const stateCode = findMostFrequentStateCode(
+      findNearestHints(point, NEARBY_HINT_COUNT),
+      stateNames,
+    );
     const fullNames = [stateNames[stateCode], nameEn];
     const codes = [stateCode, iso1A2, iso1A3, ...fullNames.map(getAcronym)];
     return { stateCode, areaTerms: buildAreaTerms([...codes, ...fullNames]) };

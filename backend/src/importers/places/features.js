@@ -1,7 +1,7 @@
 import { getBounds, getBoundsCenter } from '@cavalcade/core/geometry/bounds';
 import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import { groupItems } from '@cavalcade/core/groupItems';
-import { splitWords } from '../../places/words.js';
+import { getNameKey } from '../../places/words.js';
 import { getPoints } from '../areas/chains.js';
 import { listAreaRelations } from '../areas/polygons.js';
 import { getAliases, getPlaceKind, getPlaceName, SETTLEMENT_TYPES } from './placeTags.js';
@@ -55,10 +55,10 @@ function createFeatures(extract, tags, nodeIds) {
   }));
 }
 
-function removeNearDuplicates(namesakes) {
-  const { duplicateRadiusM } = KIND_SETTINGS[namesakes[0].kind];
+function removeNearDuplicates(sameNameFeatures) {
+  const { duplicateRadiusM } = KIND_SETTINGS[sameNameFeatures[0].kind];
   const distinctFeatures = [];
-  for (const feature of namesakes) {
+  for (const feature of sameNameFeatures) {
     const isDuplicate = distinctFeatures.some(
       (other) => getDistanceM(feature, other) < duplicateRadiusM,
     );
@@ -80,6 +80,6 @@ export function collectFeatures(extract) {
       ),
     ),
   ];
-  const groups = groupItems(features, ({ kind, name }) => [kind, ...splitWords(name)].join(' '));
+  const groups = groupItems(features, ({ kind, name }) => `${kind} ${getNameKey(name)}`);
   return [...groups.values()].flatMap(removeNearDuplicates);
 }

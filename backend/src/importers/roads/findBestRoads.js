@@ -2,6 +2,7 @@ import { getArcEdge, getArcLengthM, getArcsLengthM } from '@cavalcade/core/graph
 import { getRoadLabel, MAX_SCENIC_SCORE } from '@cavalcade/core/graph/attributes';
 import { getArcPoints } from '@cavalcade/core/graph/edgeGeometry';
 import { groupItems } from '@cavalcade/core/groupItems';
+import { sumValues } from '@cavalcade/core/sums';
 import { listRoadChains } from './roadChains.js';
 
 // Woods or water alone stay below this fraction, so an edge must also bend to be scenic.
@@ -33,7 +34,7 @@ function splitScenicStretches(graph, chain) {
 }
 
 function sumArcValues(arcs, getValue) {
-  return Math.round(arcs.reduce((sum, arc) => sum + getValue(arc), 0));
+  return Math.round(sumValues(arcs, getValue));
 }
 
 /** The `roadName` or `roadRef` (`field`) that covers most of `arcs`; undefined if most has none. */

@@ -2,6 +2,7 @@ import { getBounds } from '@cavalcade/core/geometry/bounds';
 import { getCoordinateDistanceM, getPathLengthM } from '@cavalcade/core/geometry/distance';
 import { encodePolyline } from '@cavalcade/core/geometry/polyline';
 import { simplifyPoints } from '@cavalcade/core/geometry/simplify';
+import { sumValues } from '@cavalcade/core/sums';
 import { buildTerms } from '../../places/terms.js';
 
 const OVERVIEW_TOLERANCE_PER_DIAGONAL = 1 / 1500;
@@ -26,8 +27,8 @@ export function createRoadRecord({ parts, aliases = [], towns = [], ...fields })
       encodePolyline(simplifyPoints(part, diagonalM * OVERVIEW_TOLERANCE_PER_DIAGONAL)),
     ),
     longestPartIndex: lengthsM.indexOf(Math.max(...lengthsM)),
-    lengthM: Math.round(lengthsM.reduce((sum, lengthM) => sum + lengthM)),
+    lengthM: Math.round(sumValues(lengthsM)),
     outline: simplifyPoints(points, diagonalM * OUTLINE_TOLERANCE_PER_DIAGONAL),
-    terms: buildTerms({ names, addressNames: [], areaTerms: [] }),
+    terms: buildTerms({ names }),
   };
 }

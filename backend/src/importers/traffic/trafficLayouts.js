@@ -1,6 +1,7 @@
 import { HOURS_PER_DAY } from '@cavalcade/core/conditions/popularTimes';
 import { createTextSchema, pointSchema } from '@cavalcade/core/schemas/common';
-import { getISODay, isExists } from 'date-fns';
+import { getISODay } from 'date-fns/getISODay';
+import { isExists } from 'date-fns/isExists';
 import { z } from 'zod';
 import { createDecimalCellSchema } from '../csvRows.js';
 

@@ -1,5 +1,6 @@
 import { HOURS_PER_DAY, HOURS_PER_WEEK } from '@cavalcade/core/conditions/popularTimes';
 import { groupItems } from '@cavalcade/core/groupItems';
+import { sumValues } from '@cavalcade/core/sums';
 
 // A series is one month of one station's counts for one direction, lane and part of the hour.
 
@@ -63,8 +64,7 @@ function removeOverlaps(seriesList) {
 function sumMeanVolumes(seriesList) {
   return Array.from({ length: HOURS_PER_WEEK }, (_, index) => {
     if (seriesList.some((series) => series.sampleCounts[index] === 0)) return null;
-    const means = seriesList.map((series) => series.totals[index] / series.sampleCounts[index]);
-    return means.reduce((sum, mean) => sum + mean);
+    return sumValues(seriesList, (series) => series.totals[index] / series.sampleCounts[index]);
   });
 }
 

@@ -5,6 +5,7 @@ import { getFlaggedRanges, getRangesLengthM } from '@cavalcade/core/route/ranges
 import { completeStops } from '@cavalcade/core/route/stops';
 import { planDirections } from '@cavalcade/core/routing/directions';
 import { matchLineToRoads } from '@cavalcade/core/routing/matching/matchLine';
+import { sumValues } from '@cavalcade/core/sums';
 
 // The two directions of a two-way road differ by its roundabouts and one-way streets.
 const DIRECTION_TOLERANCE_FRACTION = 0.03;
@@ -15,7 +16,7 @@ function getUnmatchedLengthM(draft) {
 }
 
 function sumDistancesM(drafts) {
-  return drafts.reduce((sum, draft) => sum + draft.distanceM, 0);
+  return sumValues(drafts, (draft) => draft.distanceM);
 }
 
 /** Against a one-way road the matcher either leaves the line unmatched or takes a detour. */
