@@ -53,6 +53,11 @@ export function isRequestDue(state) {
   return state.timestampMs - lastRequest.timestampMs >= getRequestIntervalMs(state);
 }
 
+/** Clears the failure of the last request, so that a parked car need not wait a minute for a path. */
+export function clearRejoinFailure({ state }) {
+  if (state.detour?.status === 'failed') state.detour = { ...state.detour, status: null };
+}
+
 /** Takes `path` as the reply to the request `requestId`. No path means that the request failed. */
 export function receiveRejoinPath({ state }, { requestId, path }) {
   if (state.detour?.status !== 'requested' || requestId !== state.lastRequest.id) return;

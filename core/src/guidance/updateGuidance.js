@@ -5,7 +5,12 @@ import { GPS_LOSS_S, isMoving, measureStep } from './fix.js';
 import { clearGpsLoss, detectGpsLoss } from './gpsLoss.js';
 import { filterLocations } from './locationFilter.js';
 import { followRoute, updateMissedStopQuestion } from './onRoute.js';
-import { isRequestDue, receiveRejoinPath, requestRejoinPath } from './rejoinPath.js';
+import {
+  clearRejoinFailure,
+  isRequestDue,
+  receiveRejoinPath,
+  requestRejoinPath,
+} from './rejoinPath.js';
 import { switchRoute } from './routeChange.js';
 import { chooseFirstPhase, followStartWait } from './startWait.js';
 import { detectParking, detectStops } from './stopDetection.js';
@@ -95,6 +100,7 @@ const HANDLERS_BY_EVENT_TYPE = {
   tick: applyTick,
   settingsChanged: applySettings,
   rejoinPathReceived: receiveRejoinPath,
+  signalRestored: clearRejoinFailure,
   skipStop: withImmediateRequest(skipNextStop),
   undoSkip: withImmediateRequest(undoSkip),
   joinHere: withImmediateRequest(joinHere),

@@ -1,7 +1,11 @@
 import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import { decodePolyline } from '@cavalcade/core/geometry/polyline';
 import { createPoint } from '@cavalcade/core/test/support/drafts';
-import { overrideFields, simulateDrive } from '@cavalcade/core/test/support/locations';
+import {
+  overrideFields,
+  simulateDrive,
+  simulateStationaryLocations,
+} from '@cavalcade/core/test/support/locations';
 import { waitFor } from '@testing-library/react-native';
 import { ME_KEY } from '../../src/services/currentUser';
 import { selectGuidanceSession } from '../../src/store/guidance';
@@ -286,6 +290,21 @@ describe('rejoining without signal', () => {
     await services.guidance.start({ route });
 
     await car.missTurn();
+
+    await waitFor(() => expect(car.getSummary().rejoinStatus).toBe('following'));
+  });
+
+  test('gives a parked driver a path within 10 s of the signal returning', async () => {
+    const parkedFixes = simulateStationaryLocations(createPoint(0, TURN_M + 300), {
+      durationS: 10,
+    });
+    await car.missTurn();
+    await waitFor(() => expect(car.getSummary().rejoinStatus).toBe('failed'));
+    await car.emitFixes(parkedFixes);
+
+    network.isOnline = true;
+    await services.api.get('/health');
+    await car.emitFixes(parkedFixes);
 
     await waitFor(() => expect(car.getSummary().rejoinStatus).toBe('following'));
   });

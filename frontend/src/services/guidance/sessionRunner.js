@@ -1,5 +1,6 @@
 import { summarizeGuidance } from '@cavalcade/core/guidance/summary';
 import { saveSessionRoute, saveSessionSnapshot } from '../../database/savedSession';
+import { selectIsOnline } from '../../store/connection';
 import { selectGuidanceSummary, setGuidance } from '../../store/guidance';
 import { selectPreferences } from '../../store/preferences';
 import { announceEffects } from './announcer';
@@ -21,6 +22,7 @@ export function createSessionRunner(services, { accountId, emitEvent, ...initial
   let savedRoute = null;
   let lastSave = Promise.resolve();
   let appliedPreferences = null;
+  let wasOnline = true;
   let tickTimer = null;
 
   const isRunning = () => tickTimer !== null;
@@ -78,7 +80,14 @@ export function createSessionRunner(services, { accountId, emitEvent, ...initial
     if (latestFix) emitEvent({ ...latestFix, type: 'fix' });
   }
 
+  function applySignalChange() {
+    const isOnline = selectIsOnline(store.getState());
+    if (isOnline && !wasOnline) applyEvent({ type: 'signalRestored' });
+    wasOnline = isOnline;
+  }
+
   function applyClockEvent(event) {
+    applySignalChange();
     const preferences = selectPreferences(store.getState());
     if (preferences !== appliedPreferences) {
       const { chimesOn, isHeadsetMode } = preferences;
