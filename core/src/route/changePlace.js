@@ -3,10 +3,14 @@ import { insertStop, moveStop, removeStop, updateStop } from './editing.js';
 
 const NEARBY_PLACE_M = 2000;
 
-// Imported roads are kept, so a stop that only moved along them would be driven to and back from.
-function needsNewPosition(plan, stop, place) {
-  const isOnFixedLeg = plan.legs[stop.order - 1]?.isFixed && plan.legs[stop.order]?.isFixed;
-  return isOnFixedLeg && getDistanceM(stop, place) > NEARBY_PLACE_M;
+// Imported roads and shaping points stay, so a stop that moved past them would need a return trip.
+function needsNewPosition({ legs, stops }, stop, place) {
+  if (stop.kind !== 'waypoint' || getDistanceM(stop, place) <= NEARBY_PLACE_M) return false;
+  const { order } = stop;
+  return (
+    legs.slice(order - 1, order + 1).some((leg) => leg?.isFixed) ||
+    stops.slice(order - 1, order + 2).some(({ isShapingPoint }) => isShapingPoint)
+  );
 }
 
 /** Puts the stop `stopId` of `plan` at the place `name`, with its purpose, duration and notes. */

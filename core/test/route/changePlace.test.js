@@ -32,6 +32,15 @@ test('puts the stop where imported roads pass its new place', () => {
   expect(getNames(plan)).toEqual(['Start', 'Fuel', 'Diner', 'Finish']);
 });
 
+test('moves a stop along imported roads a second time', () => {
+  const editedPlan = changePlace(createPlan({ isFixed: true }), 'Lunch', DINER);
+  const { id } = editedPlan.stops.find(({ name }) => name === 'Diner');
+
+  const plan = changePlace(editedPlan, id, { name: 'Pub', ...createPoint(100, 4000) });
+
+  expect(getNames(plan)).toEqual(['Start', 'Pub', 'Fuel', 'Finish']);
+});
+
 test.each([false, true])('keeps the duration of the stop with isFixed %s', (isFixed) => {
   const plan = changePlace(createPlan({ isFixed }), 'Lunch', DINER);
 
