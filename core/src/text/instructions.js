@@ -34,10 +34,10 @@ function getLastWord(text) {
 }
 
 function getRoadParts({ roadName, roadRef }) {
-  const refText = splitSignValues(roadRef).join(' / ');
-  // A name such as "State Route 15" only repeats the number.
-  const isNameRedundant = refText !== '' && getLastWord(roadName ?? '') === getLastWord(refText);
-  return [!isNameRedundant && roadName, refText].filter(Boolean);
+  const refs = splitSignValues(roadRef);
+  // A name such as "State Route 15" only repeats a number.
+  const isNameRedundant = refs.map(getLastWord).includes(getLastWord(roadName ?? ''));
+  return [!isNameRedundant && roadName, refs.join(' / ')].filter(Boolean);
 }
 
 /** The name and number of `road` (a maneuver or a span), such as "Main Street · VT 108". */

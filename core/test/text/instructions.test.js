@@ -35,6 +35,7 @@ test.each([
   [{ type: 'turn', modifier: 'right', ...MAIN_STREET }, 'Main Street · VT 108'],
   [{ type: 'turn', modifier: 'right' }, 'Turn right'],
   [{ type: 'turn', modifier: 'left', roadName: 'State Route 15', roadRef: 'VT 15' }, 'VT 15'],
+  [{ type: 'turn', roadName: 'State Route 100', roadRef: 'VT 100 / VT 15' }, 'VT 100 / VT 15'],
   [{ type: 'roundabout', modifier: 'left', exitNumber: 3, roadRef: 'CG-2' }, '3rd exit · CG-2'],
 ])('labels the banner of %j "%s"', (maneuver, expected) => {
   expect(formatBannerText(maneuver)).toBe(expected);

@@ -126,7 +126,7 @@ export default [
       await app.launch(user);
       await startSimulatedDrive(page, { route });
       await advanceCar(page, route.distanceM + 100);
-      await page.getByRole('heading', { name: 'Roads you just drove' }).waitFor();
+      await page.getByRole('heading', { name: 'Rate the roads you drove' }).waitFor();
     },
   },
 ];

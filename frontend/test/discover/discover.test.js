@@ -258,3 +258,19 @@ test('reviews a driven road from the arrival summary', async () => {
   await screen.findByText(/Your review is saved/);
   expect(await fetchOwnReview()).toMatchObject({ stars: 5 });
 });
+
+test('reviews a driven road later from its recording', async () => {
+  const draft = await user.client.post(`/roads/${notchRoad.id}/draft`, {});
+  const recording = await user.client.post('/recordings', {
+    track: draft.geometry,
+    startedAt: '2026-10-03T14:00:00Z',
+    endedAt: '2026-10-03T14:20:00Z',
+  });
+  await renderScreen('RecordingDetail', { recordingId: recording.id });
+
+  await pressControl('4 stars', 'radio');
+  await pressControl('Save review');
+
+  await screen.findByText(/Your review is saved/);
+  expect(await fetchOwnReview()).toMatchObject({ stars: 4 });
+});

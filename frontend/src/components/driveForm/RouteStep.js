@@ -29,7 +29,14 @@ export default function RouteStep({ onChoose }) {
       header={
         <AppHeader title={t('drives.form.createTitle')} subtitle={t('drives.form.chooseRoute')} />
       }
-      footer={!hasNoRoutes && <Button variant="secondary" {...planAction} />}
+      footer={
+        !hasNoRoutes && (
+          <>
+            <Button variant="secondary" {...planAction} />
+            <Button variant="plain" {...importAction} />
+          </>
+        )
+      }
     >
       {hasNoRoutes ? (
         <Placeholder

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOverlays } from '../../context/OverlayContext';
 import { useDeleteRecording } from '../../queries/recordings';
+import DrivenRoads from '../discover/DrivenRoads';
 import CoverHeader from '../layout/CoverHeader';
 import Screen from '../layout/Screen';
 import RouteMap from '../map/RouteMap';
@@ -108,6 +109,7 @@ export default function RecordingView({ recording }) {
           camera={{ bounds: getBounds(points), durationMs: 0 }}
         />
       </Card>
+      <DrivenRoads geometry={recording.coverGeometry} />
       {isRenaming && <RenameSheet recording={recording} onClose={() => setIsRenaming(false)} />}
     </Screen>
   );
