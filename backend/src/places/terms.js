@@ -66,6 +66,11 @@ function listTokenOperands(token) {
   ];
 }
 
+/** A PostgreSQL tsquery that requires each of `tokens` in the name or category. */
+export function buildSubjectQuery(tokens) {
+  return tokens.map((token) => `(${listSubjectOperands(token).join(' | ')})`).join(' & ');
+}
+
 /** A PostgreSQL tsquery that requires each of `tokens`, and one of them in the name or category. */
 export function buildTermQuery(tokens) {
   const subjectClause = tokens.flatMap(listSubjectOperands);

@@ -1,5 +1,6 @@
 import { getBoundsAround } from '@cavalcade/core/geometry/bounds';
 import { dateTimeSchema, idSchema } from '@cavalcade/core/schemas/common';
+import { addDays } from 'date-fns/addDays';
 import { max as getLatestDate } from 'date-fns/max';
 import { z } from 'zod';
 import {
@@ -9,7 +10,7 @@ import {
   selectLaterDates,
 } from '../db/events.js';
 import { createNotFoundError, HttpError } from '../errors.js';
-import { buildTermQuery, createTokens } from '../places/terms.js';
+import { buildSubjectQuery, createTokens } from '../places/terms.js';
 import { splitWords } from '../places/words.js';
 import { loadPage } from './pagination.js';
 
@@ -18,6 +19,7 @@ const WORLD_BOUNDS = { south: -90, west: -180, north: 90, east: 180 };
 const CIRCLE_BOUNDS_FACTOR = 1.1;
 const SEARCH_STEPS_M = [50_000, 250_000];
 const MAX_SEARCH_RADIUS_M = 1_000_000;
+const SEARCH_WINDOW_DAYS = 14;
 const LATER_DATE_COUNT = 4;
 
 const sortKeySchema = z.object({
@@ -43,14 +45,13 @@ function buildFilter(context, actor, query) {
   if (hasReminder && !actor?.userId) {
     throw new HttpError(403, 'accountRequired', 'hasReminder requires the token of a user');
   }
-  const termClauses = createTokens(splitWords(q)).map((token) => buildTermQuery([token]));
   const filter = {
     origin: lat === undefined ? null : { lat, lon },
     bounds: bounds ?? WORLD_BOUNDS,
     from: getLatestDate([context.getNow(), from ?? 0]),
     to: to && new Date(to),
     kind,
-    termQuery: termClauses.join(' & ') || null,
+    termQuery: buildSubjectQuery(createTokens(splitWords(q))) || null,
     reminderUserId: hasReminder ? actor.userId : null,
     // Otherwise one weekly meet would fill the nearest page or the map.
     isNextOfSeries: !hasReminder && (sort === 'distance' || Boolean(bounds)),
@@ -69,10 +70,20 @@ async function findNearestEvents(database, filter, page) {
   return selectEventsByDistance(database, filter, page);
 }
 
+/** Searches the next days first, so that a common word does not need all its matches sorted. */
+async function findEarliestEvents(database, filter, page) {
+  if (filter.termQuery && !filter.to) {
+    const to = addDays(page.after?.startsAt ?? filter.from, SEARCH_WINDOW_DAYS);
+    const events = await selectEventsByDate(database, { ...filter, to }, page);
+    if (events.length === page.limit) return events;
+  }
+  return selectEventsByDate(database, filter, page);
+}
+
 /** A page of the events that have not ended. `actor` is null without a token. */
 export async function listEvents(context, actor, query) {
   const filter = buildFilter(context, actor, query);
-  const findEvents = query.sort === 'distance' ? findNearestEvents : selectEventsByDate;
+  const findEvents = query.sort === 'distance' ? findNearestEvents : findEarliestEvents;
   return loadPage(query, sortKeySchema, (page) => findEvents(context.database, filter, page));
 }
 

@@ -1,7 +1,7 @@
 import { getBoundsAround } from '@cavalcade/core/geometry/bounds';
 import { selectRoads } from '../db/roads.js';
 import { listReadings, splitProximityPhrase } from '../places/queryReadings.js';
-import { buildTermQuery, createTokens } from '../places/terms.js';
+import { buildSubjectQuery, createTokens } from '../places/terms.js';
 import { resolvePlace } from './places.js';
 
 const PLACE_RADIUS_M = 25_000;
@@ -22,7 +22,7 @@ async function hasMatchingRoad(context, termQuery) {
 export async function createSearchFilter(context, q, near) {
   const [words] = listReadings(q);
   if (!words) return {};
-  const termQuery = buildTermQuery(createTokens(removeGenericEnding(words)));
+  const termQuery = buildSubjectQuery(createTokens(removeGenericEnding(words)));
   const place = await resolvePlace(context, { q: splitProximityPhrase(q)?.anchorText ?? q, near });
   if (!place || (place.kind !== 'town' && (await hasMatchingRoad(context, termQuery)))) {
     return { termQuery };
