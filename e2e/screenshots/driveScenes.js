@@ -7,6 +7,15 @@ const LONG_TEXTS = {
   meetPlace: 'Overflow lot behind the old creamery on Depot Street',
 };
 
+function addLongNames(route) {
+  const stops = route.stops.map((stop) => ({
+    ...stop,
+    name: `${stop.name} beside the covered bridge on the old turnpike`,
+    notes: 'Park nose out along the fence, and leave the farm gate clear.',
+  }));
+  return { ...route, title: LONG_TEXTS.title, stops };
+}
+
 /**
  * A drive with long names, for scenes that must not change the seeded drives. It can have a final
  * `status`, or an `attendeeChange` that the organizer made to its one attendee.
@@ -16,12 +25,12 @@ export async function createSceneDrive({ server, seed }, { status, attendeeChang
   const organizer = await server.createUser({ displayName: 'Marguerite Featherstonehaugh' });
   const attendee = await server.createUser({ displayName: 'Maximilian Oyelaran-Whitcombe' });
   const actor = { userId: organizer.id };
-  const route = await createRoute(context, actor, seed.routes.roundTrip);
+  const route = await createRoute(context, actor, addLongNames(seed.routes.roundTrip));
   const drive = await createSampleDrive(context, { organizer, route, ...LONG_TEXTS });
   await addAttendees(context, drive, [attendee]);
   if (attendeeChange) await changeAttendee(context, drive, attendee, attendeeChange);
   if (status) await finishDrive(context, actor, drive.id, status);
-  return { organizer, attendee, drive };
+  return { organizer, attendee, drive, route };
 }
 
 /** Scrolls the section titled `name` to the top of the screen. */

@@ -18,6 +18,11 @@ async function searchMeetingPlace(scene) {
 
 const listScenes = [
   { name: 'drives', show: ({ app, seed }) => app.launch(seed.users.organizer) },
+  {
+    name: 'drives-wide',
+    viewports: ['1440'],
+    show: ({ app, seed }) => app.launch(seed.users.organizer),
+  },
   { name: 'drives-attending', show: ({ app, seed }) => app.launch(seed.users.driver) },
   { name: 'drives-empty', show: ({ app, seed }) => app.launch(seed.users.newcomer) },
   {
@@ -71,6 +76,25 @@ const detailScenes = [
   {
     name: 'drive-detail-ended',
     show: ({ app, seed }) => openDrive(app, seed.users.organizer, seed.drives.past),
+  },
+  {
+    name: 'drive-detail-loading',
+    async show({ app, seed }) {
+      await app.stallRequests('/drives');
+      await openDrive(app, seed.users.driver, seed.drives.planned);
+    },
+  },
+  {
+    name: 'drive-detail-no-signal',
+    async show({ app, seed }) {
+      await app.failRequests('/routes');
+      await openDrive(app, seed.users.driver, seed.drives.planned);
+    },
+  },
+  {
+    name: 'drive-detail-wide',
+    viewports: ['1440'],
+    show: ({ app, seed }) => openDrive(app, seed.users.organizer, seed.drives.live),
   },
   {
     name: 'drive-detail-timetable',

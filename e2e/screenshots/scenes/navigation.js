@@ -72,7 +72,7 @@ export default [
       await approachTurn(scene, { solarHour: 0 });
       await missTurn(scene);
       await scene.page.getByText(/^Back to the route · /).waitFor();
-      await advanceCar(scene.page, 300);
+      await advanceCar(scene.page, 40);
     },
   },
   {
@@ -111,7 +111,7 @@ export default [
       await approachTurn(scene);
       await scene.app.waitUntilIdle();
       await scene.app.launch(scene.seed.users.organizer);
-      await scene.page.getByText('Resume').waitFor();
+      await scene.page.getByRole('button', { name: 'Resume' }).waitFor();
     },
   },
   {

@@ -43,7 +43,7 @@ export default function GroupBar() {
       label={summary}
       accessibilityHint={t('group.bar.hint')}
       onPress={() => navigation.navigate('Group', { driveId })}
-      style={[styles.bar, { backgroundColor: colors.card }]}
+      style={[styles.bar, { backgroundColor: colors.raised }]}
     >
       <Icon name="car-multiple" />
       <View style={styles.texts}>

@@ -49,7 +49,7 @@ export function useNavigationScene({
     : [];
   return {
     accessibilityLabel: t('guidance.mapLabel'),
-    camera: isFollowing ? createFollowCamera(position) : { bounds },
+    camera: isFollowing ? createFollowCamera(position, openHeight) : { bounds },
     lines: [...routeLines, ...rejoinLines],
     markers: [...stopMarkers, ...groupMarkers, ...(position ? [createPuckMarker(position)] : [])],
     padding: { ...insets, top: insets.top + lookAhead },

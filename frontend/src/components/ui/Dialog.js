@@ -19,7 +19,9 @@ export default function Dialog({
   const { colors } = useTheme();
   return (
     <Scrim onDismiss={() => onAnswer(false)} style={styles.scrim}>
-      <RisingView style={[styles.dialog, { backgroundColor: colors.card }]}>
+      <RisingView
+        style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.divider }]}
+      >
         <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
           <Text role="heading" variant="title" align="center">
             {title}
@@ -45,7 +47,13 @@ export default function Dialog({
 
 const styles = StyleSheet.create({
   scrim: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
-  dialog: { width: '100%', maxWidth: sizes.sidePanel, maxHeight: '90%', borderRadius: radii.lg },
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.sidePanel,
+    maxHeight: '90%',
+    borderRadius: radii.lg,
+    borderWidth: 1,
+  },
   content: {
     gap: spacing.sm,
     padding: spacing.xl,

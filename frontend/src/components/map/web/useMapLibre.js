@@ -30,6 +30,11 @@ function reportBusyState(map, container) {
   map.on('idle', () => setBusy(false));
 }
 
+/** A tile request without signal fails with status 0. That is expected, and screens report it. */
+function logMapError({ error }) {
+  if (error.status !== 0) console.error(error);
+}
+
 function applyPalette(map, palette) {
   for (const { id, paint } of createStyleLayers(palette)) {
     for (const [name, value] of Object.entries(paint)) map.setPaintProperty(id, name, value);
@@ -54,6 +59,7 @@ export function useMapLibre() {
     setHasFailed(!newMap);
     if (!newMap) return undefined;
     reportBusyState(newMap, containerRef.current);
+    newMap.on('error', logMapError);
     newMap.once('style.load', () => setMap(newMap));
     return () => {
       setMap(null);
