@@ -6,7 +6,7 @@ export function applyDrive(room, drive) {
   room.drive = drive;
   if (!previous) return;
   const { status, regroupStopId, routeId, routeVersion } = drive;
-  if (routeVersion !== previous.routeVersion) {
+  if (routeId !== previous.routeId || routeVersion !== previous.routeVersion) {
     emitToRoom(room, 'route:updated', { routeId, version: routeVersion });
   }
   if (status !== previous.status || regroupStopId !== previous.regroupStopId) {

@@ -2,6 +2,7 @@ import { sortByProgress } from '@cavalcade/core/group/roadOrder';
 import { createDraft } from '@cavalcade/core/test/support/drafts';
 import { assignRole, createDrive, joinAsGuest, renameStop } from '../support/drives.js';
 import { createLiveDrive } from '../support/liveDrive.js';
+import { saveRoute } from '../support/routes.js';
 import { closeClients, connectClient, createPosition } from '../support/sockets.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -100,6 +101,17 @@ describe('drive status', () => {
     await fixture.organizer.client.post(`/drives/${plannedDrive.id}/start`).expect(200);
 
     expect(await client.send('position', createPosition(100))).toEqual({ ok: true });
+  });
+
+  test('a change to another route of the same version reaches a connected client', async () => {
+    const { id: routeId } = await saveRoute(fixture.organizer);
+
+    await fixture.organizer.client
+      .patch(`/drives/${plannedDrive.id}`)
+      .send({ routeId })
+      .expect(200);
+
+    expect(await client.waitForEvent('route:updated')).toEqual({ routeId, version: 1 });
   });
 
   test('the start reaches a connected client', async () => {
