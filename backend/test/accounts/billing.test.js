@@ -176,7 +176,7 @@ describe.each(['apple', 'google'])('%s subscriptions', (store) => {
     });
   });
 
-  test('reports a store outage instead of blaming the receipt', async () => {
+  test('answers 503 during a store outage', async () => {
     vendors.isDown = true;
 
     const response = await submitReceipt(store, addSubscription(store));

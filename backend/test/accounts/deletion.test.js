@@ -100,7 +100,7 @@ describe('after DELETE /me', () => {
     await fixture.user.client.delete('/me').expect(204);
   });
 
-  test('no row of any table holds the personal data', async () => {
+  test('the scan for personal data found it before the deletion', () => {
     expect(tableNamesBefore).toEqual(
       expect.arrayContaining([
         'approvals',
@@ -115,6 +115,9 @@ describe('after DELETE /me', () => {
         'vehicle_photos',
       ]),
     );
+  });
+
+  test('no row of any table holds the personal data', async () => {
     expect(await findTablesContaining(fixture.personalValues)).toEqual([]);
   });
 

@@ -86,7 +86,7 @@ test('accepts the Google issuer without a scheme', async () => {
   expect((await submitCredential(credential)).status).toBe(200);
 });
 
-test('reports unavailable provider keys instead of blaming the token', async () => {
+test('answers 503 when the keys of the provider are unavailable', async () => {
   const google = createGoogleIdentity(
     { googleWebClientId: 'client' },
     async () => new Response(null, { status: 503 }),

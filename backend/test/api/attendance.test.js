@@ -6,6 +6,7 @@ import {
   joinDrive,
 } from '../support/drives.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { createVehicle } from '../support/vehicles.js';
 
 const server = setUpTestServer();
 let organizer;
@@ -46,9 +47,7 @@ function updateSubject(user, change) {
 }
 
 async function createVehicleId(user) {
-  const input = { kind: 'car', make: 'Mazda', model: 'Miata', year: 1994 };
-  const { body } = await user.client.post('/vehicles').send(input).expect(201);
-  return body.id;
+  return (await createVehicle(user)).id;
 }
 
 describe('the attendee list', () => {

@@ -1,7 +1,8 @@
 import { encodePolyline } from '@cavalcade/core/geometry/polyline';
 import { createPoint } from '@cavalcade/core/test/support/drafts';
+import { createDrive, joinAsGuest } from '../support/drives.js';
 import { importTestRegion, TEST_PLACES } from '../support/testRegion.js';
-import { createClient, setUpTestServer } from '../support/testServer.js';
+import { setUpTestServer } from '../support/testServer.js';
 
 const { millbrook, fairview, lakeside, missedTurn, island, outside } = TEST_PLACES;
 
@@ -115,25 +116,10 @@ describe('POST /directions/rejoin', () => {
     targetStartM: 4000,
   };
 
-  async function createGuestClient() {
-    const { body: draft } = await requestDirections([millbrook, fairview]);
-    const { body: route } = await client.post('/routes').send({ title: 'Ridge', ...draft });
-    const { body: drive } = await client.post('/drives').send({
-      routeId: route.id,
-      title: 'Sunday run',
-      meetPlace: millbrook.name,
-      meetLat: millbrook.lat,
-      meetLon: millbrook.lon,
-      startsAt: new Date(Date.now() + 3_600_000).toISOString(),
-    });
-    const { body } = await server.client.post('/auth/guest').send({ shareToken: drive.shareToken });
-    return createClient(server.url, body.token);
-  }
-
   test('leads a guest back to the route', async () => {
-    const guestClient = await createGuestClient();
+    const guest = await joinAsGuest(server, await createDrive({ client }));
 
-    const response = await guestClient.post('/directions/rejoin').send(request);
+    const response = await guest.client.post('/directions/rejoin').send(request);
 
     expect(response.body.targetProgressM).toBeCloseTo(5000, -1);
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { driveSchema } from '@cavalcade/core/schemas/drive';
+import { millisecondsInHour } from 'date-fns/constants';
 import { endInactiveDrives, recordDriveActivity } from '../../src/services/driveLifecycle.js';
 import {
   approveViewer,
@@ -10,8 +11,6 @@ import {
   renameStop,
 } from '../support/drives.js';
 import { PUBLIC_URL, setUpTestServer } from '../support/testServer.js';
-
-const HOUR_MS = 3_600_000;
 
 const server = setUpTestServer();
 let organizer;
@@ -148,7 +147,7 @@ describe('listing', () => {
   ])('lists a drive after /%s plus %d h as %s', async (action, hourCount, period) => {
     const drive = await createAttendedDrive();
     await organizer.client.post(`/drives/${drive.id}/${action}`);
-    server.clock.advanceBy(hourCount * HOUR_MS);
+    server.clock.advanceBy(hourCount * millisecondsInHour);
 
     expect(await listTitles(attendee, { period })).toEqual([drive.title]);
   });
@@ -196,7 +195,7 @@ describe('starting', () => {
 
 describe('inactivity', () => {
   async function getStatusAfter(drive, hourCount) {
-    server.clock.advanceBy(hourCount * HOUR_MS);
+    server.clock.advanceBy(hourCount * millisecondsInHour);
     await endInactiveDrives(server.context);
     return (await fetchDrive(organizer, drive)).status;
   }
@@ -214,7 +213,7 @@ describe('inactivity', () => {
   test('is counted from the last activity', async () => {
     const drive = await createDrive(organizer);
     await organizer.client.post(`/drives/${drive.id}/start`);
-    server.clock.advanceBy(10 * HOUR_MS);
+    server.clock.advanceBy(10 * millisecondsInHour);
     await recordDriveActivity(server.context, drive.id);
 
     expect(await getStatusAfter(drive, 10)).toBe('live');

@@ -8,6 +8,7 @@ import { parseGpx } from '../../src/importers/gpx/parseGpx.js';
 import { readGpxOutline } from '../../src/importers/gpx/readGpxOutline.js';
 import { createDrive, joinAsGuest, renameStop } from '../support/drives.js';
 import { postGpx, spreadPoints } from '../support/gpxFiles.js';
+import { saveRoute } from '../support/routes.js';
 import { importTestRegion, TEST_PLACES } from '../support/testRegion.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -16,14 +17,6 @@ const LUNCH_DETAILS = { name: MARKUP_TEXT, purpose: 'food', dwellS: 2700, notes:
 const server = setUpTestServer();
 let user;
 let ringRoute;
-
-async function saveRoute(title, draft) {
-  const { body } = await user.client
-    .post('/routes')
-    .send({ title, ...draft })
-    .expect(201);
-  return body;
-}
 
 async function fetchText(client, path) {
   const { text } = await client.get(path).buffer().expect(200);
@@ -36,7 +29,7 @@ beforeAll(async () => {
   const { millbrook, fairview, lakeside } = TEST_PLACES;
   const stops = [millbrook, { ...fairview, ...LUNCH_DETAILS }, lakeside, millbrook];
   const { body } = await user.client.post('/directions').send({ mode: 'balanced', stops });
-  ringRoute = await saveRoute('Ring: lakes/hills', body);
+  ringRoute = await saveRoute(user, { ...body, title: 'Ring: lakes/hills' });
 });
 
 describe('GPX export', () => {
@@ -132,7 +125,7 @@ describe('the route sheet of a drive', () => {
   beforeEach(async () => {
     const draft = createDraft();
     draft.stops[1].dwellS = 1800;
-    const route = await saveRoute('Lake Road', draft);
+    const route = await saveRoute(user, draft);
     drive = await createDrive(user, { routeId: route.id, startsAt: '2099-06-07T12:00:00Z' });
   });
 

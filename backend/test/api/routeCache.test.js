@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expandBounds, getBounds } from '@cavalcade/core/geometry/bounds';
-import { createDraft, createPoint } from '@cavalcade/core/test/support/drafts';
+import { createPoint } from '@cavalcade/core/test/support/drafts';
+import { saveRoute } from '../support/routes.js';
 import { addSampleCoverage } from '../support/sampleConditions.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -11,23 +12,18 @@ beforeEach(async () => {
   owner = await server.createUser();
 });
 
-async function saveRoute(overrides) {
-  const input = { title: 'Lake run', ...createDraft(), ...overrides };
-  return (await owner.client.post('/routes').send(input).expect(201)).body;
-}
-
 test('a new route with the id of a deleted one has its own content', async () => {
   const id = randomUUID();
-  await saveRoute({ id, title: 'Deleted' });
+  await saveRoute(owner, { id, title: 'Deleted' });
   await owner.client.delete(`/routes/${id}`).expect(204);
 
-  const route = await saveRoute({ id, title: 'New' });
+  const route = await saveRoute(owner, { id, title: 'New' });
 
   expect(route).toMatchObject({ id, version: 1, title: 'New' });
 });
 
 test('a route that was read before a coverage import shows the new coverage', async () => {
-  const { id, stops } = await saveRoute();
+  const { id, stops } = await saveRoute(owner);
   const bounds = expandBounds(getBounds(stops), 5000);
   const holeCenter = createPoint(0, 2000);
   await addSampleCoverage(server.context, { bounds, holeCenter, holeRadiusM: 1000 });

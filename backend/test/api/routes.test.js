@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createPageSchema } from '@cavalcade/core/schemas/common';
 import { routeSummarySchema } from '@cavalcade/core/schemas/route';
 import { createDraft } from '@cavalcade/core/test/support/drafts';
+import { saveRoute } from '../support/routes.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -12,14 +13,6 @@ beforeEach(async () => {
   owner = await server.createUser();
 });
 
-async function saveRoute(overrides) {
-  const response = await owner.client
-    .post('/routes')
-    .send({ ...body, ...overrides })
-    .expect(201);
-  return response.body;
-}
-
 async function listTitles(query) {
   const response = await owner.client.get('/routes').query(query).expect(200);
   return response.body.items.map((route) => route.title);
@@ -27,27 +20,27 @@ async function listTitles(query) {
 
 describe('saving', () => {
   test('derives the distance from the legs', async () => {
-    const route = await saveRoute({ distanceM: 1 });
+    const route = await saveRoute(owner, { distanceM: 1 });
 
     expect(route.distanceM).toBe(body.distanceM);
   });
 
   test('accepts a line without legs', async () => {
-    const route = await saveRoute({ legs: undefined });
+    const route = await saveRoute(owner, { legs: undefined });
 
     expect(route.geometry).toBe(body.geometry);
   });
 
   test('gives the copy of a saved route its own id', async () => {
-    const original = await saveRoute();
+    const original = await saveRoute(owner);
 
-    const copy = await saveRoute(original);
+    const copy = await saveRoute(owner, original);
 
     expect(copy.id).not.toBe(original.id);
   });
 
   test('removes control characters from the title', async () => {
-    const route = await saveRoute({ title: ' Lake\u0000 run \ud800' });
+    const route = await saveRoute(owner, { title: ' Lake\u0000 run \ud800' });
 
     expect(route.title).toBe('Lake run');
   });
@@ -64,7 +57,7 @@ describe('saving', () => {
 
 describe('editing', () => {
   test('increments the version', async () => {
-    const route = await saveRoute();
+    const route = await saveRoute(owner);
 
     const response = await owner.client.put(`/routes/${route.id}`).send({ ...route, title: 'New' });
 
@@ -72,7 +65,7 @@ describe('editing', () => {
   });
 
   test('leaves the earlier version unchanged', async () => {
-    const route = await saveRoute();
+    const route = await saveRoute(owner);
     await owner.client.put(`/routes/${route.id}`).send({ ...route, title: 'New' });
 
     const response = await owner.client.get(`/routes/${route.id}?version=1`);
@@ -81,7 +74,7 @@ describe('editing', () => {
   });
 
   test('accepts only one of two concurrent edits of a version', async () => {
-    const route = await saveRoute();
+    const route = await saveRoute(owner);
 
     const responses = await Promise.all(
       ['A', 'B'].map((title) => owner.client.put(`/routes/${route.id}`).send({ ...route, title })),
@@ -93,7 +86,7 @@ describe('editing', () => {
 
 describe('listing', () => {
   test('returns summaries', async () => {
-    await saveRoute();
+    await saveRoute(owner);
 
     const response = await owner.client.get('/routes');
 
@@ -101,20 +94,20 @@ describe('listing', () => {
   });
 
   test('continues after the cursor', async () => {
-    for (const title of ['First', 'Second', 'Third']) await saveRoute({ title });
+    for (const title of ['First', 'Second', 'Third']) await saveRoute(owner, { title });
     const firstPage = await owner.client.get('/routes?limit=2');
 
     expect(await listTitles({ cursor: firstPage.body.nextCursor })).toEqual(['First']);
   });
 
   test('searches titles without regard to accents', async () => {
-    for (const title of ['Côte Nord', 'Lake run']) await saveRoute({ title });
+    for (const title of ['Côte Nord', 'Lake run']) await saveRoute(owner, { title });
 
     expect(await listTitles({ q: 'cote' })).toEqual(['Côte Nord']);
   });
 
   test('omits a deleted route', async () => {
-    const route = await saveRoute();
+    const route = await saveRoute(owner);
 
     await owner.client.delete(`/routes/${route.id}`).expect(204);
 

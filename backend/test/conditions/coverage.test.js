@@ -5,7 +5,7 @@ import { deleteCoverageTiles } from '../../src/db/coverage.js';
 import { importCoverage } from '../../src/importers/coverage/importCoverage.js';
 import { attachCoverage } from '../../src/services/coverage.js';
 import { setUpTemporaryFiles } from '../support/temporaryFiles.js';
-import { createTestDatabase } from '../support/testDatabase.js';
+import { setUpTestDatabase } from '../support/testDatabase.js';
 import { formatFccFile } from './dataFiles.js';
 
 const STOPS = [createPoint(0, 0), createPoint(0, 10_000)];
@@ -15,13 +15,9 @@ const TOWER_HEADER =
   'radio,mcc,net,area,cell,unit,lon,lat,range,samples,changeable,created,updated,averageSignal';
 
 const createFile = setUpTemporaryFiles();
-let context;
+const context = setUpTestDatabase();
 
-beforeAll(async () => {
-  context = await createTestDatabase();
-});
 afterEach(() => deleteCoverageTiles(context.database));
-afterAll(() => context.drop());
 
 function formatTower({ lat, lon }) {
   return `LTE,310,410,1,1,,${lon},${lat},1000,5,1,1500000000,1600000000,0`;

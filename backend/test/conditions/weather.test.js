@@ -99,7 +99,7 @@ describe('weather', () => {
     });
   });
 
-  test('says so without WEATHER_URL', async () => {
+  test('has the status notConfigured without WEATHER_URL', async () => {
     connectForecastClient(undefined);
 
     expect((await requestConditions('weather')).body).toEqual({ status: 'notConfigured' });
@@ -132,7 +132,7 @@ describe.each([
     { sendReply: (response) => response.status(400).json({ error: true }) },
     {},
   ],
-  ['breaks off', 'failed', { sendReply: (response) => response.send('[{"hourly":') }, {}],
+  ['truncates its reply', 'failed', { sendReply: (response) => response.send('[{"hourly":') }, {}],
   ['omits a place', 'failed', { sendReply: (response, body) => response.json(body.slice(1)) }, {}],
   ['sends only nulls', 'noData', { getWeather: () => NULL_WEATHER }, {}],
 ])('a forecast server that %s', (_description, expectedStatus, behavior, clientOptions) => {

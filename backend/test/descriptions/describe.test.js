@@ -1,34 +1,17 @@
-import { createPoint } from '@cavalcade/core/test/support/drafts';
-import { createExtract } from '../../src/importers/osm/extract.js';
-import { importRegion } from '../../src/importers/osm/importRegion.js';
-import { createTestExtract, TEST_PLACES, TEST_REGION_NAME } from '../support/testRegion.js';
+import { importTestRegion, TEST_PLACES } from '../support/testRegion.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const VENUES = [
-  { ...createPoint(20, 500), tags: { amenity: 'cafe', name: 'Early Bird' } },
-  { ...createPoint(5800, 4020), tags: { amenity: 'cafe', name: 'Ridge Roasters' } },
-  { ...createPoint(6020, -1800), tags: { amenity: 'restaurant', name: 'Boathouse' } },
-  { ...createPoint(11_000, -2000), tags: { place: 'village', name: 'Islesford' } },
+  ['20,500', { amenity: 'cafe', name: 'Early Bird' }],
+  ['5800,4020', { amenity: 'cafe', name: 'Ridge Roasters' }],
+  ['6020,-1800', { amenity: 'restaurant', name: 'Boathouse' }],
+  ['11000,-2000', { place: 'village', name: 'Islesford' }],
 ];
 
 const server = setUpTestServer();
 let user;
 
-function createExtractWithVenues() {
-  const roads = createTestExtract();
-  const venues = createExtract(
-    VENUES.map((venue, index) => ({ type: 'node', id: 9000 + index, ...venue })),
-  );
-  return {
-    ...roads,
-    taggedNodes: [...roads.taggedNodes, ...venues.taggedNodes],
-    getNode: (id) => roads.getNode(id) ?? venues.getNode(id),
-  };
-}
-
-beforeAll(() =>
-  importRegion(server.context, { name: TEST_REGION_NAME, extract: createExtractWithVenues() }),
-);
+beforeAll(() => importTestRegion(server.context, VENUES));
 
 beforeEach(async () => {
   user = await server.createUser();

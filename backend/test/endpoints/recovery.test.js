@@ -1,11 +1,10 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 import { loadServerConfig } from '../../src/config.js';
 import { connectDatabase } from '../../src/db/database.js';
 import { migrateDatabase } from '../../src/db/migrations.js';
 import { toHttpError } from '../../src/toHttpError.js';
+import { setUpLoopbackServer } from '../support/loopbackServer.js';
 import { runFailingServer, startProductionServer } from '../support/productionServer.js';
 import { holdLocks } from '../support/rowLocks.js';
 import { createTestDatabase } from '../support/testDatabase.js';
@@ -171,9 +170,10 @@ describe('the production server, with failing mail and forecast services', () =>
   let privateValues;
 
   // It echoes each URL in an error page, and sends no SMTP greeting.
-  const failingService = createServer((request, response) => {
+  const failingService = setUpLoopbackServer((request, response) => {
     response.writeHead(502).end(request.url);
-  }).setTimeout(500);
+  });
+  failingService.httpServer.setTimeout(500);
 
   async function sendEverySampleRequest() {
     fixture = await createFixture(server);
@@ -184,18 +184,14 @@ describe('the production server, with failing mail and forecast services', () =>
   }
 
   beforeAll(async () => {
-    await once(failingService.listen(0, '127.0.0.1'), 'listening');
-    const address = `127.0.0.1:${failingService.address().port}`;
-    const serviceUrls = { smtpUrl: `smtp://${address}`, weatherUrl: `http://${address}` };
+    const { url } = failingService;
+    const serviceUrls = { smtpUrl: url.replace('http', 'smtp'), weatherUrl: url };
     productionServer = await startProductionServer({ ...server.context.config, ...serviceUrls });
   });
 
   beforeAll(sendEverySampleRequest);
 
-  afterAll(async () => {
-    await productionServer.kill();
-    await once(failingService.close(), 'close');
-  });
+  afterAll(() => productionServer.kill());
 
   test('answers a request for a sign-in code with 503', () => {
     expect(statuses['POST /auth/email/request']).toBe(503);

@@ -1,17 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { deleteAllEvents, importEventFile, listStoredEvents } from '../support/events.js';
-import { createTestDatabase } from '../support/testDatabase.js';
+import { setUpTestDatabase } from '../support/testDatabase.js';
 
 const CLUB_CALENDAR = readFileSync(new URL('club-calendar.ics', import.meta.url), 'utf8');
 const NOW = new Date('2027-01-15T12:00Z');
 const START = 'DTSTART:20270306T160000Z';
-let context;
+const context = setUpTestDatabase();
 
-beforeAll(async () => {
-  context = await createTestDatabase();
-});
 beforeEach(() => deleteAllEvents(context));
-afterAll(() => context.drop());
 
 /** A calendar with one event in California for each of `propertyLists`. */
 function formatCalendar(...propertyLists) {

@@ -169,7 +169,7 @@ describe('a repeated import', () => {
   });
 });
 
-test('changes nothing when a file breaks off', async () => {
+test('changes nothing when a file is truncated', async () => {
   const content = 'title,date,lat,lon\nSpring Show,2047-06-15,44.5,-72.7\n"Fall Show,2047-';
 
   await expect(importEventFile(server.context, 'club.csv', content)).rejects.toThrow('club.csv');

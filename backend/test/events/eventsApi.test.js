@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createPoint, ORIGIN } from '@cavalcade/core/test/support/drafts';
 import { importEventRows } from '../support/events.js';
+import { fetchAllItems } from '../support/pages.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -48,13 +49,7 @@ test('gives the distance from the origin', async () => {
 test.each(['date', 'distance'])('pages by %s without a gap or a repeat', async (sort) => {
   const { items: expected } = await fetchPage({ ...ORIGIN, sort });
 
-  const actual = [];
-  let cursor;
-  do {
-    const page = await fetchPage({ ...ORIGIN, sort, limit: 1, cursor });
-    actual.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
+  const actual = await fetchAllItems(server, '/events', { ...ORIGIN, sort, limit: 1 });
 
   expect(actual).toEqual(expected);
 });

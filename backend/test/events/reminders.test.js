@@ -1,9 +1,8 @@
+import { millisecondsInHour, minutesInDay } from 'date-fns/constants';
 import { createDrive, getTimeInMinutes, joinAsGuest, joinDrive } from '../support/drives.js';
 import { createEvent } from '../support/events.js';
 import { setUpTestServer } from '../support/testServer.js';
 
-const DAY_MINUTES = 24 * 60;
-const HOUR_MS = 3600 * 1000;
 const server = setUpTestServer();
 
 async function fetchReminders(user) {
@@ -87,7 +86,7 @@ describe("a drive's reminder", () => {
   beforeEach(async () => {
     organizer = await server.createUser();
     attendee = await server.createUser();
-    drive = await createDrive(organizer, { startsAt: getTimeInMinutes(3 * DAY_MINUTES) });
+    drive = await createDrive(organizer, { startsAt: getTimeInMinutes(3 * minutesInDay) });
     await joinDrive(attendee, drive, { rsvp: 'going' });
     await attendee.client.put(`/drives/${drive.id}/reminder`).expect(200);
   });
@@ -102,7 +101,7 @@ describe("a drive's reminder", () => {
 
     await guest.client.put(`/drives/${drive.id}/reminder`).expect(200);
 
-    expect(await fetchLeadsMs(guest)).toEqual([24 * HOUR_MS]);
+    expect(await fetchLeadsMs(guest)).toEqual([24 * millisecondsInHour]);
   });
 
   test('is refused to a stranger', async () => {
@@ -118,13 +117,13 @@ describe("a drive's reminder", () => {
 
     await organizer.client.patch(`/drives/${drive.id}`).send(changes).expect(200);
 
-    expect(await fetchLeadsMs(attendee)).toEqual([HOUR_MS]);
+    expect(await fetchLeadsMs(attendee)).toEqual([millisecondsInHour]);
   });
 
   test('is not due a second time after it has passed', async () => {
-    server.clock.advanceBy(50 * HOUR_MS);
+    server.clock.advanceBy(50 * millisecondsInHour);
 
-    expect(await fetchLeadsMs(attendee)).toEqual([24 * HOUR_MS]);
+    expect(await fetchLeadsMs(attendee)).toEqual([24 * millisecondsInHour]);
   });
 
   test.each([

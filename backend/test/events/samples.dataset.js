@@ -1,17 +1,15 @@
 import { importEvents } from '../../src/importers/events/importEvents.js';
 import { getDatasetPath } from '../support/datasets.js';
 import { listStoredEvents } from '../support/events.js';
-import { createTestDatabase } from '../support/testDatabase.js';
+import { setUpTestDatabase } from '../support/testDatabase.js';
 
 const OHIO_OPTIONS = { filePaths: [getDatasetPath('samples/car-events-ohio.csv')] };
-let context;
+const context = setUpTestDatabase();
 let result;
 
 beforeAll(async () => {
-  context = await createTestDatabase();
   result = await importEvents(context, OHIO_OPTIONS);
 });
-afterAll(() => context.drop());
 
 function countSkippedRows(reasonText) {
   const [, group] =

@@ -16,11 +16,13 @@ const DEPARTURE = { distanceM: 40, speedMps: 3, fixCount: 6 };
 export class DriveSimulation {
   constructor(graph, { seed, hasWrongTurn }) {
     this.graph = graph;
-    this.random = createRandom(seed);
-    this.session = new GuidanceSession(planRandomRoute(graph, this.random));
+    this.getRandom = createRandom(seed);
+    this.session = new GuidanceSession(planRandomRoute(graph, this.getRandom));
     this.route = this.session.preparedRoute;
-    this.car = new SimulatedCar({ noiseM: NOISE_M, getRandom: this.random });
-    this.wrongTurnM = hasWrongTurn ? this.route.line.lengthM * (0.1 + this.random() / 2) : Infinity;
+    this.car = new SimulatedCar({ noiseM: NOISE_M, getRandom: this.getRandom });
+    this.wrongTurnM = hasWrongTurn
+      ? this.route.line.lengthM * (0.1 + this.getRandom() / 2)
+      : Infinity;
     this.departureFixCount = 0;
     this.result = { seed, maxProgressErrorM: 0, hasDeparted: false, hasMissedDeparture: false };
     this.followRoute(0);
@@ -39,12 +41,15 @@ export class DriveSimulation {
   }
 
   steerCar() {
-    const { graph, random, car, route } = this;
+    const { graph, getRandom, car, route } = this;
     if (this.activity === 'rejoin' && car.isAtCourseEnd()) {
       this.wrongTurnM = Infinity;
       this.followRoute(this.path.targetProgressM);
     } else if (this.activity === 'route' && car.progressM >= this.wrongTurnM) {
-      this.followPath('wrongTurn', planWrongTurn(graph, random, car.getTrueLocation(), route.line));
+      this.followPath(
+        'wrongTurn',
+        planWrongTurn(graph, getRandom, car.getTrueLocation(), route.line),
+      );
     }
   }
 

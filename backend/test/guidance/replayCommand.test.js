@@ -1,15 +1,13 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createDraft } from '@cavalcade/core/test/support/drafts';
 import { simulateDrive } from '@cavalcade/core/test/support/locations';
 import { readLocationsFile, readRouteFile } from '../../src/importers/replayFiles.js';
 import { createGpxFile, writeTrack } from '../support/gpxFiles.js';
+import { setUpTemporaryFiles } from '../support/temporaryFiles.js';
 
 const SCRIPT_PATH = fileURLToPath(new URL('../../scripts/replay.js', import.meta.url));
-const directory = mkdtempSync(join(tmpdir(), 'cavalcade-replay-'));
+const createFile = setUpTemporaryFiles();
 const draft = createDraft();
 const locations = simulateDrive(draft).map(({ lat, lon, timestampMs }) => ({
   lat,
@@ -17,21 +15,13 @@ const locations = simulateDrive(draft).map(({ lat, lon, timestampMs }) => ({
   timestampMs,
 }));
 
-afterAll(() => rmSync(directory, { recursive: true }));
-
-function writeInput(fileName, content) {
-  const filePath = join(directory, fileName);
-  writeFileSync(filePath, content);
-  return filePath;
-}
-
 function runReplay(...commandArguments) {
   return spawnSync(process.execPath, [SCRIPT_PATH, ...commandArguments], { encoding: 'utf8' });
 }
 
-test('prints one JSON event a line', () => {
-  const routePath = writeInput('route.json', JSON.stringify(draft));
-  const locationsPath = writeInput('locations.json', JSON.stringify(locations));
+test('prints one JSON event a line', async () => {
+  const routePath = await createFile('route.json', JSON.stringify(draft));
+  const locationsPath = await createFile('locations.json', JSON.stringify(locations));
 
   const { stdout } = runReplay(routePath, locationsPath);
 
@@ -44,8 +34,8 @@ test('prints one JSON event a line', () => {
   );
 });
 
-test('fails with one line for a file that is not JSON', () => {
-  const routePath = writeInput('route.json', 'stops:\n  - Stowe\n');
+test('fails with one line for a file that is not JSON', async () => {
+  const routePath = await createFile('route.json', 'stops:\n  - Stowe\n');
 
   const result = runReplay(routePath, routePath);
 
@@ -59,7 +49,7 @@ test('reads a route that has only stops with a geometry', async () => {
   const stops = draft.stops.map(({ lat, lon }) => ({ lat, lon }));
   const content = `\ufeff${JSON.stringify({ stops, geometry: draft.geometry })}`;
 
-  const route = await readRouteFile(writeInput('route.json', content));
+  const route = await readRouteFile(await createFile('route.json', content));
 
   expect(route.stops[1].progressM).toBeCloseTo(2000, -1);
 });
@@ -71,14 +61,14 @@ test('reads the locations of a timed GPX track', async () => {
   }));
 
   const actual = await readLocationsFile(
-    writeInput('trace.gpx', createGpxFile(writeTrack([points]))),
+    await createFile('trace.gpx', createGpxFile(writeTrack([points]))),
   );
 
   expect(actual).toEqual(locations);
 });
 
 test('rejects an import that has no line', async () => {
-  const filePath = writeInput('route.json', JSON.stringify({ ...draft, geometry: null }));
+  const filePath = await createFile('route.json', JSON.stringify({ ...draft, geometry: null }));
 
   await expect(readRouteFile(filePath)).rejects.toThrow('route.json: geometry');
 });
@@ -88,5 +78,7 @@ test.each([
   ['a location without a timestamp', '[{ "lat": 44, "lon": -72 }]', '0.timestampMs'],
   ['an object in place of an array', '{}', 'expected array'],
 ])('rejects %s', async (_name, content, expectedText) => {
-  await expect(readLocationsFile(writeInput('trace', content))).rejects.toThrow(expectedText);
+  const filePath = await createFile('trace', content);
+
+  await expect(readLocationsFile(filePath)).rejects.toThrow(expectedText);
 });

@@ -1,7 +1,7 @@
 import { Piscina } from 'piscina';
 import { VERMONT } from '../support/realRegions.js';
 
-// Noise moves progress by a few tens of metres; another leg of the route is further away.
+// Noise moves progress by a few tens of meters; another leg of the route is further away.
 const MAX_PROGRESS_ERROR_M = 100;
 
 // Jest's sandbox slows numeric code several times over, so the drives run in a worker thread.

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { getDistanceM, getPathLengthM } from '@cavalcade/core/geometry/distance';
 import { decodePolyline } from '@cavalcade/core/geometry/polyline';
+import { sumValues } from '@cavalcade/core/sums';
 import { parseGpx } from '../../src/importers/gpx/parseGpx.js';
 import { readGpxOutline } from '../../src/importers/gpx/readGpxOutline.js';
 import { getDatasetPath } from '../support/datasets.js';
@@ -39,7 +40,7 @@ describe.each(samples)('$file', (expected) => {
   test('has the expected length', () => {
     const paths = listPaths(parseGpx(bytes), expected.geometrySource);
 
-    const lengthM = paths.reduce((sum, path) => sum + getPathLengthM(path), 0);
+    const lengthM = sumValues(paths, getPathLengthM);
 
     expect(Math.abs(lengthM - expected.lengthM)).toBeLessThanOrEqual(1);
   });

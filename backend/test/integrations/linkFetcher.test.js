@@ -1,32 +1,26 @@
-import { once } from 'node:events';
 import express from 'express';
 import { createLinkFetcher } from '../../src/integrations/linkFetcher.js';
-
-let listener;
+import { setUpLoopbackServer } from '../support/loopbackServer.js';
 
 function echoRequest(request, response) {
   response.json({ url: request.url, headers: request.headers });
 }
 
-beforeAll(async () => {
-  listener = express()
+const server = setUpLoopbackServer(
+  express()
     .get('/short', (_request, response) => response.redirect('/target'))
     .get('/stalled', () => {})
     .get(['/routes/1.json', '/api/v1/routes/1.json'], echoRequest)
     .get('/routes/private.json', (_request, response) => response.sendStatus(403))
     .get('/routes/page.json', (_request, response) => response.send('<html></html>'))
-    .get('/routes/large.json', (_request, response) => response.json('x'.repeat(11 * 1024 * 1024)))
-    .listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-});
-
-afterAll(() => listener.close().closeAllConnections());
+    .get('/routes/large.json', (_request, response) => response.json('x'.repeat(11 * 1024 * 1024))),
+);
 
 /** A fetcher that sends every request to the loopback server instead of the host in its URL. */
 function createLoopbackFetcher({ config = {}, timeoutMs } = {}) {
   function fetchUrl(url, options) {
     const { pathname, search } = new URL(url);
-    return fetch(`http://127.0.0.1:${listener.address().port}${pathname}${search}`, options);
+    return fetch(`${server.url}${pathname}${search}`, options);
   }
   return createLinkFetcher(config, { fetchUrl, timeoutMs });
 }

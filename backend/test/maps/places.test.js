@@ -9,8 +9,8 @@ import {
   nameLocations,
   resolvePlace,
 } from '../../src/services/places.js';
+import { createMapExtract } from '../support/mapExtract.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createMapExtract } from './mapExtract.js';
 
 const FEATURES = [
   ['0,0', { place: 'town', name: 'Stowe', 'addr:state': 'VT' }],
@@ -79,7 +79,7 @@ describe('GET /places', () => {
     expect(actual).toBe(expected);
   });
 
-  test('lists the nearer of two namesakes first', async () => {
+  test('lists the nearer of two places with one name first', async () => {
     const labels = await searchLabels('main street', createPoint(0, 29_000));
 
     expect(labels.slice(0, 2)).toEqual(['Main St, Jeffersonville, VT', 'Main Street, Stowe, VT']);
@@ -133,13 +133,13 @@ describe('resolvePlace', () => {
   });
 
   test.each(['Main Street', 'Boston', 'Sto', 'Stowe, PA', 'Smugglers', '9 Mountain Road'])(
-    'does not guess at "%s"',
+    'returns null for "%s"',
     async (q) => {
       expect(await resolvePlace(server.context, { q })).toBeNull();
     },
   );
 
-  test('chooses the much nearer of two namesakes', async () => {
+  test('chooses the much nearer of two places with one name', async () => {
     const place = await resolvePlace(server.context, { q: 'Main Street', near: createPoint(0, 0) });
 
     expect(place.detail).toBe('Stowe, VT');

@@ -6,8 +6,8 @@ import sharp from 'sharp';
 import { createSettingIndex } from '../../src/importers/areas/settingIndex.js';
 import { importRegion } from '../../src/importers/osm/importRegion.js';
 import { renderCoverPng, renderCoverSvg } from '../../src/services/covers.js';
+import { createMapExtract } from '../support/mapExtract.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createMapExtract } from './mapExtract.js';
 import { getTileAddress, readSurface } from './readSurface.js';
 
 const WOOD_WITH_CLEARING = {

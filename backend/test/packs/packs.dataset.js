@@ -41,7 +41,6 @@ test('an offline rejoin is as long as each server path that stays in the corrido
 
   const distancesM = rejoins.map(({ request }) => planRejoin(request).path?.distanceM);
 
-  console.log(`${rejoins.length} of ${departures.length} server paths stay in the corridor`);
   expect(rejoins.length).toBeGreaterThan(departures.length * 0.9);
   expect(distancesM).toEqual(rejoins.map(({ path }) => path.distanceM));
 });

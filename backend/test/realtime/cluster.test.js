@@ -1,5 +1,5 @@
 import { SYNC_INTERVAL_MS } from '../../src/realtime/roomTicks.js';
-import { fetchDrive, renameStop } from '../support/drives.js';
+import { renameStop, updateAttendee } from '../support/drives.js';
 import { startProductionServer } from '../support/productionServer.js';
 import { createLiveDrive } from '../support/liveDrive.js';
 import { closeClients, connectClient, createPosition, createReport } from '../support/sockets.js';
@@ -76,10 +76,9 @@ describe('two servers', () => {
   });
 
   test('a removal disconnects the attendee from the other server', async () => {
-    const { attendance } = await fetchDrive(fixture.second, fixture.drive);
+    const { drive, organizer, second } = fixture;
 
-    const path = `/drives/${fixture.drive.id}/attendees/${attendance.id}`;
-    await fixture.organizer.client.patch(path).send({ isRemoved: true }).expect(204);
+    await updateAttendee(drive, { organizer, attendee: second }, { isRemoved: true });
 
     expect(await remote.disconnected).toBe('io server disconnect');
   });
@@ -106,7 +105,7 @@ describe('after the database has dropped every connection', () => {
   });
 });
 
-test('an acknowledged report survives a SIGKILL of the only server that knew it', async () => {
+test('an acknowledged report survives a SIGKILL of the only server that received it', async () => {
   const { drive, first, second } = await createLiveDrive(server);
   const reporter = await connectClient(otherServer, first, drive);
   const { report } = await reporter.send('report', createReport(1500));

@@ -1,4 +1,10 @@
-import { approveViewer, createDrive, fetchDrive, joinAsGuest } from '../support/drives.js';
+import {
+  approveViewer,
+  createDrive,
+  fetchDrive,
+  joinAsGuest,
+  updateAttendee,
+} from '../support/drives.js';
 import { createLiveDrive } from '../support/liveDrive.js';
 import { closeClients, connectClient, createPosition, createReport } from '../support/sockets.js';
 import { createClient, setUpTestServer } from '../support/testServer.js';
@@ -17,10 +23,8 @@ beforeEach(async () => {
 });
 afterEach(closeClients);
 
-async function removeAttendee(user) {
-  const { attendance } = await fetchDrive(user, drive);
-  const path = `/drives/${drive.id}/attendees/${attendance.id}`;
-  await fixture.organizer.client.patch(path).send({ isRemoved: true }).expect(204);
+function removeAttendee(attendee) {
+  return updateAttendee(drive, { organizer: fixture.organizer, attendee }, { isRemoved: true });
 }
 
 function updateAttendance(user, changes) {
@@ -67,10 +71,9 @@ describe('labels', () => {
 
   test('offering a role to a named attendee does not reveal their marker', async () => {
     const organizer = await connectClient(server, fixture.organizer, drive);
-    const { attendance } = await fetchDrive(fixture.first, drive);
+    const users = { organizer: fixture.organizer, attendee: fixture.first };
 
-    const path = `/drives/${drive.id}/attendees/${attendance.id}`;
-    await fixture.organizer.client.patch(path).send({ offeredRole: 'lead' }).expect(204);
+    await updateAttendee(drive, users, { offeredRole: 'lead' });
 
     await organizer.flushEvents();
     expect(organizer.getPayloads('presence')).toHaveLength(1);

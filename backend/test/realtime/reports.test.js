@@ -1,10 +1,10 @@
 import { reportSchema } from '@cavalcade/core/schemas/live';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { deleteExpiredReports } from '../../src/services/reports.js';
 import { createLiveDrive } from '../support/liveDrive.js';
 import { closeClients, connectClient, createPosition, createReport } from '../support/sockets.js';
 import { setUpTestServer } from '../support/testServer.js';
 
-const MINUTE_MS = 60_000;
 const server = setUpTestServer();
 let fixture;
 let reporter;
@@ -66,7 +66,7 @@ describe('delivery', () => {
     const { report } = await reporter.send('report', createReport(1500));
 
     await follower.send('position', createPosition(1000));
-    server.clock.advanceBy(MINUTE_MS);
+    server.clock.advanceBy(millisecondsInMinute);
 
     expect(await follower.waitForEvent('report')).toEqual(report);
   });
@@ -82,7 +82,7 @@ describe('delivery', () => {
     [60, 0],
   ])('after %d minutes a latecomer receives %d reports', async (minuteCount, expectedCount) => {
     await reporter.send('report', createReport(1500));
-    server.clock.advanceBy(minuteCount * MINUTE_MS);
+    server.clock.advanceBy(minuteCount * millisecondsInMinute);
 
     expect(await listReceivedIds(await connectOrganizer())).toHaveLength(expectedCount);
   });
@@ -135,7 +135,7 @@ describe('one report per 30 s', () => {
 describe('expiry', () => {
   test('a queued report keeps the age that it had', async () => {
     await reporter.send('report', createReport(1500, { ageS: 50 * 60 }));
-    server.clock.advanceBy(10 * MINUTE_MS);
+    server.clock.advanceBy(10 * millisecondsInMinute);
 
     expect(await listReceivedIds(await connectOrganizer())).toEqual([]);
   });
@@ -148,7 +148,7 @@ describe('expiry', () => {
 
   test('maintenance deletes expired reports', async () => {
     const { report } = await reporter.send('report', createReport(1500));
-    server.clock.advanceBy(60 * MINUTE_MS);
+    server.clock.advanceBy(60 * millisecondsInMinute);
 
     await deleteExpiredReports(server.context);
 

@@ -1,6 +1,6 @@
 import { buildGraph } from '../../src/importers/osm/buildGraph.js';
 import { findBestRoads } from '../../src/importers/roads/findBestRoads.js';
-import { createRoadExtract, createWindingLine } from './roadExtract.js';
+import { createRoadExtract, createWindingLine } from '../support/mapExtract.js';
 
 const WINDING_LINE = createWindingLine(0, 4000);
 

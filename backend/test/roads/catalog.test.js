@@ -1,9 +1,10 @@
+import { createGpxFile, writeTrack } from '../support/gpxFiles.js';
+import { parseLine } from '../support/mapExtract.js';
 import {
   createFeature,
   formatFeatures,
   importCatalogFiles,
   importFeatures,
-  parseLine,
 } from '../support/roads.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -20,14 +21,6 @@ async function importDrive(properties, lines) {
   await importFeatures(server.context, [createFeature({ name: 'Byway', ...properties }, lines)]);
   const [{ id }] = await fetchRoads();
   return (await server.client.get(`/roads/${id}`).expect(200)).body;
-}
-
-function formatTrack(name, lines) {
-  const formatPoint = ({ lat, lon }) => `<trkpt lat="${lat}" lon="${lon}"/>`;
-  const segments = lines.map(
-    (line) => `<trkseg>${parseLine(line).map(formatPoint).join('')}</trkseg>`,
-  );
-  return `<trk><name>${name}</name>${segments.join('')}</trk>`;
 }
 
 test('stores a feature as a curated drive', async () => {
@@ -68,11 +61,11 @@ test.each([
 
 test('stores each GPX track as one drive', async () => {
   const tracks = [
-    formatTrack('Split', ['0,0 0,2000', '0,20000 0,23000']),
-    formatTrack('Whole', ['0,23000 0,24000']),
+    writeTrack(['0,0 0,2000', '0,20000 0,23000'].map(parseLine), 'Split'),
+    writeTrack(['0,23000 0,24000'].map(parseLine), 'Whole'),
   ];
 
-  await importCatalogFiles(server.context, { 'club.gpx': `<gpx>${tracks.join('')}</gpx>` });
+  await importCatalogFiles(server.context, { 'club.gpx': createGpxFile(...tracks) });
 
   const summaries = (await fetchRoads()).map(({ name, lengthM }) => `${name} ${lengthM}`);
   expect(summaries.sort()).toEqual(['Split 5000', 'Whole 1000']);
@@ -133,7 +126,7 @@ test.each(['{"type":"FeatureCollec', '', 'null', '<kml></kml>'])(
 test('changes nothing when a later file is unreadable', async () => {
   const files = { 'good.json': formatFeatures([BYWAY]), 'bad.json': '{' };
 
-  await expect(importCatalogFiles(server.context, files)).rejects.toThrow();
+  await expect(importCatalogFiles(server.context, files)).rejects.toThrow('Cannot read bad.json');
 
   expect(await fetchRoads()).toEqual([]);
 });

@@ -6,6 +6,7 @@ import { getFlaggedRanges } from '@cavalcade/core/route/ranges';
 import { importCatalog } from '../../src/importers/catalog/importCatalog.js';
 import { getRoadDraft } from '../../src/services/roads.js';
 import { getDatasetPath } from '../support/datasets.js';
+import { fetchAllItems } from '../support/pages.js';
 import { importRealRegion, VERMONT } from '../support/realRegions.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -21,15 +22,8 @@ function importByways() {
   return importCatalog(server.context, { filePaths });
 }
 
-async function fetchAllRoads(query) {
-  const roads = [];
-  let cursor;
-  do {
-    const { body } = await server.client.get('/roads').query({ ...query, limit: 100, cursor });
-    roads.push(...body.items);
-    cursor = body.nextCursor;
-  } while (cursor);
-  return roads;
+function fetchAllRoads(query) {
+  return fetchAllItems(server, '/roads', { ...query, limit: 100 });
 }
 
 function measureMaxOffsetM(points, geometry) {

@@ -3,10 +3,11 @@ import { getDistanceM } from '@cavalcade/core/geometry/distance';
 import { encodePolyline } from '@cavalcade/core/geometry/polyline';
 import { createPoint } from '@cavalcade/core/test/support/drafts';
 import { importRegion } from '../../src/importers/osm/importRegion.js';
-import { insertCuratedRoad, parseLine } from '../support/roads.js';
+import { createRoadExtract, createWindingLine, parseLine } from '../support/mapExtract.js';
+import { fetchAllItems } from '../support/pages.js';
+import { insertCuratedRoad } from '../support/roads.js';
 import { importTestRegion, TEST_PLACES, TEST_REGION_NAME } from '../support/testRegion.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createRoadExtract, createWindingLine } from './roadExtract.js';
 
 const { millbrook, lakeside } = TEST_PLACES;
 // A second region lies this far north of the test region.
@@ -121,14 +122,10 @@ describe('GET /roads', () => {
     ['distance', createPoint(333, 777)],
   ])('pages through roads of equal %s', async (_order, query) => {
     for (let index = 0; index < 5; index++) await addDrive({ name: `Twin ${index}` });
-    const pages = [];
 
-    do {
-      const cursor = pages.at(-1)?.nextCursor;
-      pages.push((await server.client.get('/roads').query({ ...query, limit: 2, cursor })).body);
-    } while (pages.at(-1).nextCursor);
+    const roads = await fetchAllItems(server, '/roads', { ...query, limit: 2 });
 
-    expect(pages.flatMap((page) => page.items)).toEqual(await fetchRoads(query));
+    expect(roads).toEqual(await fetchRoads(query));
   });
 
   test.each([

@@ -5,6 +5,7 @@ import { createRandom } from '@cavalcade/core/random';
 import { planDirections } from '@cavalcade/core/routing/directions';
 import { traceLine } from '@cavalcade/core/routing/lineTracing';
 import { isSideStreet } from '@cavalcade/core/routing/scenic/scenicCosts';
+import { sumValues } from '@cavalcade/core/sums';
 import { buildGraph } from '../../src/importers/osm/buildGraph.js';
 import { readExtract } from '../../src/importers/osm/extract.js';
 import { getDatasetPath } from '../support/datasets.js';
@@ -16,10 +17,6 @@ const STOWE = { lat: 44.4654, lon: -72.6874 };
 const JEFFERSONVILLE = { lat: 44.6437, lon: -72.829 };
 const VALLETTA = { lat: 35.8956, lon: 14.5089 };
 const VICTORIA_ON_GOZO = { lat: 36.0443, lon: 14.2413 };
-
-function sumBy(items, getValue) {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 describe.each([VERMONT, 'andorra'])('the reference pairs of %s', (name) => {
   test.each([
@@ -99,14 +96,14 @@ describe('scenic routes between 100 Vermont pairs', () => {
   });
 
   function getTotalRatio(getValue) {
-    const scenicTotal = sumBy(results, ({ scenic }) => getValue(scenic));
-    return scenicTotal / sumBy(results, ({ balanced }) => getValue(balanced));
+    const scenicTotal = sumValues(results, ({ scenic }) => getValue(scenic));
+    return scenicTotal / sumValues(results, ({ balanced }) => getValue(balanced));
   }
 
   function measureSideStreetsM(draft) {
     const matches = [...traceLine(graph, decodeLine(draft.geometry), 3)];
     const edges = [...new Set(matches.map((match) => getArcEdge(match.arc)))];
-    return sumBy(edges, (edge) => (isSideStreet(graph, edge) ? graph.edgeLengthsM[edge] : 0));
+    return sumValues(edges, (edge) => (isSideStreet(graph, edge) ? graph.edgeLengthsM[edge] : 0));
   }
 
   test('have at least 1.8 times the curve distance of balanced', () => {

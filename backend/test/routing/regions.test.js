@@ -1,79 +1,70 @@
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { createPoint } from '@cavalcade/core/test/support/drafts';
-import { createExtract } from '../../src/importers/osm/extract.js';
 import { importRegion } from '../../src/importers/osm/importRegion.js';
 import { planRoute } from '../../src/services/directions.js';
+import { createRoadExtract, parseLine } from '../support/mapExtract.js';
 import { setUpTestServer } from '../support/testServer.js';
 
-const SOUTH_WEST = createPoint(0, 0);
-const NORTH_WEST = createPoint(0, 10_000);
-const NORTH_EAST = createPoint(10_000, 10_000);
-const SOUTH_EAST = createPoint(10_000, 0);
-const WEST_SIDE = [SOUTH_WEST, NORTH_WEST];
+const WEST_SIDE = '0,0 0,10000';
 
 const server = setUpTestServer({ settings: { LOG_LEVEL: 'silent' } });
 
 afterEach(() => server.context.database.queryRows('DELETE FROM regions'));
 
-function importRoad(regionName, roadName, points) {
-  const nodes = points.map((point, index) => ({ type: 'node', id: index + 1, ...point }));
-  const tags = { highway: 'primary', name: roadName };
-  const way = { type: 'way', id: 1, refs: nodes.map((node) => node.id), tags };
-  return importRegion(server.context, {
-    name: regionName,
-    extract: createExtract([...nodes, way]),
-  });
+function importRoad(regionName, roadName, line = WEST_SIDE) {
+  const extract = createRoadExtract([{ name: roadName, line }]);
+  return importRegion(server.context, { name: regionName, extract });
 }
 
-async function findRoadName(stops, options) {
+async function findWestRoadName(options) {
+  const stops = parseLine(WEST_SIDE);
   const draft = await planRoute(server.context, { mode: 'balanced', stops }, options);
   return draft.spans[0].roadName;
 }
 
 test('uses a replaced region without a restart', async () => {
-  await importRoad('valley', 'Old Road', WEST_SIDE);
-  await findRoadName(WEST_SIDE);
+  await importRoad('valley', 'Old Road');
+  await findWestRoadName();
 
-  await importRoad('valley', 'New Road', WEST_SIDE);
+  await importRoad('valley', 'New Road');
 
-  expect(await findRoadName(WEST_SIDE)).toBe('New Road');
+  expect(await findWestRoadName()).toBe('New Road');
 });
 
 test('deletes the files of a replaced region', async () => {
-  const { directory } = await importRoad('valley', 'Old Road', WEST_SIDE);
+  const { directory } = await importRoad('valley', 'Old Road');
 
-  await importRoad('valley', 'New Road', WEST_SIDE);
+  await importRoad('valley', 'New Road');
 
   expect(existsSync(directory)).toBe(false);
 });
 
 test('keeps a region when its replacement fails', async () => {
-  await importRoad('valley', 'Old Road', WEST_SIDE);
+  await importRoad('valley', 'Old Road');
 
-  await expect(importRoad('valley', 'No Road', [])).rejects.toThrow('no road');
+  await expect(importRoad('valley', 'No Road', '0,0')).rejects.toThrow('no road');
 
-  expect(await findRoadName(WEST_SIDE)).toBe('Old Road');
+  expect(await findWestRoadName()).toBe('Old Road');
 });
 
 test('chooses between regions with the same bounds by their roads', async () => {
-  await importRoad('east', 'East Road', [SOUTH_WEST, SOUTH_EAST, NORTH_EAST]);
-  await importRoad('west', 'West Road', [SOUTH_WEST, NORTH_WEST, NORTH_EAST]);
+  await importRoad('east', 'East Road', '0,0 10000,0 10000,10000');
+  await importRoad('west', 'West Road', '0,0 0,10000 10000,10000');
 
-  expect(await findRoadName(WEST_SIDE)).toBe('West Road');
+  expect(await findWestRoadName()).toBe('West Road');
 });
 
 test('answers 503 when the graph file is missing', async () => {
-  const { directory } = await importRoad('valley', 'Old Road', WEST_SIDE);
+  const { directory } = await importRoad('valley', 'Old Road');
   await rm(directory, { recursive: true });
 
-  await expect(findRoadName(WEST_SIDE)).rejects.toMatchObject({ status: 503 });
+  await expect(findWestRoadName()).rejects.toMatchObject({ status: 503 });
 });
 
 test('drops a search whose request was cancelled', async () => {
-  await importRoad('valley', 'Old Road', WEST_SIDE);
+  await importRoad('valley', 'Old Road');
 
-  const search = findRoadName(WEST_SIDE, { signal: AbortSignal.abort() });
+  const search = findWestRoadName({ signal: AbortSignal.abort() });
 
   await expect(search).rejects.toMatchObject({ name: 'AbortError' });
 });

@@ -1,4 +1,5 @@
-import { createDraft, ORIGIN } from '@cavalcade/core/test/support/drafts';
+import { ORIGIN } from '@cavalcade/core/test/support/drafts';
+import { saveRoute } from './routes.js';
 import { createClient } from './testServer.js';
 
 /** The ISO time `minuteCount` minutes from now. */
@@ -6,16 +7,10 @@ export function getTimeInMinutes(minuteCount) {
   return new Date(Date.now() + minuteCount * 60_000).toISOString();
 }
 
-async function createRouteId(organizer) {
-  const input = { title: 'Lake Road', ...createDraft() };
-  const { body } = await organizer.client.post('/routes').send(input).expect(201);
-  return body.id;
-}
-
 /** A planned drive that starts in 30 minutes, on a new route unless `overrides` has a `routeId`. */
 export async function createDrive(organizer, overrides = {}) {
   const input = {
-    routeId: overrides.routeId ?? (await createRouteId(organizer)),
+    routeId: overrides.routeId ?? (await saveRoute(organizer)).id,
     title: 'Sunday Lake Run',
     meetPlace: 'Village Green',
     meetLat: ORIGIN.lat,
@@ -56,13 +51,16 @@ export async function approveViewer(drive, { viewer, subject }) {
   await subject.client.post(`/approval-requests/${body.requests[0].id}/accept`).expect(204);
 }
 
+/** Makes `organizer` apply `change`, `{ offeredRole }` or `{ isRemoved }`, to `attendee`. */
+export async function updateAttendee(drive, { organizer, attendee }, change) {
+  const { attendance } = await fetchDrive(attendee, drive);
+  const path = `/drives/${drive.id}/attendees/${attendance.id}`;
+  await organizer.client.patch(path).send(change).expect(204);
+}
+
 /** Makes `organizer` offer `role` and `attendee` accept it. */
 export async function assignRole(drive, { organizer, attendee, role }) {
-  const { attendance } = await fetchDrive(attendee, drive);
-  await organizer.client
-    .patch(`/drives/${drive.id}/attendees/${attendance.id}`)
-    .send({ offeredRole: role })
-    .expect(204);
+  await updateAttendee(drive, { organizer, attendee }, { offeredRole: role });
   await attendee.client.patch(`/drives/${drive.id}/attendance`).send({ role }).expect(200);
 }
 

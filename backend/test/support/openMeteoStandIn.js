@@ -1,9 +1,8 @@
-import { once } from 'node:events';
+import { KPH_PER_MPS } from '@cavalcade/core/geometry/units';
+import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import express from 'express';
+import { setUpLoopbackServer } from './loopbackServer.js';
 
-const HOUR_S = 3600;
-const DAY_S = 24 * HOUR_S;
-const KPH_PER_MPS = 3.6;
 const WIND_SPEED_VARIABLES = ['wind_speed_10m', 'wind_gusts_10m'];
 const FAIR_WEATHER = {
   weather_code: 0,
@@ -21,8 +20,8 @@ const FAIR_WEATHER = {
 function createLocationReply(query, point, getWeather) {
   const pastDayCount = Number(query.past_days ?? 0);
   const hourCount = 24 * (pastDayCount + Number(query.forecast_days ?? 7));
-  const startS = (Math.floor(Date.now() / 1000 / DAY_S) - pastDayCount) * DAY_S;
-  const time = Array.from({ length: hourCount }, (_, index) => startS + index * HOUR_S);
+  const startS = (Math.floor(Date.now() / 1000 / secondsInDay) - pastDayCount) * secondsInDay;
+  const time = Array.from({ length: hourCount }, (_, index) => startS + index * secondsInHour);
   const hours = time.map((timeS) => ({
     ...FAIR_WEATHER,
     ...getWeather({ point, timeMs: timeS * 1000 }),
@@ -48,8 +47,9 @@ export const NULL_WEATHER = Object.fromEntries(
  * `getWeather({ point, timeMs })`, or `sendReply(response, body)` to misbehave.
  */
 export function setUpOpenMeteo() {
-  const standIn = {};
-  const app = express().get('/v1/forecast', ({ query }, response) => {
+  const standIn = setUpLoopbackServer(express().get('/v1/forecast', sendForecast));
+
+  function sendForecast({ query }, response) {
     const lons = query.longitude.split(',').map(Number);
     const points = query.latitude
       .split(',')
@@ -57,22 +57,13 @@ export function setUpOpenMeteo() {
     standIn.requests.push(points);
     const replies = points.map((point) => createLocationReply(query, point, standIn.getWeather));
     standIn.sendReply(response, replies.length === 1 ? replies[0] : replies);
-  });
-  let listener;
+  }
 
-  beforeAll(async () => {
-    listener = app.listen(0, '127.0.0.1');
-    await once(listener, 'listening');
-    standIn.url = `http://127.0.0.1:${listener.address().port}`;
-  });
   beforeEach(() => {
     standIn.requests = [];
     standIn.getWeather = () => ({});
     standIn.sendReply = (response, body) => response.json(body);
   });
-  afterAll(() => {
-    listener.closeAllConnections();
-    return new Promise((resolve) => listener.close(resolve));
-  });
+
   return standIn;
 }

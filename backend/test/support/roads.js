@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createPoint } from '@cavalcade/core/test/support/drafts';
 import { upsertRoads } from '../../src/db/roadImports.js';
 import { importCatalog } from '../../src/importers/catalog/importCatalog.js';
 import { createRoadRecord } from '../../src/importers/roads/roadRecord.js';
-
-/** The points of `line`, which is written as "eastM,northM eastM,northM ...". */
-export function parseLine(line) {
-  return line.split(' ').map((pair) => createPoint(...pair.split(',').map(Number)));
-}
+import { parseLine } from './mapExtract.js';
 
 /** A GeoJSON feature along `lines`, each in the form that `parseLine` reads. */
 export function createFeature(properties, lines = ['0,0 0,4000']) {

@@ -63,7 +63,7 @@ function createRecordingClient(socket) {
     findParticipant,
     disconnected: new Promise((resolve) => socket.once('disconnect', resolve)),
     send: (eventName, payload) => socket.emitWithAck(eventName, payload),
-    /** Resolves after a round trip, by which time every earlier event has arrived. */
+    /** Resolves once the server has refused an unknown event, and so after every earlier event. */
     flushEvents: () => socket.emitWithAck('flush'),
     waitUntil: (findResult) => waitUntil(socket, findResult),
     waitForEvent: (eventName) => waitUntil(socket, () => getPayloads(eventName)[0]),

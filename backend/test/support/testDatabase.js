@@ -46,3 +46,13 @@ export async function createTestDatabase() {
 
   return { url, database, drop: dropDatabase };
 }
+
+/** Creates one database for the enclosing test file. `database` exists once `beforeAll` has run. */
+export function setUpTestDatabase() {
+  const context = {};
+  beforeAll(async () => {
+    Object.assign(context, await createTestDatabase());
+  });
+  afterAll(() => context.drop());
+  return context;
+}

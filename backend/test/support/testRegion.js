@@ -1,8 +1,8 @@
 import { createPoint } from '@cavalcade/core/test/support/drafts';
-import { createExtract } from '../../src/importers/osm/extract.js';
 import { importRegion } from '../../src/importers/osm/importRegion.js';
+import { createMapExtract, createWindingLine } from './mapExtract.js';
 
-// Coordinates are metres east and north of Millbrook.
+// Coordinates are meters east and north of Millbrook.
 //
 //        +--+ Orchard Lane
 //        |  |
@@ -13,11 +13,6 @@ import { importRegion } from '../../src/importers/osm/importRegion.js';
 //    Millbrook                       |
 //        |                           |
 //        +~~~~~~ Notch Road ~~~~~ Lakeside      -- Island Road
-
-const NOTCH_ROAD_LENGTH_M = 6000;
-const NOTCH_POINT_SPACING_M = 25;
-const NOTCH_WAVELENGTH_M = 500;
-const NOTCH_AMPLITUDE_M = 70;
 
 function createPlace(name, eastM, northM) {
   return { name, ...createPoint(eastM, northM) };
@@ -35,71 +30,24 @@ export const TEST_PLACES = {
   outside: createPlace('Far Away', 200_000, 0),
 };
 
-function listNotchCoordinates() {
-  const coordinates = [];
-  for (let eastM = 0; eastM <= NOTCH_ROAD_LENGTH_M; eastM += NOTCH_POINT_SPACING_M) {
-    const waveM = NOTCH_AMPLITUDE_M * (1 - Math.cos((2 * Math.PI * eastM) / NOTCH_WAVELENGTH_M));
-    coordinates.push(`${eastM},${Math.round(-2000 - waveM)}`);
-  }
-  return coordinates.join(' ');
-}
-
-const ROADS = [
-  {
-    tags: { highway: 'primary', name: 'Valley Road', ref: 'VT 12', maxspeed: '50 mph' },
-    coordinates: '0,-3000 0,-2000 0,0 0,2000 0,4000 0,5000 0,6000',
-  },
-  {
-    tags: { highway: 'secondary', name: 'Ridge Road' },
-    coordinates: '0,4000 1000,4000 3500,4000 6000,4000 7000,4000',
-  },
-  {
-    tags: { highway: 'tertiary', name: 'Orchard Lane' },
-    coordinates: '0,5000 1000,5000 1000,4000',
-  },
-  {
-    tags: { highway: 'secondary', name: 'Lake Road' },
-    coordinates: '6000,4000 6000,1000 6000,-2000 6000,-3000',
-  },
-  { tags: { highway: 'secondary', name: 'Notch Road' }, coordinates: listNotchCoordinates() },
-  {
-    tags: { highway: 'unclassified', name: 'Quarry Road', surface: 'gravel' },
-    coordinates: '6000,1000 8000,1000',
-  },
-  {
-    tags: { highway: 'unclassified', name: 'Island Road' },
-    coordinates: '10500,-2000 11500,-2000',
-  },
+/** About 12 km with three towns on a ring of roads, as the features of `createMapExtract`. */
+const FEATURES = [
+  [
+    '0,-3000 0,-2000 0,0 0,2000 0,4000 0,5000 0,6000',
+    { highway: 'primary', name: 'Valley Road', ref: 'VT 12', maxspeed: '50 mph' },
+  ],
+  ['0,4000 1000,4000 3500,4000 6000,4000 7000,4000', { highway: 'secondary', name: 'Ridge Road' }],
+  ['0,5000 1000,5000 1000,4000', { highway: 'tertiary', name: 'Orchard Lane' }],
+  ['6000,4000 6000,1000 6000,-2000 6000,-3000', { highway: 'secondary', name: 'Lake Road' }],
+  [createWindingLine(0, 6000, -2000, -70), { highway: 'secondary', name: 'Notch Road' }],
+  ['6000,1000 8000,1000', { highway: 'unclassified', name: 'Quarry Road', surface: 'gravel' }],
+  ['10500,-2000 11500,-2000', { highway: 'unclassified', name: 'Island Road' }],
+  ['0,0', { place: 'town', name: 'Millbrook' }],
+  ['6000,4000', { place: 'town', name: 'Fairview' }],
+  ['6000,-2000', { place: 'town', name: 'Lakeside' }],
 ];
 
-/** An extract of about 12 km with three towns on a ring of roads. */
-export function createTestExtract() {
-  const nodesByCoordinate = new Map();
-  function getNodeId(coordinate) {
-    if (!nodesByCoordinate.has(coordinate)) {
-      const point = createPoint(...coordinate.split(',').map(Number));
-      nodesByCoordinate.set(coordinate, { type: 'node', id: nodesByCoordinate.size + 1, ...point });
-    }
-    return nodesByCoordinate.get(coordinate).id;
-  }
-
-  const ways = ROADS.map(({ tags, coordinates }, index) => ({
-    type: 'way',
-    id: index + 1,
-    refs: coordinates.split(' ').map(getNodeId),
-    tags,
-  }));
-  const { millbrook, fairview, lakeside } = TEST_PLACES;
-  const towns = [millbrook, fairview, lakeside].map(({ name, lat, lon }, index) => ({
-    type: 'node',
-    id: nodesByCoordinate.size + index + 1,
-    lat,
-    lon,
-    tags: { place: 'town', name },
-  }));
-  return createExtract([...nodesByCoordinate.values(), ...towns, ...ways]);
-}
-
-export function importTestRegion(context) {
-  return importRegion(context, { name: TEST_REGION_NAME, extract: createTestExtract() });
+export function importTestRegion(context, extraFeatures = []) {
+  const extract = createMapExtract([...FEATURES, ...extraFeatures]);
+  return importRegion(context, { name: TEST_REGION_NAME, extract });
 }

@@ -1,10 +1,10 @@
-import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import express from 'express';
 import { createIdentityProviders } from '../../../src/integrations/identityProviders.js';
 import { createStores } from '../../../src/integrations/stores.js';
+import { setUpLoopbackServer } from '../loopbackServer.js';
 import { createAppStoreStandIn } from './appStoreStandIn.js';
 import { createIdentityStandIn } from './identityStandIn.js';
 import { exportPrivateKey, generateEcKeys, generateRsaKeys } from './keys.js';
@@ -68,11 +68,11 @@ export function setUpVendorServer() {
   const app = express()
     .use((_request, response, next) => (vendors.isDown ? response.sendStatus(503) : next()))
     .use(vendors.identity.router, vendors.apple.router, vendors.google.router);
-  let listener;
+  const server = setUpLoopbackServer(app);
 
   function fetchFromLoopback(url, options) {
     const { host, pathname } = new URL(url);
-    return fetch(`http://127.0.0.1:${listener.address().port}/${host}${pathname}`, options);
+    return fetch(`${server.url}/${host}${pathname}`, options);
   }
 
   const keyDirectory = mkdtempSync(join(tmpdir(), 'cavalcade-keys-'));
@@ -83,13 +83,8 @@ export function setUpVendorServer() {
   };
   rmSync(keyDirectory, { recursive: true });
 
-  beforeAll(() => {
-    listener = app.listen(0, '127.0.0.1');
-    return once(listener, 'listening');
-  });
   afterEach(() => {
     vendors.isDown = false;
   });
-  afterAll(() => new Promise((resolve) => listener.close(resolve)));
   return vendors;
 }
