@@ -1,19 +1,14 @@
 import { InputError } from '@cavalcade/core/errors';
 import { getStopMarker } from '@cavalcade/core/route/stops';
-import { attachCoverage } from './coverage.js';
-import { runLineTask } from './matching.js';
+import { completeDraft } from './drafts.js';
+import { runLineTask } from './lineTasks.js';
 import { listRatedRoads } from './ratedRoads.js';
-import { nameStops } from './stopNames.js';
 
 const DIRECTIONS_TASK = new URL('../roadData/tasks/directions.js', import.meta.url);
 const LOOP_TASK = new URL('../roadData/tasks/loop.js', import.meta.url);
 const REJOIN_TASK = new URL('../roadData/tasks/rejoin.js', import.meta.url);
 const SCENIC_MODES = ['scenic', 'loop'];
 const SCENIC_DETOUR_MARGIN_M = 25_000;
-
-async function completeDraft(context, draft) {
-  return attachCoverage(context, { ...draft, stops: await nameStops(context, draft.stops) });
-}
 
 /** The draft for `request`, which satisfies `directionsRequestSchema`. */
 export async function planRoute(context, request, { signal } = {}) {
@@ -29,7 +24,8 @@ export async function planRoute(context, request, { signal } = {}) {
 /** The loop draft for `request`, which satisfies `loopRequestSchema`. */
 export async function planLoop(context, request, { signal } = {}) {
   const near = getStopMarker(request.start);
-  const ratedRoads = await listRatedRoads(context, [near], request.targetDistanceM / Math.PI);
+  const diameterM = request.targetDistanceM / Math.PI;
+  const ratedRoads = await listRatedRoads(context, [near], diameterM);
   const input = { ...request, ratedRoads };
   const draft = await context.roadData.runTask(LOOP_TASK, input, { near, signal });
   return completeDraft(context, draft);

@@ -1,5 +1,5 @@
 import { InputError } from '@cavalcade/core/errors';
-import { decodePolyline, encodePolyline } from '@cavalcade/core/geometry/polyline';
+import { encodePolyline } from '@cavalcade/core/geometry/polyline';
 import { getRouteOptions } from '@cavalcade/core/route/options';
 import { completeStops } from '@cavalcade/core/route/stops';
 import { MAX_TITLE_LENGTH } from '@cavalcade/core/schemas/route';
@@ -8,21 +8,21 @@ import { createLinkError } from '../importers/links/linkError.js';
 import { readLink } from '../importers/links/readLink.js';
 import { buildOutline } from '../importers/outline/buildOutline.js';
 import { isSamePlace } from '../importers/outline/lineStops.js';
-import { attachCoverage } from './coverage.js';
 import { planRoute } from './directions.js';
+import { completeDraft, nameStops } from './drafts.js';
+import { runLineTask, sampleRegionPoints } from './lineTasks.js';
 import { locateLinkStops } from './linkPlaces.js';
-import { matchLine, runLineTask } from './matching.js';
 import { getRecording } from './recordings.js';
-import { nameStops } from './stopNames.js';
 
 const READ_GPX_TASK = new URL('../roadData/tasks/readGpx.js', import.meta.url);
 const OUTLINE_TASK = new URL('../roadData/tasks/outlineLine.js', import.meta.url);
+const MATCH_TASK = new URL('../roadData/tasks/matchGeometry.js', import.meta.url);
 const FALLBACK_TITLE = 'Imported route';
 
-async function followLine(context, { geometry, stops }, signal) {
-  const draft = await matchLine(context, { points: decodePolyline(geometry), stops }, { signal });
-  const namedDraft = { ...draft, stops: await nameStops(context, draft.stops) };
-  return { draft: await attachCoverage(context, namedDraft), notices: [] };
+async function matchLine(context, { geometry, stops }, signal) {
+  const near = sampleRegionPoints([geometry]);
+  const draft = await runLineTask(context, MATCH_TASK, { geometry, stops }, { near, signal });
+  return { draft: await completeDraft(context, draft), notices: [] };
 }
 
 async function keepStopsOnly(context, request, noticeCode) {
@@ -53,7 +53,7 @@ function createTitle(stops) {
 }
 
 async function createImportReply(context, outline, source, signal) {
-  const buildDraft = outline.geometry ? followLine : connectStops;
+  const buildDraft = outline.geometry ? matchLine : connectStops;
   const { draft, notices } = await buildDraft(context, outline, signal);
   return {
     ...draft,

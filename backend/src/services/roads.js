@@ -1,19 +1,15 @@
-import { decodePolyline } from '@cavalcade/core/geometry/polyline';
-import { selectEvenly } from '@cavalcade/core/geometry/sampling';
 import { idSchema } from '@cavalcade/core/schemas/common';
 import { STAR_VALUES } from '@cavalcade/core/schemas/road';
 import { z } from 'zod';
 import { selectOwnReviews, selectStarCounts } from '../db/reviews.js';
 import { selectRoad, selectRoadRegions, selectRoads } from '../db/roads.js';
 import { createNotFoundError } from '../errors.js';
-import { attachCoverage } from './coverage.js';
-import { runLineTask } from './matching.js';
+import { completeDraft } from './drafts.js';
+import { runLineTask, sampleRegionPoints } from './lineTasks.js';
 import { createLastPage, loadPage } from './pagination.js';
 import { createSearchFilter } from './roadSearch.js';
-import { nameStops } from './stopNames.js';
 
 const DRAFT_TASK = new URL('../roadData/tasks/roadDraft.js', import.meta.url);
-const REGION_SAMPLE_COUNT = 50;
 const sortKeySchema = z.object({ sortValue: z.number(), id: idSchema });
 
 export async function requireRoad(context, roadId) {
@@ -50,14 +46,9 @@ export async function getRoad(context, actor, roadId) {
 /** The whole road as a draft of fixed legs, in the better legal direction from `origin`. */
 export async function getRoadDraft(context, roadId, { origin }, { signal } = {}) {
   const { name, parts, curated } = await requireRoad(context, roadId);
-  const near = selectEvenly(parts.flatMap(decodePolyline), REGION_SAMPLE_COUNT);
+  const near = sampleRegionPoints(parts);
   const input = { parts, origin, isCoarse: curated };
   const draft = await runLineTask(context, DRAFT_TASK, input, { near, signal });
-  return attachCoverage(context, {
-    ...draft,
-    title: name,
-    mode: 'scenic',
-    source: curated ? 'curated' : 'manual',
-    stops: await nameStops(context, draft.stops),
-  });
+  const source = curated ? 'curated' : 'manual';
+  return completeDraft(context, { ...draft, title: name, mode: 'scenic', source });
 }

@@ -1,7 +1,6 @@
 import { encodePolyline } from '@cavalcade/core/geometry/polyline';
 import { MAX_GPX_BYTES } from '@cavalcade/core/schemas/import';
 import { createPoint } from '@cavalcade/core/test/support/drafts';
-import { matchLine } from '../../src/services/matching.js';
 import {
   createGpxFile,
   postGpx,
@@ -102,6 +101,12 @@ describe('POST /import/gpx', () => {
     });
   });
 
+  test('finds the region of a track that starts outside it', async () => {
+    const { body } = await postGpx(user, createGpxFile(writeTrack([[outside, ...DETOUR_POINTS]])));
+
+    expect(body.spans.at(-1).roadName).toBe('Ridge Road');
+  });
+
   test('accepts a file of exactly 10 MB', async () => {
     const padding = Buffer.alloc(MAX_GPX_BYTES - DETOUR_FILE.length, ' ');
 
@@ -153,7 +158,7 @@ describe('POST /import/link', () => {
     });
   });
 
-  test('does not resolve a name to its namesake on another continent', async () => {
+  test('does not resolve a name to a place on another continent', async () => {
     await postDirectionsLink('Millbrook', 'Fairview', '@-45,168.7,10z').expect(422);
   });
 
@@ -211,10 +216,4 @@ describe('POST /import/recording', () => {
 
     await user.client.post('/import/recording').send({ recordingId }).expect(404);
   });
-});
-
-test('matchLine finds the region of a line that starts outside it', async () => {
-  const draft = await matchLine(server.context, { points: [outside, ...DETOUR_POINTS] });
-
-  expect(draft.spans.at(-1).roadName).toBe('Ridge Road');
 });

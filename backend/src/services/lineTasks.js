@@ -1,11 +1,15 @@
 import { InputError } from '@cavalcade/core/errors';
-import { encodePolyline } from '@cavalcade/core/geometry/polyline';
+import { decodePolyline } from '@cavalcade/core/geometry/polyline';
 import { selectEvenly } from '@cavalcade/core/geometry/sampling';
 
-const MATCH_TASK = new URL('../roadData/tasks/matchGeometry.js', import.meta.url);
 const REGION_SAMPLE_COUNT = 50;
 // The app waits 45 s for a reply.
 const TASK_TIMEOUT_MS = 40_000;
+
+/** The points of the encoded lines `geometries` by which a task's region is chosen: its `near`. */
+export function sampleRegionPoints(geometries) {
+  return selectEvenly(geometries.flatMap(decodePolyline), REGION_SAMPLE_COUNT);
+}
 
 /** Runs a worker task on a user's line or stops, whose cost the size limits alone do not bound. */
 export async function runLineTask(context, taskUrl, input, { near, signal }) {
@@ -17,15 +21,4 @@ export async function runLineTask(context, taskUrl, input, { near, signal }) {
     if (!timeoutSignal.aborted) throw error;
     throw new InputError('routeTimedOut', `The route was not processed in ${TASK_TIMEOUT_MS} ms`);
   }
-}
-
-/**
- * A draft whose fixed legs follow the roads under `points`, with `isUnmatched` spans where there
- * are none. `stops` and `isCoarse` are those of `matchLineToRoads`.
- */
-export async function matchLine(context, { points, stops, title, isCoarse }, { signal } = {}) {
-  const request = { geometry: encodePolyline(points), stops, isCoarse };
-  const near = selectEvenly(points, REGION_SAMPLE_COUNT);
-  const draft = await runLineTask(context, MATCH_TASK, request, { near, signal });
-  return { title, ...draft };
 }

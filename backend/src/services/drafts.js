@@ -1,6 +1,7 @@
 import { getStopMarker } from '@cavalcade/core/route/stops';
 import { MAX_STOP_NAME_LENGTH } from '@cavalcade/core/schemas/route';
 import { cleanText } from '../cleanText.js';
+import { attachCoverage } from './coverage.js';
 import { nameLocations } from './places.js';
 
 /** Names each unnamed stop after its surroundings. Shaping points are never shown by name. */
@@ -12,4 +13,9 @@ export async function nameStops(context, stops) {
     const name = names[unnamedStops.indexOf(stop)];
     return name ? { ...stop, name: cleanText(name, MAX_STOP_NAME_LENGTH) } : stop;
   });
+}
+
+/** `draft` from a worker task with what only the database knows: stop names and coverage. */
+export async function completeDraft(context, draft) {
+  return attachCoverage(context, { ...draft, stops: await nameStops(context, draft.stops) });
 }
