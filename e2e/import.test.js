@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { createGpxFile, spreadPoints, writeTrack } from '@cavalcade/backend/test/support/gpxFiles';
+import { createGpxFile, spreadPoints, formatTrack } from '@cavalcade/backend/test/support/gpxFiles';
 import { createDraft, createPoint } from '@cavalcade/core/test/support/drafts';
 import { chooseFile, dispatchFileDrag } from './support/files.js';
 import { setUpWebPlanner } from './support/webPlanner.js';
@@ -10,7 +10,7 @@ const TRACK_POINTS = spreadPoints(
 );
 const GPX_FILE = {
   name: 'ridge.gpx',
-  text: String(createGpxFile(writeTrack([TRACK_POINTS], 'Ridge run'))),
+  text: String(createGpxFile(formatTrack([TRACK_POINTS], 'Ridge run'))),
 };
 const { server, openPage } = setUpWebPlanner();
 

@@ -42,7 +42,8 @@ export async function findBestDraft(context, trip, stopRequests, options) {
     if (!best || cost < best.cost) best = { ...result, cost };
     if (cost <= ACCEPTABLE_COST) break;
   }
-  if (!best)
+  if (!best) {
     throw new InputError('driveNotFound', 'No town is reachable in the direction that text names');
+  }
   return best;
 }

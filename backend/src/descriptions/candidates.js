@@ -89,8 +89,9 @@ function findLongestLegIndex({ stops }) {
 }
 
 function getDetourLengthM(trip, draft) {
-  if (hasLengthTarget(trip))
+  if (hasLengthTarget(trip)) {
     return trip.mode === 'scenic' ? getTargetDistanceM(trip, draft) - draft.distanceM : 0;
+  }
   return trip.isLoop && !trip.isOutAndBack ? draft.distanceM * RETURN_DETOUR_FRACTION : 0;
 }
 

@@ -76,8 +76,9 @@ async function findVenue(context, place, { kind }) {
 /** Gives a request at the start or destination of `trip` that position. */
 function pinToEnd(request, { start, destination }) {
   if (request.place && request.place === destination?.typedName) return { ...request, fraction: 1 };
-  if (request.place && request.place === start.typedName)
+  if (request.place && request.place === start.typedName) {
     return { ...request, fraction: request.fraction > 0.5 ? 1 : 0 };
+  }
   return { ...request, place: null };
 }
 
@@ -94,8 +95,9 @@ export async function assignNamedStops(context, trip) {
     if (requests.length === 0) via.push(place);
     for (const request of requests) {
       const venue = await findVenue(context, place, request);
-      if (!venue)
+      if (!venue) {
         notices.push({ code: 'venueNotFound', kind: request.kind, placeName: place.name });
+      }
       via.push({ ...(venue ?? place), stopDetails: getStopDetails(request) });
       openRequests.delete(request);
     }

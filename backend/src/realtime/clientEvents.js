@@ -41,7 +41,8 @@ export const CLIENT_EVENT_HANDLERS = new Map([
 /** Performs the event `eventName` of a socket in `room`. The result goes in its acknowledgement. */
 export function handleClientEvent(room, socketData, eventName, payload) {
   const handleEvent = CLIENT_EVENT_HANDLERS.get(eventName);
-  if (!handleEvent)
+  if (!handleEvent) {
     throw new HttpError(400, 'invalidRequest', `The event "${eventName}" is unknown`);
+  }
   return handleEvent(room, socketData, payload);
 }

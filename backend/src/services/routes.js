@@ -101,8 +101,9 @@ export async function getRoute(context, actor, routeId, version) {
     const drives = await selectRouteDrives(context.database, routeId);
     return { ...route, ownerId: actor.userId, activeDrives: drives.filter(isDriveActive) };
   }
-  if (await isAttendingRoute(context, actor, routeId, version))
+  if (await isAttendingRoute(context, actor, routeId, version)) {
     return loadRoute(context, routeId, version);
+  }
   throw createNotFoundError('The route');
 }
 

@@ -5,8 +5,8 @@ import {
   createGpxFile,
   postGpx,
   spreadPoints,
-  writeRoute,
-  writeTrack,
+  formatRoute,
+  formatTrack,
 } from '../support/gpxFiles.js';
 import { createStubLinkFetcher } from '../support/stubLinkFetcher.js';
 import { importTestRegion, TEST_PLACES } from '../support/testRegion.js';
@@ -22,7 +22,7 @@ const DETOUR_CORNERS = [
   fairview,
 ];
 const DETOUR_POINTS = spreadPoints(DETOUR_CORNERS, 200);
-const DETOUR_FILE = createGpxFile(writeTrack([DETOUR_POINTS], 'Orchard run'));
+const DETOUR_FILE = createGpxFile(formatTrack([DETOUR_POINTS], 'Orchard run'));
 const DETOUR_DISTANCE_M = 12_000;
 
 const sharedRoute = {
@@ -79,7 +79,7 @@ describe('POST /import/gpx', () => {
   });
 
   test('says that it calculated the roads between bare route points', async () => {
-    const { body } = await postGpx(user, createGpxFile(writeRoute([millbrook, fairview])));
+    const { body } = await postGpx(user, createGpxFile(formatRoute([millbrook, fairview])));
 
     expect(body).toMatchObject({
       distanceM: expect.closeTo(10_000, -2),
@@ -93,7 +93,7 @@ describe('POST /import/gpx', () => {
       { lat: 47.01, lon: 11.02 },
     ];
 
-    const { body } = await postGpx(user, createGpxFile(writeTrack([points])));
+    const { body } = await postGpx(user, createGpxFile(formatTrack([points])));
 
     expect(body).toMatchObject({
       geometry: encodePolyline(points),
@@ -102,7 +102,7 @@ describe('POST /import/gpx', () => {
   });
 
   test('finds the region of a track that starts outside it', async () => {
-    const { body } = await postGpx(user, createGpxFile(writeTrack([[outside, ...DETOUR_POINTS]])));
+    const { body } = await postGpx(user, createGpxFile(formatTrack([[outside, ...DETOUR_POINTS]])));
 
     expect(body.spans.at(-1).roadName).toBe('Ridge Road');
   });

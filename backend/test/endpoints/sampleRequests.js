@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ORIGIN } from '@cavalcade/core/test/support/drafts';
-import { createGpxFile, writeTrack } from '../support/gpxFiles.js';
+import { createGpxFile, formatTrack } from '../support/gpxFiles.js';
 import { createEmailAddress } from '../support/signIn.js';
 import { createPosition, createReport } from '../support/sockets.js';
 import { TEST_PLACES } from '../support/testRegion.js';
@@ -60,7 +60,7 @@ function createBodies({ route, drive, recording }) {
       targetGeometry: geometry,
       targetStartM: 0,
     },
-    'POST /import/gpx': createGpxFile(writeTrack([stops])),
+    'POST /import/gpx': createGpxFile(formatTrack([stops])),
     'POST /import/link': { url: `geo:${fairview.lat},${fairview.lon}` },
     'POST /import/recording': { recordingId: recording.id },
     'POST /roads/:id/draft': { origin: ORIGIN },

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { createDraft } from '@cavalcade/core/test/support/drafts';
 import { simulateDrive } from '@cavalcade/core/test/support/locations';
 import { readLocationsFile, readRouteFile } from '../../src/importers/replayFiles.js';
-import { createGpxFile, writeTrack } from '../support/gpxFiles.js';
+import { createGpxFile, formatTrack } from '../support/gpxFiles.js';
 import { setUpTemporaryFiles } from '../support/temporaryFiles.js';
 
 const SCRIPT_PATH = fileURLToPath(new URL('../../scripts/replay.js', import.meta.url));
@@ -61,7 +61,7 @@ test('reads the locations of a timed GPX track', async () => {
   }));
 
   const actual = await readLocationsFile(
-    await createFile('trace.gpx', createGpxFile(writeTrack([points]))),
+    await createFile('trace.gpx', createGpxFile(formatTrack([points]))),
   );
 
   expect(actual).toEqual(locations);
@@ -74,7 +74,7 @@ test('rejects an import that has no line', async () => {
 });
 
 test.each([
-  ['an untimed track', createGpxFile(writeTrack([locations])), 'no track point has a <time>'],
+  ['an untimed track', createGpxFile(formatTrack([locations])), 'no track point has a <time>'],
   ['a location without a timestamp', '[{ "lat": 44, "lon": -72 }]', '0.timestampMs'],
   ['an object in place of an array', '{}', 'expected array'],
 ])('rejects %s', async (_name, content, expectedText) => {

@@ -6,10 +6,10 @@ import { readGpxOutline } from '../../src/importers/gpx/readGpxOutline.js';
 import {
   createGpxFile,
   spreadPoints,
-  writePoint,
-  writeRoute,
-  writeTrack,
-  writeWaypoints,
+  formatPoint,
+  formatRoute,
+  formatTrack,
+  formatWaypoints,
 } from '../support/gpxFiles.js';
 
 function createNorthPoints(startM, endM, pointCount) {
@@ -24,7 +24,7 @@ function getStopNames(outline) {
   return outline.stops.map((stop) => stop.name).filter(Boolean);
 }
 
-const TRACK = writeTrack([createNorthPoints(0, 5000, 11)]);
+const TRACK = formatTrack([createNorthPoints(0, 5000, 11)]);
 
 describe('parseGpx', () => {
   const waypoint = '<wpt lat="44.5" lon="-72.7"><name>Café</name></wpt>';
@@ -53,7 +53,7 @@ describe('parseGpx', () => {
     'reads the time %s as 15:30 UTC',
     (time) => {
       const bytes = createGpxFile(
-        writeTrack([[{ lat: 1, lon: 2, content: `<time>${time}</time>` }]]),
+        formatTrack([[{ lat: 1, lon: 2, content: `<time>${time}</time>` }]]),
       );
 
       const [[point]] = parseGpx(bytes).tracks[0].segments;
@@ -63,7 +63,7 @@ describe('parseGpx', () => {
   );
 
   test.each(['B&amp;B', 'B&B', '<![CDATA[B&B]]>'])('reads the ampersand in %s', (name) => {
-    expect(parseGpx(createGpxFile(writeRoute([], name))).routes[0].name).toBe('B&B');
+    expect(parseGpx(createGpxFile(formatRoute([], name))).routes[0].name).toBe('B&B');
   });
 
   test('reads the name of a GPX 1.0 file', () => {
@@ -97,7 +97,7 @@ describe('an unreadable file', () => {
 describe('a Garmin route', () => {
   function createGarminPoint(index, marker) {
     const roadPoints = createNorthPoints(index * 3000, (index + 1) * 3000, 150);
-    const elements = roadPoints.map((point) => writePoint('gpxx:rpt', point).repeat(2)).join('');
+    const elements = roadPoints.map((point) => formatPoint('gpxx:rpt', point).repeat(2)).join('');
     const road =
       index < 3 ? `<gpxx:RoutePointExtension>${elements}</gpxx:RoutePointExtension>` : '';
     return {
@@ -110,7 +110,7 @@ describe('a Garmin route', () => {
   const lunchMarker = '<trp:ViaPoint><trp:StopDuration>PT1H15M</trp:StopDuration></trp:ViaPoint>';
   const markers = ['', '<trp:ShapingPoint/>', lunchMarker, ''];
   const bytes = createGpxFile(
-    writeRoute(markers.map((marker, index) => createGarminPoint(index, marker))),
+    formatRoute(markers.map((marker, index) => createGarminPoint(index, marker))),
   );
 
   test('keeps every distinct road point', () => {
@@ -130,8 +130,8 @@ describe('a Garmin route', () => {
 
 describe('a route with its track', () => {
   const bytes = createGpxFile(
-    writeRoute(addNames(createNorthPoints(0, 30_000, 5))),
-    writeTrack([createNorthPoints(0, 30_000, 3000)]),
+    formatRoute(addNames(createNorthPoints(0, 30_000, 5))),
+    formatTrack([createNorthPoints(0, 30_000, 3000)]),
   );
 
   test('takes the geometry from the track', () => {
@@ -150,8 +150,8 @@ describe('several segments or tracks', () => {
     createNorthPoints(8400, 15_000, 600),
   ];
   const bytes = createGpxFile(
-    writeTrack(segments, 'Valley'),
-    writeTrack([createNorthPoints(105_000, 110_000, 20)], 'Coast'),
+    formatTrack(segments, 'Valley'),
+    formatTrack([createNorthPoints(105_000, 110_000, 20)], 'Coast'),
   );
 
   test('joins adjacent segments', () => {
@@ -173,7 +173,7 @@ describe('several segments or tracks', () => {
   });
 
   test('offers consecutive days as a whole trip first', () => {
-    const secondDay = writeTrack([createNorthPoints(5000, 12_000, 10)]);
+    const secondDay = formatTrack([createNorthPoints(5000, 12_000, 10)]);
 
     const { parts } = readGpxOutline(createGpxFile(TRACK, secondDay));
 
@@ -183,7 +183,7 @@ describe('several segments or tracks', () => {
 
 describe('waypoints', () => {
   const bytes = createGpxFile(
-    writeWaypoints([
+    formatWaypoints([
       { ...createPoint(40, 4000), name: 'Lunch' },
       { ...createPoint(9000, 0), name: 'Hotel' },
       { ...createPoint(-40, 1000), name: 'Fuel' },
@@ -202,14 +202,14 @@ describe('waypoints', () => {
   });
 
   test('are not stops when they are turn cues', () => {
-    const cues = writeWaypoints([{ ...createPoint(0, 2000), name: 'Slight Left' }]);
+    const cues = formatWaypoints([{ ...createPoint(0, 2000), name: 'Slight Left' }]);
 
     expect(readGpxOutline(createGpxFile(cues, TRACK)).stops).toHaveLength(2);
   });
 
   test('are stops without a line when the file has nothing else', () => {
     const outline = readGpxOutline(
-      createGpxFile(writeWaypoints(addNames(createNorthPoints(0, 9000, 2)))),
+      createGpxFile(formatWaypoints(addNames(createNorthPoints(0, 9000, 2)))),
     );
 
     expect(outline).toMatchObject({
@@ -220,7 +220,7 @@ describe('waypoints', () => {
 });
 
 describe('limits', () => {
-  const manyStops = createGpxFile(writeRoute(addNames(createNorthPoints(0, 600_000, 600))));
+  const manyStops = createGpxFile(formatRoute(addNames(createNorthPoints(0, 600_000, 600))));
 
   test('reduces 600 stops to 500', () => {
     expect(readGpxOutline(manyStops).stops).toHaveLength(500);
@@ -231,21 +231,21 @@ describe('limits', () => {
   });
 
   test('keeps every point of a dense route as its line', () => {
-    const outline = readGpxOutline(createGpxFile(writeRoute(createNorthPoints(0, 18_000, 900))));
+    const outline = readGpxOutline(createGpxFile(formatRoute(createNorthPoints(0, 18_000, 900))));
 
     expect(decodePolyline(outline.geometry)).toHaveLength(900);
   });
 
   test('samples a long track as silent shaping points', () => {
     const { stops } = readGpxOutline(
-      createGpxFile(writeTrack([createNorthPoints(0, 35_000, 200)])),
+      createGpxFile(formatTrack([createNorthPoints(0, 35_000, 200)])),
     );
 
     expect(stops.map((stop) => Boolean(stop.isShapingPoint))).toEqual([false, true, true, false]);
   });
 
   test('shortens a long name so that the stop can be saved', () => {
-    const waypoints = writeWaypoints([{ ...createPoint(0, 0), name: '🏁'.repeat(200) }]);
+    const waypoints = formatWaypoints([{ ...createPoint(0, 0), name: '🏁'.repeat(200) }]);
 
     const [stop] = readGpxOutline(createGpxFile(waypoints)).stops;
 
@@ -254,7 +254,7 @@ describe('limits', () => {
 });
 
 test("prefers the file name to a receiver's generated track name", () => {
-  const bytes = createGpxFile(writeTrack([createNorthPoints(0, 900, 3)], 'ACTIVE LOG'));
+  const bytes = createGpxFile(formatTrack([createNorthPoints(0, 900, 3)], 'ACTIVE LOG'));
 
   expect(readGpxOutline(bytes, { fileName: 'Notch run.GPX' }).title).toBe('Notch run');
 });

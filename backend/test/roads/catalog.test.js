@@ -1,4 +1,4 @@
-import { createGpxFile, writeTrack } from '../support/gpxFiles.js';
+import { createGpxFile, formatTrack } from '../support/gpxFiles.js';
 import { parseLine } from '../support/mapExtract.js';
 import {
   createFeature,
@@ -61,8 +61,8 @@ test.each([
 
 test('stores each GPX track as one drive', async () => {
   const tracks = [
-    writeTrack(['0,0 0,2000', '0,20000 0,23000'].map(parseLine), 'Split'),
-    writeTrack(['0,23000 0,24000'].map(parseLine), 'Whole'),
+    formatTrack(['0,0 0,2000', '0,20000 0,23000'].map(parseLine), 'Split'),
+    formatTrack(['0,23000 0,24000'].map(parseLine), 'Whole'),
   ];
 
   await importCatalogFiles(server.context, { 'club.gpx': createGpxFile(...tracks) });

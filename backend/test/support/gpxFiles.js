@@ -8,32 +8,32 @@ export function spreadPoints(corners, pointCount) {
   );
 }
 
-function writeName(name) {
+function formatName(name) {
   return name ? `<name>${name}</name>` : '';
 }
 
 /** The element `tagName` for `point`, whose `name` and `content` are inserted as raw XML. */
-export function writePoint(tagName, { lat, lon, name, content = '' }) {
-  return `<${tagName} lat="${lat}" lon="${lon}">${writeName(name)}${content}</${tagName}>\n`;
+export function formatPoint(tagName, { lat, lon, name, content = '' }) {
+  return `<${tagName} lat="${lat}" lon="${lon}">${formatName(name)}${content}</${tagName}>\n`;
 }
 
-function writePoints(tagName, points) {
-  return points.map((point) => writePoint(tagName, point)).join('');
+function formatPoints(tagName, points) {
+  return points.map((point) => formatPoint(tagName, point)).join('');
 }
 
-export function writeWaypoints(points) {
-  return writePoints('wpt', points);
+export function formatWaypoints(points) {
+  return formatPoints('wpt', points);
 }
 
-export function writeRoute(points, name) {
-  return `<rte>${writeName(name)}${writePoints('rtept', points)}</rte>`;
+export function formatRoute(points, name) {
+  return `<rte>${formatName(name)}${formatPoints('rtept', points)}</rte>`;
 }
 
-export function writeTrack(segments, name) {
+export function formatTrack(segments, name) {
   const segmentElements = segments.map(
-    (points) => `<trkseg>${writePoints('trkpt', points)}</trkseg>`,
+    (points) => `<trkseg>${formatPoints('trkpt', points)}</trkseg>`,
   );
-  return `<trk>${writeName(name)}${segmentElements.join('')}</trk>`;
+  return `<trk>${formatName(name)}${segmentElements.join('')}</trk>`;
 }
 
 /** The bytes of a GPX 1.1 file whose root holds `elements`. */

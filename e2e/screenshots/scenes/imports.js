@@ -1,8 +1,8 @@
 import {
   createGpxFile,
   spreadPoints,
-  writeTrack,
-  writeWaypoints,
+  formatTrack,
+  formatWaypoints,
 } from '@cavalcade/backend/test/support/gpxFiles';
 import { movePoint } from '@cavalcade/core/geometry/bearing';
 import { decodeLine, sliceLine } from '@cavalcade/core/geometry/line';
@@ -20,9 +20,9 @@ function createTourFile(route) {
   const hotel = { ...movePoint(line.points[0], 180, 60_000), name: 'Maple Leaf Inn' };
   const bytes = createGpxFile(
     '<metadata><name>Autumn Colours Weekend</name></metadata>',
-    writeWaypoints([...getAnnouncedStops(route.stops), hotel]),
-    writeTrack([slice(0, 0.3), shortcut, slice(0.38, 0.55)], 'Saturday: over the passes'),
-    writeTrack([slice(0.55, 1)], 'Sunday: the long way home'),
+    formatWaypoints([...getAnnouncedStops(route.stops), hotel]),
+    formatTrack([slice(0, 0.3), shortcut, slice(0.38, 0.55)], 'Saturday: over the passes'),
+    formatTrack([slice(0.55, 1)], 'Sunday: the long way home'),
   );
   return { name: 'Autumn colours weekend.gpx', text: String(bytes) };
 }
@@ -78,7 +78,7 @@ export default [
     name: 'import-preview',
     show(scene) {
       const { geometry, title } = scene.seed.routes.cruise;
-      const text = String(createGpxFile(writeTrack([decodeLine(geometry).points], title)));
+      const text = String(createGpxFile(formatTrack([decodeLine(geometry).points], title)));
       return importFile(scene, { name: 'cruise.gpx', text });
     },
   },

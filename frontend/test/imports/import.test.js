@@ -1,8 +1,8 @@
 import {
   createGpxFile,
   spreadPoints,
-  writeTrack,
-  writeWaypoints,
+  formatTrack,
+  formatWaypoints,
 } from '@cavalcade/backend/test/support/gpxFiles';
 import { encodePolyline } from '@cavalcade/core/geometry/polyline';
 import { MAX_GPX_BYTES } from '@cavalcade/core/schemas/import';
@@ -26,7 +26,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const VALLEY_POINTS = spreadPoints([createPoint(0, 0), createPoint(0, 4000)], 40);
 const RIDGE_POINTS = spreadPoints([createPoint(0, 4000), createPoint(6000, 4000)], 60);
-const VALLEY_TRACK = writeTrack([VALLEY_POINTS], 'Valley day');
+const VALLEY_TRACK = formatTrack([VALLEY_POINTS], 'Valley day');
 const server = setUpRealServer({ hasRegion: true });
 let user;
 
@@ -69,7 +69,7 @@ describe('importing a file', () => {
     const fieldPoints = spreadPoints([createPoint(0, 4000), createPoint(-1600, 4000)], 20);
     await openImportScreen();
 
-    await chooseFile(createGpxFile(writeTrack([VALLEY_POINTS, fieldPoints])));
+    await chooseFile(createGpxFile(formatTrack([VALLEY_POINTS, fieldPoints])));
 
     await screen.findByText('1 mi kept as drawn');
     expect(getMapLines().filter((line) => line.isDashed)).toHaveLength(1);
@@ -79,7 +79,10 @@ describe('importing a file', () => {
     await openImportScreen();
 
     await chooseFile(
-      createGpxFile(writeWaypoints([{ ...createPoint(9000, 0), name: 'Far Hotel' }]), VALLEY_TRACK),
+      createGpxFile(
+        formatWaypoints([{ ...createPoint(9000, 0), name: 'Far Hotel' }]),
+        VALLEY_TRACK,
+      ),
     );
 
     expect(await screen.findByText(/Far Hotel\sIt isn’t on this route/)).toBeOnTheScreen();
@@ -87,7 +90,7 @@ describe('importing a file', () => {
 
   test('shows the day that the user chooses', async () => {
     await openImportScreen();
-    await chooseFile(createGpxFile(VALLEY_TRACK, writeTrack([RIDGE_POINTS], 'Ridge day')));
+    await chooseFile(createGpxFile(VALLEY_TRACK, formatTrack([RIDGE_POINTS], 'Ridge day')));
 
     await pressControl('Whole trip');
     await pressControl('Ridge day');

@@ -40,8 +40,9 @@ export function detectDateOrder(cells) {
 
 function readDateFields(dateText, dateOrder) {
   const [, first, second, year] = YEAR_LAST_DATE.exec(dateText) ?? [];
-  if (!year)
+  if (!year) {
     return UNAMBIGUOUS_DATES.map((pattern) => pattern.exec(dateText)?.groups).find(Boolean);
+  }
   const order = dateOrder ?? getProvenOrder(dateText);
   if (!order && Number(first) !== Number(second)) {
     throw new RangeError('day and month are ambiguous; pass --date-order mdy or --date-order dmy');

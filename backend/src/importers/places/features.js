@@ -33,8 +33,9 @@ function describeTags(tags) {
   const descriptions = [];
   const kind = getPlaceKind(tags);
   const name = kind && getPlaceName(kind, tags);
-  if (name)
+  if (name) {
     descriptions.push({ kind, name, aliases: getAliases(tags), street: tags['addr:street'] });
+  }
   if (tags['addr:housenumber'] && tags['addr:street']) {
     const address = `${tags['addr:housenumber']} ${tags['addr:street']}`;
     descriptions.push({ kind: 'address', name: address, aliases: [] });

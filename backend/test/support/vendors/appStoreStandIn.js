@@ -79,8 +79,9 @@ export function createAppStoreStandIn({ appId, appAppleId, developerKeys }) {
     const [, token] = request.get('Authorization').split(' ');
     await jwtVerify(token, developerKeys.publicKey, { audience: 'appstoreconnect-v1' });
     const subscription = subscriptions.get(request.params.id);
-    if (request.params.host !== API_HOSTS[subscription.environment])
+    if (request.params.host !== API_HOSTS[subscription.environment]) {
       return response.sendStatus(404);
+    }
     return response.json({
       data: [{ lastTransactions: [await describeSubscription(subscription)] }],
     });
