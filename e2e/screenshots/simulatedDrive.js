@@ -1,8 +1,8 @@
-const HOUR_MS = 3600_000;
+import { millisecondsInHour } from 'date-fns/constants';
 
 /** The time today at which the sun at the longitude `lon` stands as it does at `solarHour`. */
 function getSolarTimeMs(lon, solarHour) {
-  return new Date().setUTCHours(solarHour, 0, 0, 0) - Math.round(lon / 15) * HOUR_MS;
+  return new Date().setUTCHours(solarHour, 0, 0, 0) - Math.round(lon / 15) * millisecondsInHour;
 }
 
 /** Makes the simulator wait for the scene, at midday unless `solarHour` says otherwise. */

@@ -1,8 +1,8 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as Notifications from 'expo-notifications';
 import { createNotificationSync } from '../../src/services/notifier/notificationSync';
 import { createNotifier } from '../../src/services/notifier/notifier';
 
-const HOUR_MS = 3600 * 1000;
 const mockRequests = new Map();
 
 // Only the modules that reach the system are replaced, so the library still validates each request.
@@ -30,7 +30,7 @@ beforeEach(() => {
 function createReminder(hourCount) {
   return {
     eventId: `event-${hourCount}`,
-    remindAt: new Date(Date.now() + hourCount * HOUR_MS).toISOString(),
+    remindAt: new Date(Date.now() + hourCount * millisecondsInHour).toISOString(),
     title: 'Cars and Coffee',
     place: 'Village Green',
     startsAt: '2047-06-15T12:00:00Z',

@@ -7,6 +7,7 @@ import {
   simulateStationaryLocations,
 } from '@cavalcade/core/test/support/locations';
 import { waitFor } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { ME_KEY } from '../../src/services/currentUser';
 import { selectGuidanceSession } from '../../src/store/guidance';
 import { selectWrites } from '../../src/store/writes';
@@ -188,7 +189,7 @@ describe('a killed app', () => {
 
   test('keeps the recording of a session that is too old to resume', async () => {
     await relaunchServices();
-    jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 25 * 3600_000);
+    jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 25 * millisecondsInHour);
 
     const savedSession = await services.guidance.findSavedSession();
 

@@ -33,6 +33,8 @@ export function createPositionEvent(
 export function createReportEvent(kind, progressM) {
   const report = reportSchema.parse({
     id: randomUUID(),
+    driveId: randomUUID(),
+    routeId: randomUUID(),
     kind,
     ...createPoint(0, progressM),
     progressM,
