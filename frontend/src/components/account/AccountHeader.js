@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { isSubscriptionActive } from '../../services/currentUser';
 import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../context/ThemeContext';
@@ -15,6 +16,7 @@ export default function AccountHeader({ user, isGuest }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const isSubscriber = isSubscriptionActive(user);
 
   return (
@@ -24,11 +26,16 @@ export default function AccountHeader({ user, isGuest }) {
           name={user?.displayName}
           icon="steering"
           colorKey={user?.id}
-          size={68}
+          size={isNarrow ? 52 : 68}
           style={[styles.avatar, { borderColor: colors.onBrand }]}
         />
         <View style={styles.texts}>
-          <Text role="heading" variant="title" color="onBrand" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={isNarrow ? 'heading' : 'title'}
+            color="onBrand"
+            numberOfLines={2}
+          >
             {user?.displayName ?? t(isGuest ? 'account.me.guest' : 'tabs.me')}
           </Text>
           {user && (
@@ -52,7 +59,7 @@ export default function AccountHeader({ user, isGuest }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   avatar: { borderWidth: 3 },
   texts: { flex: 1, gap: spacing.xs },
 });

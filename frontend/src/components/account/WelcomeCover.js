@@ -32,6 +32,6 @@ export default function WelcomeCover({ hasCloseButton }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { flexGrow: 1, minHeight: 340, justifyContent: 'flex-end', padding: spacing.xxl },
+  cover: { flexGrow: 1, minHeight: 320, justifyContent: 'flex-end', padding: spacing.xxl },
   closeButton: { position: 'absolute', left: spacing.xl },
 });

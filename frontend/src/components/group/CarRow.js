@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useUnits } from '../../hooks/useUnits';
 import { formatCarGap, formatCarStatus } from '../../services/live/carText';
-import { radii, sizes } from '../../theme/tokens';
+import { radii } from '../../theme/tokens';
 import { joinDetails } from '../../utils/joinDetails';
 import Divider from '../ui/Divider';
 import Row from '../ui/Row';
@@ -17,9 +18,9 @@ const WRAPPED_GAP_WIDTH = 58;
 export default function CarRow({ car, isFirst, isLast, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const units = useUnits();
-  const isNarrow = width / fontScale < sizes.narrowWindow;
+  const isNarrow = useIsNarrowWindow();
   const title = car.isSelf ? t('group.you') : car.label;
   const gap = car.isSelf || car.hasLeft ? null : formatCarGap(car, units);
   return (

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { sizes, spacing } from '../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { spacing } from '../../theme/tokens';
 import Text from '../ui/Text';
 import BackButton from './BackButton';
 import HeaderSurface from './HeaderSurface';
@@ -7,9 +8,9 @@ import HeaderSurface from './HeaderSurface';
 const LONG_TITLE_LENGTH = 20;
 const VERY_LONG_TITLE_LENGTH = 36;
 
-function getTitleVariant(title, windowWidth) {
+function getTitleVariant(title, isNarrow) {
   if (title.length > VERY_LONG_TITLE_LENGTH) return 'heading';
-  return windowWidth < sizes.narrowWindow || title.length > LONG_TITLE_LENGTH ? 'title' : 'display';
+  return isNarrow || title.length > LONG_TITLE_LENGTH ? 'title' : 'display';
 }
 
 /** A tall header over the picture `cover`. The titles leave its right side free. */
@@ -23,7 +24,7 @@ export default function CoverHeader({
   onBack,
   height = 260,
 }) {
-  const titleVariant = getTitleVariant(title, useWindowDimensions().width);
+  const titleVariant = getTitleVariant(title, useIsNarrowWindow());
   return (
     <HeaderSurface minHeight={height}>
       <View aria-hidden style={StyleSheet.absoluteFill}>

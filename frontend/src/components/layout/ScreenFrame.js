@@ -32,7 +32,7 @@ export default function ScreenFrame({ header, hasCover, footer, floatingAction, 
         styles.page,
         {
           backgroundColor: colors.page,
-          paddingTop: isOnBrand ? 0 : insets.top,
+          paddingTop: isOnBrand ? 0 : Math.max(insets.top, spacing.lg),
           paddingBottom: keyboardHeight,
         },
       ]}
@@ -41,7 +41,15 @@ export default function ScreenFrame({ header, hasCover, footer, floatingAction, 
       {header}
       {children}
       {footer && (
-        <View style={[styles.footer, pagePadding, { paddingBottom: footerPadding }]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            pagePadding,
+            { paddingBottom: footerPadding, borderColor: colors.divider },
+          ]}
+        >
+          {footer}
+        </View>
       )}
       {floatingAction && (
         <IconButton
@@ -61,6 +69,6 @@ export default function ScreenFrame({ header, hasCover, footer, floatingAction, 
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  footer: { gap: spacing.sm, paddingTop: spacing.md },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1 },
   floating: { position: 'absolute' },
 });

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { radii, spacing } from '../../theme/tokens';
 import RouteCover from '../map/RouteCover';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
@@ -15,7 +16,7 @@ export default function ThumbnailCard({
   style,
   children,
 }) {
-  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card isPadded={false} style={[styles.card, style]}>
       <Touchable label={title} accessibilityHint={subtitle} onPress={onPress} style={styles.main}>

@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { sizes, spacing } from '../../theme/tokens';
+import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { spacing } from '../../theme/tokens';
 import Card from './Card';
 import Text from './Text';
 
 export default function StatTile({ value, label }) {
-  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card isPadded={false} style={styles.tile}>
       <Text
@@ -15,7 +16,13 @@ export default function StatTile({ value, label }) {
       >
         {value}
       </Text>
-      <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={isNarrow && styles.narrowLabel}
+      >
         {label}
       </Text>
     </Card>
@@ -30,4 +37,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   narrowValue: { fontSize: 20 },
+  narrowLabel: { fontSize: 12 },
 });

@@ -61,6 +61,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     fontFamily: fonts.medium,
     fontSize: 16,
+    // The border shows focus and errors, and a browser's outline would cover it.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   multiline: { minHeight: 2 * sizes.button, textAlignVertical: 'top' },
 });
