@@ -77,7 +77,9 @@ async function assembleRoute(context, { id, version }) {
   const row = await selectRouteVersion(context.database, id, version);
   if (!row) throw createNotFoundError('The route');
   const { options, ...fields } = row;
-  return attachCoverage(context, { ...fields, ...assembleDraft({ ...fields, ...options }) });
+  const draft = assembleDraft({ ...fields, ...options });
+  const stops = draft.stops.map((stop) => ({ ...stop, routeId: id }));
+  return attachCoverage(context, { ...fields, ...draft, stops });
 }
 
 /**

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createPageSchema } from '@cavalcade/core/schemas/common';
+import { createPageSchema, idSchema } from '@cavalcade/core/schemas/common';
 import { routeSummarySchema } from '@cavalcade/core/schemas/route';
 import { createDraft } from '@cavalcade/core/test/support/drafts';
 import { saveRoute } from '../support/routes.js';
@@ -29,6 +29,21 @@ describe('saving', () => {
     const route = await saveRoute(owner, { legs: undefined });
 
     expect(route.geometry).toBe(body.geometry);
+  });
+
+  test('keeps the maneuvers of a line without legs', async () => {
+    const route = await saveRoute(owner, { legs: undefined });
+
+    expect(route.maneuvers[1]).toMatchObject({
+      roadName: 'Lake Road',
+      progressM: body.maneuvers[1].progressM,
+    });
+  });
+
+  test('identifies each stop by a UUID', async () => {
+    const route = await saveRoute(owner);
+
+    expect(route.stops.filter((stop) => !idSchema.safeParse(stop.id).success)).toEqual([]);
   });
 
   test('gives the copy of a saved route its own id', async () => {

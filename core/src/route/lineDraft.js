@@ -31,9 +31,24 @@ export function locateStopsOnLine(line, stops) {
   return [...progressesM, line.lengthM];
 }
 
+/** The junction maneuvers on `line` from `startM` to before `endM`, indexed from that start. */
+function sliceManeuvers(maneuvers, line, startM, endM) {
+  const startIndex = findSegmentIndex(line, startM);
+  return maneuvers
+    .filter(({ type }) => type !== 'depart' && type !== 'arrive')
+    .filter(
+      ({ pointIndex }) =>
+        line.distancesM[pointIndex] >= startM && line.distancesM[pointIndex] < endM,
+    )
+    .map((maneuver) => ({
+      ...maneuver,
+      pointIndex: Math.max(0, maneuver.pointIndex - startIndex),
+    }));
+}
+
 /**
- * Builds a draft from `plan.geometry` and `plan.stops` alone. Without road data it has no turn
- * instructions, so its spans are unmatched. `plan.durationS` is optional.
+ * Builds a draft from `plan.geometry` and `plan.stops`, with the optional `plan.durationS` and
+ * `plan.maneuvers`. Without maneuvers only the line can be followed, so its spans are unmatched.
  */
 export function createDraftFromLine(plan) {
   const line = decodeLine(plan.geometry);
@@ -54,8 +69,8 @@ export function createDraftFromLine(plan) {
       geometry: encodePolyline(points),
       curveDistanceM: 0,
       isFixed: true,
-      maneuvers: [],
-      spans: [{ endIndex: points.length - 1, durationS, isUnmatched: true }],
+      maneuvers: sliceManeuvers(plan.maneuvers ?? [], line, startM, endM),
+      spans: [{ endIndex: points.length - 1, durationS, isUnmatched: !plan.maneuvers?.length }],
     };
   });
   return assembleDraft({ mode: 'balanced', ...plan, legs });

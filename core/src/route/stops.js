@@ -16,13 +16,20 @@ export function getStopDistanceM(stop, point) {
   return Math.min(getDistanceM(stop, point), getDistanceM(getStopMarker(stop), point));
 }
 
-// An id derived from the marker stays the same in every version that contains the stop.
+function formatHex(value, digitCount) {
+  return value.toString(16).padStart(digitCount, '0');
+}
+
+// A UUID of version 8 (custom) that is derived from the marker, so that planning through the same
+// points again gives the same ids. Its last digits tell stops at one point apart.
 function createStopId(stop, reservedIds) {
   const { lat, lon } = getStopMarker(stop);
-  const baseId = `stop_${toPolylineUnits(lat)}_${toPolylineUnits(lon)}`;
-  let id = baseId;
-  for (let suffix = 2; reservedIds.has(id); suffix++) id = `${baseId}_${suffix}`;
-  return id;
+  const latHex = formatHex(toPolylineUnits(lat + 90), 8);
+  const lonHex = formatHex(toPolylineUnits(lon + 180), 8);
+  for (let count = 0; ; count++) {
+    const id = `${latHex}-0000-8000-8000-${lonHex}${formatHex(count, 4)}`;
+    if (!reservedIds.has(id)) return id;
+  }
 }
 
 /**

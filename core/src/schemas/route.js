@@ -134,7 +134,7 @@ export const directionsRequestSchema = routeOptionsSchema
     error: 'must have one entry for each pair of consecutive stops',
   });
 
-/** Body of `POST /routes`. `geometry` and `durationS` are read only when `legs` is absent. */
+/** Body of `POST /routes`. The fields after `legs` are read only when it is absent. */
 export const routeInputSchema = routeOptionsSchema.extend({
   id: idSchema.optional(),
   title: titleSchema,
@@ -144,6 +144,7 @@ export const routeInputSchema = routeOptionsSchema.extend({
   legs: z.array(legSchema).optional(),
   geometry: geometrySchema.optional(),
   durationS: durationSchema.optional(),
+  maneuvers: z.array(maneuverSchema).optional(),
 });
 
 export const routeVersionSchema = z.int32().min(1);
