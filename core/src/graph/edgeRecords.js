@@ -19,21 +19,16 @@ const MIN_EDGE_LENGTH_M = 0.01;
 
 function writePoints(columns, line, curveWeights) {
   let curveDistanceM = 0;
-  let curvatureScore = 0;
   line.points.forEach((point, index) => {
     const weight = curveWeights[index] ?? 0;
     columns.pointLats.push(Math.round(point.lat * COORDINATE_UNITS_PER_DEGREE));
     columns.pointLons.push(Math.round(point.lon * COORDINATE_UNITS_PER_DEGREE));
     columns.pointOffsetsM.push(line.distancesM[index]);
     columns.pointCurveWeights.push(Math.round(weight * CURVE_WEIGHT_SCALE));
-    if (weight === 0) return;
-    const segmentLengthM = line.distancesM[index + 1] - line.distancesM[index];
-    curveDistanceM += segmentLengthM;
-    curvatureScore += segmentLengthM * weight;
+    if (weight > 0) curveDistanceM += line.distancesM[index + 1] - line.distancesM[index];
   });
   columns.edgePointOffsets.push(columns.pointLats.length);
   columns.edgeCurveDistancesM.push(curveDistanceM);
-  columns.edgeCurvatureScores.push(curvatureScore);
 }
 
 function writeArcs(columns, texts, line, arcs) {

@@ -25,7 +25,6 @@ export const SECTION_TYPES = {
   edgeNameIds: Uint32Array,
   edgeRefIds: Uint32Array,
   edgeCurveDistancesM: Float32Array,
-  edgeCurvatureScores: Float32Array,
   edgeScenicScores: Uint8Array,
   edgePointOffsets: Uint32Array,
   pointLats: Int32Array,
