@@ -26,10 +26,14 @@ export function measureRouteEntry(state, route, activeCourse) {
     return { progressM: activeCourse?.progressM ?? state.progressM, distanceM: 0, durationS: 0 };
   }
   if (!activeCourse) return measureStraightEntry(state, route);
-  const { course, progressM } = activeCourse;
+  const { course, track, progressM } = activeCourse;
+  const { distanceM, durationS } = measureCourse(course, progressM, course.line.lengthM);
+  // A path starts on the nearest road, which can be far from a car in a field or a car park.
+  const accessM = track.match ? 0 : getDistanceM(state.fix, getPointAt(course.line, progressM));
   return {
     progressM: state.detour.path.targetProgressM,
-    ...measureCourse(course, progressM, course.line.lengthM),
+    distanceM: accessM + distanceM,
+    durationS: accessM / UNMATCHED_SPEED_MPS + durationS,
   };
 }
 

@@ -181,3 +181,20 @@ describe('a rejoin path', () => {
     expect(distancesM).toEqual([840, 1840, 4840, 5840]);
   });
 });
+
+test('counts the distance from a car in a field to the start of its rejoin path', () => {
+  const session = createSessionAt(createTurnRoute(), 1000);
+  session.driveThrough([0, 1000], [-200, 1000]);
+
+  session.answerRequest(
+    createRoute(
+      [
+        [0, 1000],
+        [0, 1010],
+      ],
+      { targetProgressM: 1010 },
+    ),
+  );
+
+  expectNear(session.getSummary().target.distanceM, 210, 25);
+});
