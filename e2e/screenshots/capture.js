@@ -19,6 +19,13 @@ async function setViewport({ page, devTools }, viewportName) {
   await page.setViewportSize(size);
 }
 
+/** Playwright scrolls to a control even through views that a user cannot scroll. */
+function resetClippedViews() {
+  for (const view of document.querySelectorAll('div')) {
+    if (view.scrollTop > 0 && getComputedStyle(view).overflowY === 'hidden') view.scrollTop = 0;
+  }
+}
+
 function logConsoleError(sceneName, message) {
   if (message.type() !== 'error' || NETWORK_FAILURE_PATTERN.test(message.text())) return;
   console.warn(`${sceneName}: ${message.text().slice(0, 500)}`);
@@ -52,6 +59,7 @@ export async function captureScene(scene, run) {
       for (const viewportName of viewportNames) {
         await setViewport({ page, devTools }, viewportName);
         await app.waitUntilIdle();
+        await page.evaluate(resetClippedViews);
         await page.screenshot({ path: getPath(`${viewportName}.${theme}`) });
       }
     }

@@ -3,6 +3,7 @@ import { storeCredentials } from '../support/browser.js';
 
 const IDLE_DURATION_MS = 800;
 const IDLE_TIMEOUT_MS = 15_000;
+const RENDER_TIMEOUT_MS = 2000;
 const POLL_INTERVAL_MS = 100;
 
 /** The actions with which a scene drives the development web build in `page`. */
@@ -59,6 +60,11 @@ export function createSceneApp(page, { appUrl, apiUrl }) {
     /** Waits until no request has been in progress for a moment, so tiles and animations are done. */
     async waitUntilIdle() {
       const deadlineMs = Date.now() + IDLE_TIMEOUT_MS;
+      // On a busy machine, rendering can take longer than the idle duration.
+      await page.evaluate(
+        (timeout) => new Promise((resolve) => requestIdleCallback(resolve, { timeout })),
+        RENDER_TIMEOUT_MS,
+      );
       lastActivityMs = Date.now();
       const drawingMaps = page.locator('.maplibregl-map[aria-busy=true]:visible');
       const isIdle = async () =>

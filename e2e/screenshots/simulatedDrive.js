@@ -28,6 +28,16 @@ export async function startSimulatedDrive(page, { solarHour, ...options }) {
   }, options);
 }
 
+/** Drives straight on at the next turn until guidance reports that the car is off the route. */
+export async function leaveRoute(page) {
+  await page.evaluate(() => globalThis.cavalcade.simulator.missTurn());
+  await page.waitForFunction(() => {
+    const { services, simulator } = globalThis.cavalcade;
+    simulator.advanceBy(100);
+    return services.store.getState().guidance.summary.phase === 'offRoute';
+  });
+}
+
 /** Moves the simulated car `distanceM` along its way at once. */
 export function advanceCar(page, distanceM) {
   return page.evaluate((lengthM) => globalThis.cavalcade.simulator.advanceBy(lengthM), distanceM);

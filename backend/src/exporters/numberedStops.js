@@ -1,3 +1,4 @@
+import { getStopNumber } from '@cavalcade/core/route/roundTrip';
 import { getAnnouncedStops } from '@cavalcade/core/route/stops';
 
 const NAMES_BY_KIND = { start: 'Start', destination: 'Finish' };
@@ -6,7 +7,7 @@ const NAMES_BY_KIND = { start: 'Start', destination: 'Finish' };
 export function listNumberedStops(route) {
   return getAnnouncedStops(route.stops).map((stop, index) => ({
     ...stop,
-    number: index + 1,
+    number: getStopNumber(route.stops, stop.id),
     name: stop.name || NAMES_BY_KIND[stop.kind] || `Stop ${index + 1}`,
   }));
 }

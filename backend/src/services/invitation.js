@@ -1,4 +1,5 @@
 import { getDirectionsUrl, getMeetingPoint } from '@cavalcade/core/drive/meetingPlace';
+import { getStopNumber } from '@cavalcade/core/route/roundTrip';
 import { buildTimetable } from '@cavalcade/core/route/timing';
 import { formatDate, formatDateTime, formatTime } from '@cavalcade/core/text/dateTime';
 import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
@@ -23,6 +24,7 @@ function describeTimetable({ startsAt, timeZone }, route, units) {
     const arrivalDate = formatDate(arrivalMs, timeZone);
     return {
       stop,
+      number: getStopNumber(route.stops, stop.id),
       distance: formatDistance(stop.progressM, units),
       laterDate: arrivalDate === startDate ? null : arrivalDate,
       arrivalTime: formatTime(arrivalMs, timeZone),

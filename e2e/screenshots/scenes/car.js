@@ -1,5 +1,5 @@
 import { CLOSE_GROUP, navigateInGroup } from '../groupScenes.js';
-import { advanceCar, startSimulatedDrive } from '../simulatedDrive.js';
+import { advanceCar, startSimulatedDrive, leaveRoute } from '../simulatedDrive.js';
 
 async function connectCar(page) {
   await page.evaluate(() => globalThis.cavalcade.carSimulator.connect());
@@ -9,15 +9,6 @@ async function connectCar(page) {
 async function openTripList({ app, page, seed }) {
   await app.launch(seed.users.organizer);
   return connectCar(page);
-}
-
-async function leaveRoute(page) {
-  await page.evaluate(() => globalThis.cavalcade.simulator.missTurn());
-  await page.waitForFunction(() => {
-    const { services, simulator } = globalThis.cavalcade;
-    simulator.advanceBy(100);
-    return services.store.getState().guidance.summary.phase === 'offRoute';
-  });
 }
 
 const scenes = [

@@ -1,4 +1,4 @@
-import { advanceCar, pauseSimulator, startSimulatedDrive } from '../simulatedDrive.js';
+import { advanceCar, leaveRoute, pauseSimulator, startSimulatedDrive } from '../simulatedDrive.js';
 
 function findTurn(route) {
   const turns = route.maneuvers.filter(
@@ -15,16 +15,14 @@ async function createOwner(server, route) {
   return { user, route: (await user.client.post('/routes').send(route)).body };
 }
 
-async function approachTurn({ app, page, seed }, options) {
-  const route = seed.routes.roundTrip;
+async function startRoundTrip({ app, page, seed }, options) {
   await app.launch(seed.users.organizer);
-  await startSimulatedDrive(page, { route, ...options });
-  await advanceCar(page, findTurn(route).progressM - 240);
+  await startSimulatedDrive(page, { route: seed.routes.roundTrip, ...options });
 }
 
-async function missTurn({ page }) {
-  await page.evaluate(() => globalThis.cavalcade.simulator.missTurn());
-  await advanceCar(page, 420);
+async function approachTurn(scene) {
+  await startRoundTrip(scene);
+  await advanceCar(scene.page, findTurn(scene.seed.routes.roundTrip).progressM - 240);
 }
 
 async function openStartScreen({ app, seed }) {
@@ -69,8 +67,8 @@ export default [
   {
     name: 'navigation-off-route-after-sunset',
     async show(scene) {
-      await approachTurn(scene, { solarHour: 0 });
-      await missTurn(scene);
+      await startRoundTrip(scene, { solarHour: 0 });
+      await leaveRoute(scene.page);
       await scene.page.getByText(/^Back to the route · /).waitFor();
       await advanceCar(scene.page, 40);
     },
@@ -78,10 +76,11 @@ export default [
   {
     name: 'navigation-no-signal',
     async show(scene) {
-      await approachTurn(scene);
+      await startRoundTrip(scene);
+      await advanceCar(scene.page, 40);
       await scene.app.waitUntilIdle();
       await scene.app.failRequests();
-      await missTurn(scene);
+      await leaveRoute(scene.page);
     },
   },
   {

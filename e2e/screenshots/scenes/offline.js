@@ -1,4 +1,4 @@
-import { advanceCar, startSimulatedDrive } from '../simulatedDrive.js';
+import { advanceCar, leaveRoute, startSimulatedDrive } from '../simulatedDrive.js';
 
 const LONG_TITLE = 'The Annual Autumn Foliage and Covered Bridges Tour';
 
@@ -33,17 +33,10 @@ async function launchWithPack(scene) {
 async function driveWithoutSignal(scene, solarHour) {
   const { app, page } = scene;
   const { route } = await launchWithPack(scene);
-  const turn = route.maneuvers.find(({ type, progressM }) => type === 'turn' && progressM > 1000);
   await app.failRequests();
   await startSimulatedDrive(page, { route, solarHour });
-  await advanceCar(page, turn.progressM - 240);
+  await advanceCar(page, 40);
   await page.getByText('No signal · using offline map').waitFor();
-}
-
-async function missTurn({ page }) {
-  await page.evaluate(() => globalThis.cavalcade.simulator.missTurn());
-  await advanceCar(page, 420);
-  await page.getByText(/^Back to the route · /).waitFor();
 }
 
 async function showEveryStatus(scene) {
@@ -72,7 +65,8 @@ export default [
     name: 'offline-map-rejoin-after-sunset',
     async show(scene) {
       await driveWithoutSignal(scene, 0);
-      await missTurn(scene);
+      await leaveRoute(scene.page);
+      await scene.page.getByText(/^Back to the route · /).waitFor();
     },
   },
   {

@@ -47,7 +47,7 @@ test('explains the planned drive', async () => {
 
   await submitText(`${TEXT}, via Atlantis`);
 
-  expect(await screen.findByText('1 of 2 free drives left today')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 2 free descriptions left today')).toBeOnTheScreen();
   expect(screen.getByText('No tolls')).toBeOnTheScreen();
   expect(screen.getByText('“with the Miata club”')).toBeOnTheScreen();
   expect(screen.getByText(/couldn’t find “Atlantis”/)).toBeOnTheScreen();

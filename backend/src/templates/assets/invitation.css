@@ -101,8 +101,8 @@ main.container {
   margin-bottom: 12px;
   padding: 16px 20px;
   border-radius: 20px;
-  background: #fff3c4;
-  color: #5c4400;
+  background: var(--notice);
+  color: var(--on-notice);
 }
 
 .timetable {

@@ -32,6 +32,8 @@
   --divider: #dfe3ec;
   --action: #17356b;
   --on-action: #ffffff;
+  --notice: #fff2c2;
+  --on-notice: #5f4300;
   --container-width: 720px;
 }
 
@@ -45,6 +47,8 @@
     --divider: #27375a;
     --action: #ffe27a;
     --on-action: #14284d;
+    --notice: #38331f;
+    --on-notice: #ffe27a;
   }
 }
 

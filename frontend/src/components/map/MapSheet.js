@@ -52,7 +52,7 @@ export default function MapSheet({ ref, footer, children }) {
   const bottomInset = useBottomInset();
   const windowHeight = useWindowDimensions().height;
   const { isSidePanel, snapPoints, mapInsets } = useMapSheetLayout({ hasFooter: Boolean(footer) });
-  const surface = { backgroundColor: colors.page };
+  const surface = { backgroundColor: colors.page, borderColor: colors.divider };
   const footerView = footer && (
     <View style={[styles.footer, surface, { left: insets.left, paddingBottom: bottomInset }]}>
       {footer}
@@ -95,12 +95,18 @@ export default function MapSheet({ ref, footer, children }) {
 
 const styles = StyleSheet.create({
   panel: { position: 'absolute', top: 0, bottom: 0, left: 0, ...shadows.raised },
-  sheet: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg, ...shadows.raised },
+  sheet: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    ...shadows.raised,
+  },
   handle: { width: 40, height: 5, opacity: 0.5 },
   footer: {
     position: 'absolute',
     right: 0,
     bottom: 0,
+    borderTopWidth: 1,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.xl,
   },

@@ -25,7 +25,7 @@ export default function ThumbnailCard({
           style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
         />
         <View style={styles.texts}>
-          <Text variant="heading" numberOfLines={2} style={styles.title}>
+          <Text variant="heading" numberOfLines={3} style={styles.title}>
             {title}
           </Text>
           <Text variant="label">{subtitle}</Text>

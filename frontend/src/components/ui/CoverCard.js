@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { radii, spacing } from '../../theme/tokens';
 import Badge from './Badge';
 import Card from './Card';
@@ -18,6 +19,7 @@ export default function CoverCard({
   children,
   ...cardProps
 }) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card isPadded={false} style={styles.card} {...cardProps}>
       <View style={[styles.cover, { minHeight: coverHeight }]}>
@@ -26,7 +28,7 @@ export default function CoverCard({
         <View style={styles.titles}>{children}</View>
       </View>
       <View style={styles.footer}>
-        <Icon name="calendar-blank-outline" size={20} color="textSecondary" />
+        {!isNarrow && <Icon name="calendar-blank-outline" size={20} color="textSecondary" />}
         <Text variant="label" style={styles.date}>
           {dateText}
         </Text>
