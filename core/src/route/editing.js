@@ -129,8 +129,7 @@ export function moveStop(plan, stopId, { lat, lon }) {
   });
 }
 
-/** Removes the stop `stopId`. An end of `plan` takes the shaping points that lead to it along. */
-export function removeStop(plan, stopId) {
+function excludeStop(plan, stopId) {
   const protectedPlan = protectFixedLegs(plan, stopId);
   const stops = protectedPlan.stops.filter((stop) => stop.id !== stopId);
   const announcedStops = getAnnouncedStops(stops);
@@ -140,9 +139,26 @@ export function removeStop(plan, stopId) {
   );
 }
 
+/** Replaces the finish of `plan`, an edited round trip, if it no longer matches the start. */
+function restoreRoundTrip(plan) {
+  if (isRoundTrip(plan)) return plan;
+  const oneWayPlan = excludeStop(plan, plan.stops.at(-1).id);
+  return oneWayPlan.stops.length > 1 ? returnToStart(oneWayPlan) : oneWayPlan;
+}
+
+/**
+ * Removes the stop `stopId`. An end of `plan` takes the shaping points that lead to it along.
+ * A round trip stays one, unless `stopId` is its finish or only one stop remains.
+ */
+export function removeStop(plan, stopId) {
+  const editedPlan = excludeStop(plan, stopId);
+  const isFinish = plan.stops.at(-1)?.id === stopId;
+  return isRoundTrip(plan) && !isFinish ? restoreRoundTrip(editedPlan) : editedPlan;
+}
+
 /**
  * Moves an announced stop of `plan` from `fromIndex` to `toIndex` among the announced stops.
- * Shaping points survive only between two stops that remain consecutive.
+ * Shaping points survive only between two stops that remain consecutive. A round trip stays one.
  */
 export function reorderStops(plan, fromIndex, toIndex) {
   const oldOrder = getAnnouncedStops(plan.stops);
@@ -154,12 +170,18 @@ export function reorderStops(plan, fromIndex, toIndex) {
     const isPairUnchanged = nextStop && oldOrder[oldOrder.indexOf(stop) + 1] === nextStop;
     return isPairUnchanged ? plan.stops.slice(stop.order, nextStop.order) : [stop];
   });
-  return replaceStops(plan, stops);
+  const editedPlan = replaceStops(plan, stops);
+  return isRoundTrip(plan) ? restoreRoundTrip(editedPlan) : editedPlan;
 }
 
 /** Visits the stops of `plan` in the opposite order. Every leg is routed again, for one-way roads. */
 export function reversePlan(plan) {
-  return replaceStops(plan, [...plan.stops].reverse());
+  const { stops } = plan;
+  // A round trip keeps its ends, because only its start holds the notes and the purpose.
+  const newStops = isRoundTrip(plan)
+    ? [stops[0], ...stops.slice(1, -1).reverse(), stops.at(-1)]
+    : [...stops].reverse();
+  return replaceStops({ ...plan, legs: [] }, newStops);
 }
 
 /** Makes `plan` finish at its first stop. */

@@ -50,6 +50,23 @@ test('moves the finish of a round trip with its start', () => {
   expect(plan.stops.at(-1)).toMatchObject(point);
 });
 
+test.each([
+  ['its start is removed', (plan) => removeStop(plan, 'A'), 'BCDB'],
+  ['its start is moved later', (plan) => reorderStops(plan, 0, 1), 'BACDB'],
+  ['its last stop is moved first', (plan) => reorderStops(plan, 3, 0), 'DABCD'],
+  ['two other stops are swapped', (plan) => reorderStops(plan, 1, 2), 'ACBDA'],
+  ['every other stop is removed', (plan) => [...'BCD'].reduce(removeStop, plan), 'A'],
+  ['all but its last stop are removed', (plan) => [...'ABC'].reduce(removeStop, plan), 'D'],
+])('leaves no former finish in a round trip when %s', (_name, editPlan, expected) => {
+  expect(getNames(editPlan(returnToStart(createPlan())))).toBe(expected);
+});
+
+test('keeps the notes of the start when a round trip is reversed', () => {
+  const plan = updateStop(returnToStart(createPlan()), 'A', { notes: 'Park behind the inn' });
+
+  expect(reversePlan(plan).stops[0].notes).toBe('Park behind the inn');
+});
+
 test('keeps every leg when a stop is appended', () => {
   expect(getKeptLegs(appendStop(createPlan(), createPoint(500, 40_000)))).toEqual([
     true,

@@ -76,7 +76,9 @@ export function createPlanner({ store, api }) {
 
   /** Applies `change(plan)`, one of the core editing functions. */
   async function editPlan(change) {
-    const plan = change(getState().plan);
+    const editedPlan = change(getState().plan);
+    // Without a leg, nothing remains of an imported or described route.
+    const plan = editedPlan.legs.length > 0 ? editedPlan : { ...editedPlan, source: 'manual' };
     if (plan.stops.length > MAX_STOP_COUNT) {
       store.dispatch(
         finishRouting({ failure: { code: 'stopLimit', details: { limit: MAX_STOP_COUNT } } }),

@@ -1,5 +1,5 @@
 import { getDistanceM, getPathLengthM } from '@cavalcade/core/geometry/distance';
-import { createPoint } from '@cavalcade/core/test/support/drafts';
+import { createDraft, createPoint } from '@cavalcade/core/test/support/drafts';
 import { formatDistance, formatDuration } from '@cavalcade/core/text/format';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
@@ -211,6 +211,19 @@ test('continues a new drive with the route that was planned for it', async () =>
   expect(await screen.findByLabelText('Name of the drive')).toHaveDisplayValue(
     'Millbrook to Fairview',
   );
+});
+
+test('appends stops again once an imported plan has been cleared', async () => {
+  const { services } = await renderApp({ server, user, screenName: 'Planner' });
+  await act(async () => services.planner.openPlan({ draft: { ...createDraft(), source: 'gpx' } }));
+  await act(() => services.planner.editPlan((plan) => ({ ...plan, stops: [], legs: [] })));
+
+  for (const { name } of [MILLBROOK, FAIRVIEW, LAKESIDE]) {
+    await fillField(SEARCH_LABEL, name);
+    await pressControl(name);
+  }
+
+  expect(getStopNames()).toEqual(['Millbrook', 'Fairview', 'Lakeside']);
 });
 
 test('keeps the last route when routing fails', async () => {
