@@ -2,9 +2,10 @@ import { deleteAccountFiles } from '../database/accountFiles';
 import { loadCredentials, saveCredentials } from '../database/credentials';
 import { deletePreferences } from '../database/preferences';
 import { startQueryPersistence } from '../database/queryCache';
-import { deleteWriteList } from '../database/queuedWrites';
+import { deleteWriteList, loadWrites } from '../database/queuedWrites';
 import { selectGuidanceSession } from '../store/guidance';
 import { failRestore, GUEST_ACCOUNT_ID, setSession } from '../store/session';
+import { createSerialQueue } from './serialQueue';
 
 const NO_CREDENTIALS = { token: null, userId: null, guestDrives: [] };
 // Keeps the stored value under the 2 kB that every version of the iOS keychain accepts.
@@ -14,6 +15,11 @@ function getAccountId(credentials) {
   return credentials.userId ?? GUEST_ACCOUNT_ID;
 }
 
+async function deleteAccountData(accountId) {
+  await deleteWriteList(accountId);
+  await deleteAccountFiles(accountId);
+}
+
 /** Owns the tokens, and switches the data on this device from one account to another. */
 export function createSession(services) {
   const { store, queryClient } = services;
@@ -21,6 +27,8 @@ export function createSession(services) {
   let stopQueryPersistence = null;
   let refusedToken = null;
   let resumeRestore = null;
+  // Two overlapping switches would leave one account's cache persisting into another's directory.
+  const runInOrder = createSerialQueue();
 
   function publishSession({ isExpired = false } = {}) {
     const guestDrives = credentials.guestDrives.map(({ driveId, shareToken }) => ({
@@ -60,6 +68,15 @@ export function createSession(services) {
     });
   }
 
+  /** Moves the guest's running drive and unsent writes to `accountId`, and deletes the rest. */
+  async function adoptGuestData(accountId) {
+    await services.guidance.moveToAccount(accountId);
+    for (const write of await loadWrites(GUEST_ACCOUNT_ID)) {
+      await services.writeQueue.queueWrite(write);
+    }
+    await deleteAccountData(GUEST_ACCOUNT_ID);
+  }
+
   /** Takes the `{ token, user }` reply of a sign-in request. */
   async function signIn({ token, user }) {
     const nextCredentials = { token, userId: user.id, guestDrives: [] };
@@ -67,6 +84,7 @@ export function createSession(services) {
     await openAccount(nextCredentials);
     services.preferences.adoptUser(user);
     publishSession();
+    await adoptGuestData(user.id);
   }
 
   /** Removes the account and all of its data from this device. */
@@ -77,8 +95,7 @@ export function createSession(services) {
     await deletePreferences();
     await openAccount(NO_CREDENTIALS);
     publishSession();
-    await deleteWriteList(accountId);
-    await deleteAccountFiles(accountId);
+    await deleteAccountData(accountId);
   }
 
   async function setGuestDrives(guestDrives) {
@@ -105,11 +122,7 @@ export function createSession(services) {
     });
   }
 
-  /** Drops a token that the server refused. The account's unsent changes wait for its next sign-in. */
-  async function expireToken(token) {
-    if (token === refusedToken) return;
-    refusedToken = token;
-    if (selectGuidanceSession(store.getState())) await waitForGuidanceEnd();
+  async function deleteToken(token) {
     if (token !== credentials.token) {
       await setGuestDrives(credentials.guestDrives.filter((drive) => drive.token !== token));
       return;
@@ -117,6 +130,14 @@ export function createSession(services) {
     await saveCredentials(NO_CREDENTIALS);
     await openAccount(NO_CREDENTIALS);
     publishSession({ isExpired: true });
+  }
+
+  /** Drops a token that the server refused. The account's unsent changes wait for its next sign-in. */
+  async function expireToken(token) {
+    if (token === refusedToken) return;
+    refusedToken = token;
+    if (selectGuidanceSession(store.getState())) await waitForGuidanceEnd();
+    await runInOrder(() => deleteToken(token));
   }
 
   /** The account's token or, without an account, the guest token for `driveId`. */
@@ -143,8 +164,8 @@ export function createSession(services) {
     retryRestore: () => resumeRestore(loadCredentials),
     skipRestore,
     closeSession,
-    signIn,
-    signOut,
+    signIn: (reply) => runInOrder(() => signIn(reply)),
+    signOut: () => runInOrder(signOut),
     addGuestDrive,
     expireToken,
     getToken,

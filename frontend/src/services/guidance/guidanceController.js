@@ -100,7 +100,7 @@ export function createGuidanceController(services) {
     runner = null;
     try {
       await Promise.all([endedRunner.stop(), location.stopTracking()]);
-      await closeSavedSession(services, endedRunner.accountId, snapshot);
+      await closeSavedSession(services, endedRunner.getAccountId(), snapshot);
     } finally {
       const finishedTrip = summarizeTrip(snapshot, endedRunner.getPreparedRoute());
       store.dispatch(setGuidance({ finishedTrip }));
@@ -146,6 +146,7 @@ export function createGuidanceController(services) {
     findSavedSession: () => runInOrder(findSavedSession),
     resume: () => runInOrder(resumeSession),
     discardSavedSession: () => runInOrder(() => !runner && discardSavedSession(services)),
+    moveToAccount: (accountId) => runInOrder(() => runner?.moveToAccount(accountId)),
     dispose: () => runner?.stop(),
 
     switchRoute,

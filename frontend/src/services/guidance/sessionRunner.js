@@ -15,9 +15,9 @@ const SAVE_INTERVAL_MS = 10_000;
  * Runs one session: it applies events to the snapshot, then publishes, saves and performs the
  * result. After `stop()` it ignores everything, including late fixes and late rejoin replies.
  */
-export function createSessionRunner(services, { accountId, emitEvent, ...initial }) {
+export function createSessionRunner(services, { emitEvent, ...initial }) {
   const { store } = services;
-  let { snapshot, preparedRoute } = initial;
+  let { accountId, snapshot, preparedRoute } = initial;
   let savedSnapshot = snapshot;
   let savedRoute = null;
   let lastSave = Promise.resolve();
@@ -123,6 +123,14 @@ export function createSessionRunner(services, { accountId, emitEvent, ...initial
     emitEvent({ type: 'sessionChanged', session });
   }
 
+  async function moveToAccount(nextAccountId) {
+    await lastSave;
+    accountId = nextAccountId;
+    savedRoute = null;
+    saveSnapshot();
+    await lastSave;
+  }
+
   function startRunner() {
     tickTimer = setInterval(() => applyClockEvent({ type: 'tick' }), TICK_INTERVAL_MS);
     publishSnapshot();
@@ -137,13 +145,14 @@ export function createSessionRunner(services, { accountId, emitEvent, ...initial
   }
 
   return {
-    accountId,
+    getAccountId: () => accountId,
     getSnapshot: () => snapshot,
     getPreparedRoute: () => preparedRoute,
     applyLocations,
     applyEvent,
     updateSession,
     switchRoute,
+    moveToAccount,
     start: startRunner,
     stop: stopRunner,
   };
