@@ -13,16 +13,6 @@ import { selectPendingWrites } from '../store/writes';
 import { usePagedQuery } from './usePagedQuery';
 import { useWrite } from './useWrite';
 
-/** Summaries of the user's saved routes, newest first. */
-export function useRoutes(searchText = '') {
-  return usePagedQuery({
-    queryKey: searchText ? [...routeKeys.searches, searchText] : routeKeys.list,
-    path: '/routes',
-    query: { q: searchText },
-    placeholderData: keepPreviousData,
-  });
-}
-
 /** A whole route: the latest unless `version` is given. A guest passes the `driveId`. */
 export function useSavedRoute(routeId, { version, driveId } = {}) {
   const { api } = useServices();
@@ -46,19 +36,28 @@ function createPendingRoute(body) {
   };
 }
 
-/** `routes` as they will be once the waiting writes have been sent. */
-export function useRoutesWithPendingChanges(routes) {
+function applyPendingWrites(routes, writes) {
+  let result = routes;
+  for (const { method, path, body } of writes) {
+    if (!/^\/routes(\/[^/]+)?$/.test(path)) continue;
+    const routeId = body?.id ?? path.split('/').at(-1);
+    result = result?.filter((route) => route.id !== routeId);
+    if (method !== 'DELETE') result = [createPendingRoute(body), ...(result ?? [])];
+  }
+  return result;
+}
+
+/** Summaries of the user's routes, newest first, as they will be once the waiting writes are sent. */
+export function useRoutes(searchText = '') {
   const writes = useSelector(selectPendingWrites);
-  return useMemo(() => {
-    let result = routes ?? [];
-    for (const { method, path, body } of writes) {
-      if (!/^\/routes(\/[^/]+)?$/.test(path)) continue;
-      const routeId = body?.id ?? path.split('/').at(-1);
-      result = result.filter((route) => route.id !== routeId);
-      if (method !== 'DELETE') result.unshift(createPendingRoute(body));
-    }
-    return result;
-  }, [routes, writes]);
+  const query = usePagedQuery({
+    queryKey: searchText ? [...routeKeys.searches, searchText] : routeKeys.list,
+    path: '/routes',
+    query: { q: searchText },
+    placeholderData: keepPreviousData,
+  });
+  const data = useMemo(() => applyPendingWrites(query.data, writes), [query.data, writes]);
+  return { ...query, data };
 }
 
 /** Saves a plan with its `id`: as a new route or, with the `version` that it edits, as the next one. */

@@ -36,9 +36,9 @@ export function createWriteQueue({ store, queryClient, api }) {
     });
   }
 
-  function updateWrite(writeId, fields) {
+  function updateWrites(predicate, fields) {
     return changeWrites((writes) =>
-      writes.map((write) => (write.id === writeId ? { ...write, ...fields } : write)),
+      writes.map((write) => (predicate(write) ? { ...write, ...fields } : write)),
     );
   }
 
@@ -67,13 +67,21 @@ export function createWriteQueue({ store, queryClient, api }) {
     callers.clear();
   }
 
+  function recordRefusal(refusedWrite, { code, details }) {
+    const { id, method, path } = refusedWrite;
+    // A later edit is based on the refused version, whose number another device's edit now has.
+    const isRefused = (write) =>
+      write.id === id ||
+      (code === 'staleVersion' && write.method === method && write.path === path);
+    return updateWrites(isRefused, { failure: { code, details }, isDeferred: true });
+  }
+
   async function settleWrite(write, { reply, error }) {
     const caller = callers.get(write.id);
     callers.delete(write.id);
     try {
       // Without a caller to show the refusal, it stays in the queue for the user to review.
-      if (error && !caller)
-        await updateWrite(write.id, { failure: { code: error.code, details: error.details } });
+      if (error && !caller) await recordRefusal(write, error);
       else await removeWrite(write);
     } finally {
       invalidateQueries(write);
@@ -144,7 +152,7 @@ export function createWriteQueue({ store, queryClient, api }) {
   }
 
   async function retryWrite(write) {
-    await updateWrite(write.id, { failure: null });
+    await updateWrites(({ id }) => id === write.id, { failure: null });
     await sendPending();
   }
 

@@ -3,7 +3,7 @@ import { createDraft } from '@cavalcade/core/test/support/drafts';
 import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { selectIsSessionExpired } from '../../src/store/session';
-import { selectWrites } from '../../src/store/writes';
+import { selectPendingWrites, selectUnsentWrites, selectWrites } from '../../src/store/writes';
 import { setUpRealServer } from '../support/realServer';
 import { killServices, renderApp, startServices } from '../support/renderApp';
 
@@ -24,6 +24,11 @@ function createRouteWrite(fields) {
   };
 }
 
+function createEditWrite(routeId, version) {
+  const write = createRouteWrite({ title: 'Renamed', version });
+  return { ...write, method: 'PUT', path: `/routes/${routeId}` };
+}
+
 async function listTitles(client = user.client) {
   return (await client.get('/routes')).items.map((route) => route.title);
 }
@@ -41,12 +46,7 @@ async function queueWithoutSignal(writes) {
 
 test('sends queued writes in order after a restart', async () => {
   const id = randomUUID();
-  const edit = {
-    ...createRouteWrite({ title: 'Renamed', version: 1 }),
-    method: 'PUT',
-    path: `/routes/${id}`,
-  };
-  await queueWithoutSignal([createRouteWrite({ id }), edit]);
+  await queueWithoutSignal([createRouteWrite({ id }), createEditWrite(id, 1)]);
 
   const { services } = await startServices({ server });
   await waitForEmptyQueue(services);
@@ -125,6 +125,34 @@ test('shows a write that was refused later', async () => {
   await renderApp({ server });
 
   expect(await screen.findByText('1 change couldn’t be saved.')).toBeOnTheScreen();
+});
+
+test('lists a refused write that no caller waits for', async () => {
+  const { services } = await startServices({ server, user });
+
+  await services.writeQueue.queueWrite(createRouteWrite({ title: '' }));
+
+  await waitFor(() => expect(selectWrites(services.store.getState())[0].failure).toBeDefined());
+  expect(selectUnsentWrites(services.store.getState())).toHaveLength(1);
+});
+
+test('keeps the edit of another device from a second queued edit', async () => {
+  const { id } = await user.client.post('/routes', createRouteWrite().body);
+  await queueWithoutSignal([createEditWrite(id, 1), createEditWrite(id, 2)]);
+  await user.client.put(`/routes/${id}`, createRouteWrite({ title: 'Elsewhere', version: 1 }).body);
+
+  const { services } = await startServices({ server });
+  await waitFor(() => expect(selectPendingWrites(services.store.getState())).toEqual([]));
+
+  expect(await listTitles()).toEqual(['Elsewhere']);
+});
+
+test('offers a queued route for a new drive', async () => {
+  await queueWithoutSignal([createRouteWrite({ id: randomUUID() })]);
+
+  await renderApp({ server, isOnline: false, screenName: 'DriveForm' });
+
+  expect(await screen.findByRole('button', { name: 'Lake run' })).toBeOnTheScreen();
 });
 
 test('lists a queued route as pending', async () => {

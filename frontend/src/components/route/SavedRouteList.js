@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { useRoutes, useRoutesWithPendingChanges } from '../../queries/routes';
+import { useRoutes } from '../../queries/routes';
 import ListScreen from '../layout/ListScreen';
 import PageTitle from '../layout/PageTitle';
 import SyncNotice from '../layout/SyncNotice';
@@ -20,15 +20,13 @@ export default function SavedRouteList() {
   const [searchText, setSearchText] = useState('');
   const appliedSearchText = useDebouncedValue(searchText.trim());
   const query = useRoutes(appliedSearchText);
-  const routes = useRoutesWithPendingChanges(query.data);
   const isSearchable =
-    Boolean(searchText || appliedSearchText) || routes.length >= MIN_SEARCHABLE_COUNT;
+    Boolean(searchText || appliedSearchText) || query.data?.length >= MIN_SEARCHABLE_COUNT;
   useRefetchOnFocus(query);
 
   return (
     <ListScreen
       query={query}
-      items={routes}
       renderItem={({ item }) => <RouteCard route={item} />}
       skeletonHeights={[104, 104, 104]}
       listHeader={
