@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { waitFor } from '@testing-library/react-native';
 import { loadReportQueue } from '../../src/database/queuedReports';
@@ -230,5 +231,42 @@ describe('the report queue', () => {
 
     const expected = { progressM: expect.closeTo(500, -1), ageS: expect.closeTo(600, -2) };
     await waitFor(() => expect(server.getPayloads('report')).toMatchObject([expected]));
+  });
+});
+
+describe('after End without signal', () => {
+  beforeEach(async () => {
+    await startDrive({ isSharing: true });
+    await loseSignal(server, services);
+    services.live.sendReport('hazard');
+    await services.guidance.end();
+  });
+
+  function restoreSignal() {
+    server.isReachable = true;
+    clock.advanceBy(millisecondsInMinute);
+  }
+
+  test.each(['sharing:stop', 'report'])('%s is sent on reconnection', async (eventName) => {
+    restoreSignal();
+
+    await waitFor(() => expect(server.getPayloads(eventName)).toHaveLength(1));
+  });
+
+  test('a report is sent while another route is driven', async () => {
+    await services.guidance.start({ route: { ...route, id: randomUUID() } });
+
+    restoreSignal();
+
+    await waitFor(() => expect(server.getPayloads('report')).toHaveLength(1));
+  });
+
+  test('starting the drive again keeps the new marker', async () => {
+    restoreSignal();
+
+    await startDrive({ isSharing: true });
+    await flushEvents(services);
+
+    expect(server.getPayloads('sharing:stop')).toEqual([]);
   });
 });

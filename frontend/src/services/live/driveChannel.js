@@ -35,6 +35,7 @@ export function createDriveChannel(services, options) {
   const status = { connectionStatus: 'connecting', driveStatus: null, refusalCode: null };
   let clockOffsetMs = 0;
   let snapshotEvents = [];
+  let isWithdrawalPending = false;
 
   const routeFollower = createRouteFollower(services, driveId);
   const socket = createDriveSocket(services, driveId, {
@@ -52,8 +53,11 @@ export function createDriveChannel(services, options) {
     services.queryClient.invalidateQueries({ queryKey: driveKeys.getDetail(driveId) });
   }
 
-  function stopSharing() {
-    socket.sendEvent('sharing:stop');
+  async function stopSharing() {
+    isWithdrawalPending = true;
+    // After a failure, the next connection repeats it.
+    const reply = await socket.sendRequest('sharing:stop').catch(() => null);
+    if (reply) isWithdrawalPending = false;
   }
 
   function applyDriveChange(eventName, payload) {
@@ -98,7 +102,7 @@ export function createDriveChannel(services, options) {
     status.connectionStatus = 'refused';
     status.refusalCode = code;
     updateGroup((group) => ({ ...clearParticipants(group), regroupStopId: null }));
-    if (isGuided) services.guidance.setSharing(false);
+    if (getIsSharing()) services.guidance.setSharing(false);
     refreshDrive();
   }
 
@@ -115,6 +119,7 @@ export function createDriveChannel(services, options) {
     sendRequest: socket.sendRequest,
     reconnectNow: socket.reconnectNow,
     stopSharing,
+    hasPendingWithdrawal: () => isWithdrawalPending,
     handleFix: positionSender.handleFix,
     handleTick,
     close: socket.close,

@@ -100,7 +100,6 @@ export function createDriveSocket(services, driveId, { onEvent, onLoss, onRefusa
     handleTick,
     reconnectNow,
     sendRequest,
-    sendEvent: (eventName) => socket?.emit(eventName),
     // A buffered position would arrive late and be stamped as fresh.
     sendPosition: (position) => socket?.volatile.emit('position', position),
     close: closeSocket,

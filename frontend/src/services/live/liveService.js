@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { selectCanReport, setLive } from '../../store/live';
+import { createEndedSessions } from './endedSessions';
 import { createLiveSession } from './liveSession';
 
 const WATCH_TICK_INTERVAL_MS = 1000;
@@ -10,6 +11,7 @@ const WATCH_TICK_INTERVAL_MS = 1000;
  */
 export function createLiveService(services) {
   const { store, guidance } = services;
+  const endedSessions = createEndedSessions(store);
   let session = null;
   let guidanceSession = null;
   let watchedDrive = null;
@@ -25,7 +27,9 @@ export function createLiveService(services) {
     closeSession();
     store.dispatch(setLive({}));
     if (guidanceSession) {
-      const { driveId } = guidanceSession;
+      const { driveId, routeId } = guidanceSession;
+      // The new session loads the reports that an earlier one on this drive or route left unsent.
+      endedSessions.closeSession(driveId ?? routeId);
       session = createLiveSession(services, {
         driveId,
         route: guidance.getRoute(),
@@ -56,6 +60,8 @@ export function createLiveService(services) {
         break;
       case 'sessionEnded':
         setGuidanceSession(null);
+        endedSessions.addSession(session);
+        session = null;
         restartSession();
         break;
       case 'fix':
@@ -110,6 +116,7 @@ export function createLiveService(services) {
     dispose() {
       unsubscribe();
       closeSession();
+      endedSessions.closeAll();
     },
   };
 }

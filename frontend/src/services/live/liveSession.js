@@ -20,8 +20,9 @@ function toGroupRoute({ version, geometry, stops }) {
  */
 export function createLiveSession(services, { driveId, route, isGuided }) {
   const { store } = services;
+  const scopeId = driveId ?? route.id;
   let group = createGroupState(toGroupRoute(route));
-  let isClosed = false;
+  let isDetached = false;
 
   const driveChannel =
     driveId &&
@@ -36,14 +37,14 @@ export function createLiveSession(services, { driveId, route, isGuided }) {
   const announceChanges = createGroupAnnouncer(services);
   const reportQueue = createReportQueue({
     accountId: selectAccountId(store.getState()),
-    scopeId: driveId ?? route.id,
+    scopeId,
     canSend: canSendReports,
     sendReport: channel.sendReport,
     onChange: publishGroup,
   });
 
   function getIsSharing() {
-    return isGuided && Boolean(selectGuidanceSession(store.getState())?.isSharing);
+    return isGuided && !isDetached && Boolean(selectGuidanceSession(store.getState())?.isSharing);
   }
 
   // A drive that was started without signal is still planned when the connection returns.
@@ -59,7 +60,7 @@ export function createLiveSession(services, { driveId, route, isGuided }) {
   }
 
   function publishGroup() {
-    if (isClosed) return;
+    if (isDetached) return;
     const viewer = getViewer();
     const previousView = selectGroupView(store.getState());
     const view = buildGroupView(group, { viewer, nowMs: channel.getServerNowMs(), previousView });
@@ -92,18 +93,33 @@ export function createLiveSession(services, { driveId, route, isGuided }) {
     publishGroup();
   }
 
+  function hasUnsentData() {
+    if (channel.getStatus().connectionStatus === 'refused') return false;
+    return (
+      reportQueue.getStatus().queuedReportCount > 0 || Boolean(driveChannel?.hasPendingWithdrawal())
+    );
+  }
+
+  /** Stops sharing and publishing. `handleTick` still sends what is unsent. */
+  function detachSession() {
+    isDetached = true;
+  }
+
   function closeSession() {
-    isClosed = true;
+    detachSession();
     driveChannel?.close();
   }
 
   publishGroup();
   return {
+    scopeId,
     driveChannel,
     addReport: reportQueue.addReport,
     captureReportLocation,
     setRoute,
     handleTick,
+    hasUnsentData,
+    detach: detachSession,
     close: closeSession,
   };
 }
