@@ -1,5 +1,6 @@
 import { isDriveActive } from '@cavalcade/core/drive/lifecycle';
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import CoverageSummary from '../components/conditions/CoverageSummary';
 import WeatherSummary from '../components/conditions/WeatherSummary';
@@ -19,11 +20,13 @@ import PackNotice from '../components/offline/PackNotice';
 import Button from '../components/ui/Button';
 import Row from '../components/ui/Row';
 import { useAttendees, useUpdateAttendance } from '../queries/attendance';
+import { CONDITIONS_KEY } from '../queries/conditions';
 import { useDriveRoute } from '../queries/drives';
 
 function DriveDetail({ drive, driveQuery }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const routeQuery = useDriveRoute(drive);
   const attendeesQuery = useAttendees(drive.id);
   const { mutate: updateAttendance } = useUpdateAttendance(drive);
@@ -32,7 +35,12 @@ function DriveDetail({ drive, driveQuery }) {
   const openScreen = (screenName) => navigation.navigate(screenName, { driveId: drive.id });
   const openAttendees = () => openScreen('Attendees');
   const refetchQueries = () =>
-    Promise.all([driveQuery.refetch(), routeQuery.refetch(), attendeesQuery.refetch()]);
+    Promise.all([
+      driveQuery.refetch(),
+      routeQuery.refetch(),
+      attendeesQuery.refetch(),
+      queryClient.invalidateQueries({ queryKey: CONDITIONS_KEY }),
+    ]);
 
   function renderFooter() {
     if (isActive) return <StartBar drive={drive} route={route} />;

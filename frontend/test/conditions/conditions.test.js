@@ -2,6 +2,7 @@ import { getBoundsAround } from '@cavalcade/core/geometry/bounds';
 import { createDraft, createPoint, ORIGIN } from '@cavalcade/core/test/support/drafts';
 import { act, screen } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { RefreshControl } from 'react-native';
 import { pressControl } from '../support/controls';
 import { getMapLines } from '../support/mapsMock';
 import { setUpRealServer } from '../support/realServer';
@@ -138,4 +139,13 @@ describe('Drive detail', () => {
 
     expect(await screen.findByRole('button', { name: 'Download before you go' })).toBeOnTheScreen();
   });
+});
+
+test('pulling to refresh a drive reloads its weather', async () => {
+  const { network } = await renderDrive('DriveDetail');
+  await screen.findByRole('button', { name: 'Weather and conditions', busy: false });
+
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+
+  expect(network.requests.filter(({ path }) => path === '/conditions/weather')).toHaveLength(2);
 });
