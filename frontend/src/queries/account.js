@@ -68,14 +68,8 @@ export function useUpdateTimeZone() {
 }
 
 export function useSignOut() {
-  const { api, session } = useServices();
-  return useMutation({
-    mutationFn() {
-      // Signing out must work without signal, so the server's answer is not awaited.
-      api.post('/auth/sign-out').catch(() => {});
-      return session.signOut();
-    },
-  });
+  const { session } = useServices();
+  return useMutation({ mutationFn: session.signOut });
 }
 
 export function useDeleteAccount({ onDeleted }) {

@@ -87,11 +87,14 @@ export function createSession(services) {
     await adoptGuestData(user.id);
   }
 
-  /** Removes the account and all of its data from this device. */
+  /** Revokes the token, and removes the account and all of its data from this device. */
   async function signOut() {
     const accountId = getAccountId(credentials);
+    // Ending a drive withdraws the car's marker, so it precedes the revocation of the token.
     await services.guidance.end();
     await saveCredentials(NO_CREDENTIALS);
+    // Signing out must work without signal, so the server's answer is not awaited.
+    services.api.post('/auth/sign-out').catch(() => {});
     await deletePreferences();
     await openAccount(NO_CREDENTIALS);
     publishSession();

@@ -139,6 +139,22 @@ describe('the Me tab', () => {
     await waitFor(() => expect(user.client.get('/me')).rejects.toThrow('401'));
   });
 
+  // Ending withdraws the car's marker, which needs a valid session.
+  test('signing out ends a drive before it revokes the session', async () => {
+    const { services, network } = await renderMeTab(user);
+    await act(() => services.guidance.startRecording());
+    await openScreen('Home', { screen: 'Me' });
+    let pathsAtEnd;
+    services.guidance.subscribe(({ type }) => {
+      if (type === 'sessionEnded') pathsAtEnd = network.requests.map(({ path }) => path);
+    });
+
+    for (const name of ['Sign out', 'Sign out anyway']) await pressControl(name);
+    await screen.findByText('One route. Everyone on it.');
+
+    expect(pathsAtEnd).not.toContain('/auth/sign-out');
+  });
+
   test('warns about an unsent change before signing out', async () => {
     const { network } = await renderMeTab(user);
     await pressControl('Edit profile');
