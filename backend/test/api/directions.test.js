@@ -1,6 +1,7 @@
 import { encodePolyline } from '@cavalcade/core/geometry/polyline';
 import { createPoint } from '@cavalcade/core/test/support/drafts';
 import { createDrive, joinAsGuest } from '../support/drives.js';
+import { saveRoute } from '../support/routes.js';
 import { importTestRegion, TEST_PLACES } from '../support/testRegion.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -144,6 +145,67 @@ describe('POST /directions/rejoin', () => {
       .send({ ...request, location: outside });
 
     expect(response.body.error.code).toBe('rejoinNotFound');
+  });
+});
+
+describe('POST /directions/rejoin with a routeId', () => {
+  const ridgeStop = createPoint(500, 4000);
+
+  async function saveRouteThrough(stops) {
+    const { body: draft } = await requestDirections(stops);
+    return saveRoute({ client }, draft);
+  }
+
+  function requestRejoin(caller, route, overrides) {
+    const request = { location: missedTurn, headingDeg: 0, routeId: route.id, progressM: 4000 };
+    return caller.post('/directions/rejoin').send({ ...request, ...overrides });
+  }
+
+  test('leads a guest back to the route of their drive', async () => {
+    const route = await saveRouteThrough([millbrook, fairview]);
+    const guest = await joinAsGuest(server, await createDrive({ client }, { routeId: route.id }));
+
+    const response = await requestRejoin(guest.client, route);
+
+    expect(response.body.targetProgressM).toBeCloseTo(5000, -1);
+  });
+
+  test('does not rejoin past the next stop', async () => {
+    const route = await saveRouteThrough([millbrook, ridgeStop, fairview]);
+
+    const response = await requestRejoin(client, route);
+
+    expect(response.body.targetProgressM).toBeLessThanOrEqual(route.stops[1].progressM);
+  });
+
+  test('rejoins past a shaping point', async () => {
+    const shapingPoint = { ...ridgeStop, isShapingPoint: true };
+    const route = await saveRouteThrough([millbrook, shapingPoint, fairview]);
+
+    const response = await requestRejoin(client, route);
+
+    expect(response.body.targetProgressM).toBeCloseTo(5000, -1);
+  });
+
+  test('leads to the destination from a progress beyond the end', async () => {
+    const route = await saveRouteThrough([millbrook, fairview]);
+
+    const response = await requestRejoin(client, route, { progressM: 99_000 });
+
+    expect(response.body.targetProgressM).toBeCloseTo(route.distanceM, -1);
+  });
+
+  test('answers 404 for an unknown routeVersion', async () => {
+    const route = await saveRouteThrough([millbrook, fairview]);
+
+    expect((await requestRejoin(client, route, { routeVersion: 2 })).status).toBe(404);
+  });
+
+  test('answers 404 to a stranger', async () => {
+    const route = await saveRouteThrough([millbrook, fairview]);
+    const stranger = await server.createUser();
+
+    expect((await requestRejoin(stranger.client, route)).status).toBe(404);
   });
 });
 

@@ -1,10 +1,8 @@
 import { getDistanceM } from '../geometry/distance.js';
-import { sliceLine } from '../geometry/line.js';
-import { encodePolyline } from '../geometry/polyline.js';
 import { findClosure } from './closure.js';
 import { prepareCourse } from './course.js';
 import { createInitialStep, isMoving } from './fix.js';
-import { findRejoinTarget } from './rejoinTarget.js';
+import { encodeRejoinTarget } from './rejoinTarget.js';
 import { advanceTrack, createTrack, hasLeftLine, SHORTCUT_FACTOR } from './track.js';
 import { emitEffect } from './transition.js';
 
@@ -30,15 +28,13 @@ function getRequestIntervalMs({ detour, fix }) {
 /** Emits a `rejoinRequest` from the current fix, which supersedes every earlier request. */
 export function requestRejoinPath(transition) {
   const { state, route } = transition;
-  const { startM, endM } = findRejoinTarget(state, route);
   const requestId = (state.lastRequest?.id ?? 0) + 1;
   state.lastRequest = { id: requestId, timestampMs: state.timestampMs };
   state.detour = { ...state.detour, status: 'requested' };
   const request = {
     location: { lat: state.fix.lat, lon: state.fix.lon },
     headingDeg: state.fix.headingDeg,
-    targetGeometry: encodePolyline(sliceLine(route.line, startM, endM)),
-    targetStartM: startM,
+    ...encodeRejoinTarget(state, route),
     closure: findClosure(state, route),
     ...route.options,
   };

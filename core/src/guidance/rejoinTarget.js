@@ -1,4 +1,8 @@
 import { clampValue } from '../geometry/clamp.js';
+import { getDistanceM } from '../geometry/distance.js';
+import { decodeLine, getPointAt, sliceLine } from '../geometry/line.js';
+import { encodePolyline } from '../geometry/polyline.js';
+import { getAnnouncedStops } from '../route/stops.js';
 import { findSkippedStopAhead, getNextStop } from './stopStatuses.js';
 import { SHORTCUT_FACTOR } from './track.js';
 
@@ -17,4 +21,27 @@ export function findRejoinTarget(state, route) {
   const skippedStop = findSkippedStopAhead(state, route);
   const bypassesSkippedStop = skippedStop !== null && skippedStop.progressM <= limitM;
   return { startM, endM: bypassesSkippedStop ? nextStopM : Math.min(nextStopM, limitM) };
+}
+
+/** The stretch of `findRejoinTarget` as the `targetGeometry` and `targetStartM` of a request. */
+export function encodeRejoinTarget(state, route) {
+  const { startM, endM } = findRejoinTarget(state, route);
+  return {
+    targetGeometry: encodePolyline(sliceLine(route.line, startM, endM)),
+    targetStartM: startM,
+  };
+}
+
+/**
+ * Like `encodeRejoinTarget`, without a guidance state. It assumes that the car reached every stop
+ * up to `progressM`, left `route` there and drove straight to `location`.
+ */
+export function encodeRejoinTargetAtProgress(route, { progressM, location }) {
+  const line = decodeLine(route.geometry);
+  const stops = getAnnouncedStops(route.stops);
+  const stopStatuses = stops.map((stop) =>
+    stop.progressM > progressM || stop.kind === 'destination' ? 'pending' : 'reached',
+  );
+  const detour = { minTargetM: 0, drivenM: getDistanceM(getPointAt(line, progressM), location) };
+  return encodeRejoinTarget({ progressM, stopStatuses, detour }, { line, stops });
 }

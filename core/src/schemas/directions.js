@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { geometrySchema, pointSchema } from './common.js';
+import { geometrySchema, idSchema, pointSchema } from './common.js';
 import {
+  MAX_DISTANCE_M,
   MAX_LOOP_DISTANCE_M,
   MIN_LOOP_DISTANCE_M,
   routeOptionsSchema,
+  routeVersionSchema,
   stopSchema,
 } from './route.js';
 
@@ -31,4 +33,13 @@ export const rejoinRequestSchema = routeOptionsSchema.extend({
   targetGeometry: geometrySchema.max(MAX_TARGET_GEOMETRY_LENGTH),
   targetStartM: z.number().min(0),
   closure: z.object({ location: pointSchema, headingDeg: bearingSchema }).nullish(),
+});
+
+/** Body of `POST /directions/rejoin` that names a saved route in place of a target line. */
+export const routeRejoinRequestSchema = z.object({
+  location: pointSchema,
+  headingDeg: bearingSchema.nullish(),
+  routeId: idSchema,
+  routeVersion: routeVersionSchema.optional(),
+  progressM: z.number().min(0).max(MAX_DISTANCE_M),
 });

@@ -1,7 +1,11 @@
-import { loopRequestSchema, rejoinRequestSchema } from '@cavalcade/core/schemas/directions';
+import {
+  loopRequestSchema,
+  rejoinRequestSchema,
+  routeRejoinRequestSchema,
+} from '@cavalcade/core/schemas/directions';
 import { directionsRequestSchema } from '@cavalcade/core/schemas/route';
 import { Router } from 'express';
-import { planLoop, planRejoin, planRoute } from '../../services/directions.js';
+import { planLoop, planRejoin, planRoute, planRouteRejoin } from '../../services/directions.js';
 import { createDisconnectSignal, createRateLimit } from '../handlers.js';
 import { requireActor, requireUser } from '../middleware/authentication.js';
 
@@ -25,8 +29,14 @@ export function createDirectionsRouter(context) {
   });
 
   router.post('/directions/rejoin', requireActor, limitRejoining, async (request, response) => {
-    const input = rejoinRequestSchema.parse(request.body);
-    response.json(await planRejoin(context, input, { signal: createDisconnectSignal(response) }));
+    const signal = createDisconnectSignal(response);
+    if (request.body?.routeId) {
+      const input = routeRejoinRequestSchema.parse(request.body);
+      response.json(await planRouteRejoin(context, request.actor, input, { signal }));
+    } else {
+      const input = rejoinRequestSchema.parse(request.body);
+      response.json(await planRejoin(context, input, { signal }));
+    }
   });
 
   return router;
