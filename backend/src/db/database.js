@@ -6,6 +6,7 @@ import { toCamelCase } from '../naming.js';
 
 const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const CONNECTION_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0[123]|53300)$/;
 const CONNECTION_ERROR_MESSAGE =
   /Connection terminated|trying to connect|is not queryable|Query read timeout/;
@@ -42,6 +43,9 @@ function createPool(databaseUrl, queryTimeoutMs) {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
+    // A LISTEN connection sends no queries, so only a TCP probe can detect that its peer is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // A dropped connection rejects its pending query and the pool replaces it. Without these
   // listeners the accompanying `error` event would end the process.

@@ -222,3 +222,10 @@ describe('the production server, with failing mail and forecast services', () =>
     expect([(await response).status, await exitCode]).toEqual([201, 0]);
   });
 });
+
+test('the pool enables TCP keep-alive after 10 s of idle time', () => {
+  expect(server.context.database.pool.options).toMatchObject({
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
+});
