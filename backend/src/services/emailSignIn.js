@@ -10,7 +10,7 @@ import { upsertUser } from '../db/users.js';
 import { HttpError } from '../errors.js';
 import { computeSha256 } from '../hashing.js';
 import { renderTemplate } from '../templates/renderTemplate.js';
-import { consumeRateLimit } from './rateLimits.js';
+import { consumeRateLimit, refundRateLimit } from './rateLimits.js';
 import { completeSignIn } from './signIn.js';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -26,22 +26,33 @@ function hashCode(email, code) {
   return { emailHash: computeSha256(email), codeHash: computeSha256(`${email}:${code}`) };
 }
 
+function mailCode(context, email, code) {
+  const values = { code, lifetimeMinutes: EMAIL_CODE_LIFETIME_S / 60 };
+  return context.integrations.mailer.sendMail({
+    to: email,
+    subject: `${code} is your Cavalcade code`,
+    text: renderTemplate('signInCodeText.njk', values),
+    html: renderTemplate('signInCodeHtml.njk', values),
+  });
+}
+
 /** Mails a new code to `email`. The reply is the same whether or not an account exists. */
 export async function sendEmailCode(context, email) {
   await consumeRateLimit(context, RESEND_LIMIT, email);
   await consumeRateLimit(context, DAILY_RESEND_LIMIT, email);
 
   const code = generateCode();
+  try {
+    await mailCode(context, email, code);
+  } catch (error) {
+    await refundRateLimit(context, RESEND_LIMIT, email);
+    await refundRateLimit(context, DAILY_RESEND_LIMIT, email);
+    throw error;
+  }
+
+  // Stored only once sent, because a refunded request must not grant new attempts.
   const expiresAt = addSeconds(context.getNow(), EMAIL_CODE_LIFETIME_S);
   await upsertEmailCode(context.database, { ...hashCode(email, code), expiresAt });
-
-  const values = { code, lifetimeMinutes: EMAIL_CODE_LIFETIME_S / 60 };
-  await context.integrations.mailer.sendMail({
-    to: email,
-    subject: `${code} is your Cavalcade code`,
-    text: renderTemplate('signInCodeText.njk', values),
-    html: renderTemplate('signInCodeHtml.njk', values),
-  });
   return { expiresInS: EMAIL_CODE_LIFETIME_S };
 }
 

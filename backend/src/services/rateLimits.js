@@ -3,12 +3,8 @@ import { deleteRateLimitsBefore } from '../db/rateLimits.js';
 import { HttpError } from '../errors.js';
 import { computeSha256 } from '../hashing.js';
 
-/**
- * Counts one use of `limit` (`{ name, maxCount, windowS }`) by `subject` on all servers, and
- * throws a 429 beyond it. It takes its own connection, so call it outside any transaction.
- */
-export async function consumeRateLimit(context, limit, subject) {
-  const limiter = new RateLimiterPostgres({
+function createLimiter(context, limit) {
+  return new RateLimiterPostgres({
     storeClient: context.database.pool,
     storeType: 'pool',
     tableName: 'rate_limits',
@@ -18,15 +14,31 @@ export async function consumeRateLimit(context, limit, subject) {
     points: limit.maxCount,
     duration: limit.windowS,
   });
+}
+
+// Subjects include email and IP addresses, so only their digest is stored.
+function hashSubject(subject) {
+  return computeSha256(subject).toString('base64url');
+}
+
+/**
+ * Counts one use of `limit` (`{ name, maxCount, windowS }`) by `subject` on all servers, and
+ * throws a 429 beyond it. It takes its own connection, so call it outside any transaction.
+ */
+export async function consumeRateLimit(context, limit, subject) {
   try {
-    // Subjects include email and IP addresses, so only their digest is stored.
-    await limiter.consume(computeSha256(subject).toString('base64url'));
+    await createLimiter(context, limit).consume(hashSubject(subject));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     const retryAfterS = Math.ceil(rejection.msBeforeNext / 1000);
     const message = `The ${limit.name} limit of ${limit.maxCount} per ${limit.windowS} s is exceeded; retry after ${retryAfterS} s`;
     throw new HttpError(429, 'rateLimited', message, { retryAfterS });
   }
+}
+
+/** Undoes one `consumeRateLimit`. Call it outside any transaction too. */
+export async function refundRateLimit(context, limit, subject) {
+  await createLimiter(context, limit).reward(hashSubject(subject));
 }
 
 export function deleteExpiredRateLimits(context) {

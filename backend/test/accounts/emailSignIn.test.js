@@ -1,5 +1,7 @@
 import { signInReplySchema } from '@cavalcade/core/schemas/account';
 import { createDraft } from '@cavalcade/core/test/support/drafts';
+import { jest } from '@jest/globals';
+import { HttpError } from '../../src/errors.js';
 import { createMailer } from '../../src/integrations/mailer.js';
 import { deleteExpiredCredentials } from '../../src/services/credentialCleanup.js';
 import { createDrive, joinAsGuest } from '../support/drives.js';
@@ -7,7 +9,7 @@ import { createEmailAddress, requestEmailCode, signInByEmail } from '../support/
 import { startSmtpInbox } from '../support/smtpInbox.js';
 import { setUpTestServer } from '../support/testServer.js';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ settings: { LOG_LEVEL: 'silent' } });
 let email;
 
 beforeEach(() => {
@@ -67,6 +69,34 @@ describe('requesting a code', () => {
     const sending = mailer.sendMail({ to: email, subject: 'Code', text: '123456' });
 
     await expect(sending).rejects.toMatchObject({ status: 503, code: 'mailUnavailable' });
+  });
+});
+
+describe('a mail that could not be sent', () => {
+  async function requestCodesDuringOutage(requestCount) {
+    const sendMail = jest
+      .spyOn(server.context.integrations.mailer, 'sendMail')
+      .mockRejectedValue(new HttpError(503, 'mailUnavailable', 'The SMTP server is down'));
+    for (let count = 0; count < requestCount; count++) {
+      await server.client.post('/auth/email/request').send({ email });
+    }
+    sendMail.mockRestore();
+  }
+
+  test('counts toward neither limit of the address', async () => {
+    await requestCodesDuringOutage(20);
+
+    const response = await server.client.post('/auth/email/request').send({ email });
+
+    expect(response.status).toBe(200);
+  });
+
+  test('leaves the earlier code valid', async () => {
+    const code = await requestEmailCode(server, email);
+
+    await requestCodesDuringOutage(1);
+
+    expect((await verifyCode(code)).status).toBe(200);
   });
 });
 
