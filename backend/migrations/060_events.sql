@@ -1,3 +1,5 @@
+CREATE EXTENSION IF NOT EXISTS cube;
+
 CREATE TABLE events (
   id uuid PRIMARY KEY,
   -- The columns that lists filter on come first, where a scan reads them fastest.
@@ -35,6 +37,8 @@ CREATE TABLE events (
 -- Reads in date order and tests the other filters inside the index.
 CREATE INDEX ON events (starts_at, id, expires_at, previous_expires_at, kind, lat, lon);
 CREATE INDEX ON events (lat, lon, expires_at, previous_expires_at, kind);
+-- Reads in order of distance from any point on Earth.
+CREATE INDEX ON events USING gist (cube(ARRAY[unit_x, unit_y, unit_z]));
 CREATE INDEX ON events (series_key, starts_at);
 CREATE INDEX ON events (source);
 CREATE INDEX ON events USING gin (terms) WITH (fastupdate = off);

@@ -9,6 +9,10 @@ const DISTANCE_M = `CASE WHEN $1::float8 IS NOT NULL THEN
     unit_x * (cosd($1) * cosd($2)) + unit_y * (cosd($1) * sind($2)) + unit_z * sind($1)))))::integer
   END`;
 
+// The straight line through the Earth. It grows with `DISTANCE_M`, and an index sorts by it.
+const CHORD_LENGTH = `cube(ARRAY[unit_x, unit_y, unit_z])
+  <-> cube(ARRAY[cosd($1) * cosd($2), cosd($1) * sind($2), sind($1)])`;
+
 // PostgreSQL plans each request with its values, so a condition on a null parameter costs nothing.
 const FILTER = `lat BETWEEN $3 AND $4 AND lon BETWEEN $5 AND $6
   AND expires_at > $7
@@ -50,18 +54,27 @@ export function selectEventsByDate(database, filter, { after, limit }) {
   );
 }
 
-/** Like `selectEventsByDate`, in order of distance from `filter.origin`. */
-export function selectEventsByDistance(database, filter, { after, limit }) {
+function selectNearestEvents(database, filter, { after, limit }, selectionOrder) {
   return database.queryRows(
     `SELECT ${SUMMARY_COLUMNS}, distance_m FROM events JOIN (
        SELECT id, ${DISTANCE_M} AS distance_m FROM events
        WHERE ${FILTER} AND ($15::timestamptz IS NULL
          OR (${DISTANCE_M}, starts_at, id) > ($17::integer, $15, $16::uuid))
-       ORDER BY distance_m, starts_at, id LIMIT $14
+       ORDER BY ${selectionOrder} LIMIT $14
      ) nearest USING (id)
      ORDER BY distance_m, starts_at, id`,
     [...listFilterValues(filter), limit, after?.startsAt, after?.id, after?.distanceM],
   );
+}
+
+/** Like `selectEventsByDate`, in order of distance from `filter.origin`. */
+export function selectEventsByDistance(database, filter, page) {
+  return selectNearestEvents(database, filter, page, 'distance_m, starts_at, id');
+}
+
+/** Like `selectEventsByDistance`, but the choice among events of the last distance is arbitrary. */
+export function selectEventsByChordLength(database, filter, page) {
+  return selectNearestEvents(database, filter, page, CHORD_LENGTH);
 }
 
 export function selectEvent(database, eventId) {

@@ -5,6 +5,7 @@ import { max as getLatestDate } from 'date-fns/max';
 import { z } from 'zod';
 import {
   selectEvent,
+  selectEventsByChordLength,
   selectEventsByDate,
   selectEventsByDistance,
   selectLaterDates,
@@ -59,6 +60,16 @@ function buildFilter(context, actor, query) {
   return radiusM ? limitToRadius(filter, radiusM) : filter;
 }
 
+/** Reads two pages from the index, which is exact unless a tie reaches the end of the second. */
+async function findNearestEventsWorldwide(database, filter, page) {
+  const limit = page.limit * 2;
+  const events = await selectEventsByChordLength(database, filter, { ...page, limit });
+  const isTieTruncated =
+    events.length === limit && events.at(-1).distanceM === events[page.limit - 1].distanceM;
+  if (isTieTruncated) return selectEventsByDistance(database, filter, page);
+  return events.slice(0, page.limit);
+}
+
 /** Searches growing circles, so that a page rarely needs the distance of every event. */
 async function findNearestEvents(database, filter, page) {
   const radiiM = SEARCH_STEPS_M.map((stepM) => (page.after?.distanceM ?? 0) + stepM);
@@ -67,7 +78,10 @@ async function findNearestEvents(database, filter, page) {
     const events = await selectEventsByDistance(database, limitToRadius(filter, radiusM), page);
     if (events.length === page.limit) return events;
   }
-  return selectEventsByDistance(database, filter, page);
+  // A word or an area can match so few events that the whole distance index would be read.
+  const isSelective = Boolean(filter.termQuery) || filter.bounds !== WORLD_BOUNDS;
+  if (isSelective) return selectEventsByDistance(database, filter, page);
+  return findNearestEventsWorldwide(database, filter, page);
 }
 
 /** Searches the next days first, so that a common word does not need all its matches sorted. */

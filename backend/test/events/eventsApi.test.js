@@ -90,3 +90,32 @@ test('answers 404 for an unknown event', async () => {
 
   expect(status).toBe(404);
 });
+
+describe('events at the same distance from overseas', () => {
+  const source = 'Harbor Club';
+  const titles = ['Alfa', 'BMW', 'Corvette', 'Datsun', 'Edsel', 'Ferrari', 'Ginetta', 'Honda'];
+
+  // Each later event is about a centimeter nearer, so the index holds them in reverse order.
+  beforeAll(() => {
+    const rows = titles.map((title, index) => ({
+      title,
+      date: `2047-07-0${index + 1}`,
+      address: 'Bangor, ME',
+      lat: 44.8,
+      lon: (-68.77 + index * 1e-7).toFixed(7),
+    }));
+    return importEventRows(server.context, rows, { source });
+  });
+
+  afterAll(() =>
+    server.context.database.queryRows('DELETE FROM events WHERE source = $1', [source]),
+  );
+
+  test.each([1, 4, 30])('are listed by date in pages of %i', async (limit) => {
+    const query = { lat: 51.5, lon: 0, sort: 'distance', limit };
+
+    const events = await fetchAllItems(server, '/events', query);
+
+    expect(events.slice(0, titles.length).map((event) => event.title)).toEqual(titles);
+  });
+});
