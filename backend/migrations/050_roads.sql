@@ -52,6 +52,14 @@ CREATE TABLE reviews (
 );
 CREATE INDEX ON reviews (road_id, updated_at, id);
 
+CREATE TABLE review_reports (
+  review_id uuid NOT NULL REFERENCES reviews ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (review_id, user_id)
+);
+CREATE INDEX ON review_reports (user_id);
+
 -- A trigger also sees the reviews that an account deletion removes by cascade.
 CREATE FUNCTION update_road_rating() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

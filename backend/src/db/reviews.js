@@ -32,12 +32,17 @@ export function selectStarCounts(database, roadId) {
   );
 }
 
-export function selectRoadReviews(database, { roadId, viewerId }, { after, limit }) {
+/** Leaves out the reviews that `viewerId` has reported, and those that enough users have. */
+export function selectRoadReviews(database, filter, { after, limit }) {
+  const { roadId, viewerId, reportThreshold } = filter;
   return database.queryRows(
     `SELECT ${REVIEW_COLUMNS}, user_id IS NOT DISTINCT FROM $2 AS is_mine FROM reviews
      WHERE road_id = $1 AND ($3::timestamptz IS NULL OR (updated_at, id) < ($3, $4::uuid))
+       AND NOT EXISTS (SELECT 1 FROM review_reports
+         WHERE review_id = reviews.id AND review_reports.user_id = $2)
+       AND (SELECT count(*) FROM review_reports WHERE review_id = reviews.id) < $6
      ORDER BY updated_at DESC, id DESC LIMIT $5`,
-    [roadId, viewerId, after?.updatedAt, after?.id, limit],
+    [roadId, viewerId, after?.updatedAt, after?.id, limit, reportThreshold],
   );
 }
 
@@ -49,5 +54,16 @@ export function selectUserReviews(database, userId, { after, limit }) {
      WHERE user_id = $1 AND ($2::timestamptz IS NULL OR (updated_at, reviews.id) < ($2, $3::uuid))
      ORDER BY updated_at DESC, reviews.id DESC LIMIT $4`,
     [userId, after?.updatedAt, after?.id, limit],
+  );
+}
+
+/** Returns null if the review does not exist, or if `userId` wrote it. */
+export function upsertReviewReport(database, { userId, reviewId, now }) {
+  return database.queryRow(
+    `INSERT INTO review_reports (review_id, user_id, created_at)
+     SELECT id, $1, $3 FROM reviews WHERE id = $2 AND user_id <> $1
+     ON CONFLICT (review_id, user_id) DO UPDATE SET created_at = $3
+     RETURNING review_id`,
+    [userId, reviewId, now],
   );
 }

@@ -5,18 +5,22 @@ import {
   selectRoadReviews,
   selectUserReviews,
   upsertReview,
+  upsertReviewReport,
 } from '../db/reviews.js';
 import { createNotFoundError } from '../errors.js';
 import { loadPage } from './pagination.js';
 import { requireRoad } from './roads.js';
 
+// A review with this many reports is hidden from everyone.
+const REPORT_THRESHOLD = 3;
 const sortKeySchema = z.object({ updatedAt: dateTimeSchema, id: idSchema });
 
 /** Reviews are public, so they hold nothing about their author. `actor` may be null. */
 export async function listRoadReviews(context, actor, roadId, query) {
   await requireRoad(context, roadId);
+  const filter = { roadId, viewerId: actor?.userId, reportThreshold: REPORT_THRESHOLD };
   return loadPage(query, sortKeySchema, (page) =>
-    selectRoadReviews(context.database, { roadId, viewerId: actor?.userId }, page),
+    selectRoadReviews(context.database, filter, page),
   );
 }
 
@@ -36,4 +40,11 @@ export async function saveReview(context, { userId }, roadId, { stars, text }) {
 
 export async function deleteReview(context, actor, roadId) {
   await deleteReviewRow(context.database, actor.userId, roadId);
+}
+
+/** Reports the review of another user. Repeated reports by one user count once. */
+export async function reportReview(context, { userId }, reviewId) {
+  const now = context.getNow();
+  const report = await upsertReviewReport(context.database, { userId, reviewId, now });
+  if (!report) throw createNotFoundError('The review');
 }

@@ -112,6 +112,7 @@ export const ENDPOINT_STATUSES = {
   'POST /roads/driven': [200, 200, 403, 200, 401],
   'PUT /roads/:id/review': [200, 200, 403, 200, 401],
   'DELETE /roads/:id/review': [204, 204, 403, 204, 401],
+  'POST /reviews/:id/report': [204, 204, 403, 204, 401],
   'GET /me/reviews': [200, 200, 403, 200, 401],
   'GET /billing': [200, 200, 403, 200, 401],
   'GET /me': [200, 200, 403, 200, 401],

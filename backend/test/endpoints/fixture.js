@@ -8,6 +8,7 @@ import { joinDrive } from '../../src/services/attendance.js';
 import { createDrive } from '../../src/services/drives.js';
 import { createGuestSession } from '../../src/services/guests.js';
 import { createRecording } from '../../src/services/recordings.js';
+import { saveReview } from '../../src/services/reviews.js';
 import { createRoute } from '../../src/services/routes.js';
 import { addPhoto } from '../../src/services/vehiclePhotos.js';
 import { createVehicle } from '../../src/services/vehicles.js';
@@ -55,6 +56,7 @@ export function setUpEndpointServer() {
     await importTestRegion(server.context);
     await addSampleTraffic(server.context, ORIGIN);
     server.roadId = await insertCuratedRoad(server.context);
+    server.reviewId = (await createReview(server.context, server.roadId)).id;
     server.eventId = (await createEvent(server.context)).id;
   });
   return server;
@@ -63,6 +65,10 @@ export function setUpEndpointServer() {
 async function createActor(context, options) {
   const user = await insertTestUser(context, options);
   return { ...user, userId: user.id };
+}
+
+async function createReview(context, roadId) {
+  return saveReview(context, await createActor(context), roadId, { stars: 4, text: 'Repaved' });
 }
 
 function saveRoute(context, owner, title) {
@@ -94,7 +100,7 @@ async function createApproval(context, owner, drive) {
 }
 
 /** A caller for each of `ROLES`, and one record of each kind that belongs to the owner. */
-export async function createFixture({ context, url, roadId, eventId }) {
+export async function createFixture({ context, url, roadId, reviewId, eventId }) {
   const owner = await createActor(context, { displayName: PRIVATE_TEXT, isSubscriber: true });
   const route = await saveRoute(context, owner, 'Lake Road');
   const drive = await createDrive(context, owner, { ...DRIVE_INPUT, routeId: route.id });
@@ -103,6 +109,7 @@ export async function createFixture({ context, url, roadId, eventId }) {
   return {
     url,
     roadId,
+    reviewId,
     eventId,
     route,
     drive,

@@ -104,6 +104,7 @@ function createPath(pattern, method, fixture) {
     .replace('/approvals/:id', `/approvals/${fixture.approval.id}`)
     .replace('/approval-requests/:id', `/approval-requests/${attendee.approvalRequestId}`)
     .replace('/roads/:id', `/roads/${fixture.roadId}`)
+    .replace('/reviews/:id', `/reviews/${fixture.reviewId}`)
     .replace('/events/:id', `/events/${fixture.eventId}`)
     .replace(':attendeeId', attendee.attendance.id)
     .replace(':shareToken', drive.shareToken)

@@ -135,3 +135,72 @@ test('refuses a review of an unknown road', async () => {
 
   expect(response.status).toBe(404);
 });
+
+test('refuses a report from the author of the review', async () => {
+  const author = await createReviewer({ stars: 4 });
+  const { myReview } = await fetchRoad(author);
+
+  const response = await author.client.post(`/reviews/${myReview.id}/report`);
+
+  expect(response.status).toBe(404);
+});
+
+describe('a reported review', () => {
+  let author;
+  let reportPath;
+
+  beforeEach(async () => {
+    author = await createReviewer({ stars: 1, text: 'Buy cheap tires' });
+    reportPath = `/reviews/${(await fetchRoad(author)).myReview.id}/report`;
+  });
+
+  async function createReporter() {
+    const user = await server.createUser();
+    await user.client.post(reportPath).expect(204);
+    return user;
+  }
+
+  function createReporters(count) {
+    return Promise.all(Array.from({ length: count }, createReporter));
+  }
+
+  async function fetchReviews(viewer = server) {
+    return (await viewer.client.get(`${roadPath}/reviews`).expect(200)).body.items;
+  }
+
+  test('is hidden from its reporter at once', async () => {
+    const reporter = await createReporter();
+
+    expect(await fetchReviews(reporter)).toEqual([]);
+  });
+
+  test('is hidden from everyone after three reports', async () => {
+    await createReporters(3);
+
+    expect(await fetchReviews()).toEqual([]);
+  });
+
+  test('stays public when the third report is a repeat', async () => {
+    const [reporter] = await createReporters(2);
+
+    await reporter.client.post(reportPath).expect(204);
+
+    expect(await fetchReviews()).toHaveLength(1);
+  });
+
+  test('stays hidden after an edit', async () => {
+    await createReporters(3);
+
+    await putReview(author, { stars: 1, text: 'Buy cheaper tires' }).expect(200);
+
+    expect(await fetchReviews()).toEqual([]);
+  });
+
+  test('loses the report of a deleted account', async () => {
+    const [reporter] = await createReporters(3);
+
+    await reporter.client.delete('/me').expect(204);
+
+    expect(await fetchReviews()).toHaveLength(1);
+  });
+});

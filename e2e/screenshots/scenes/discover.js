@@ -94,6 +94,13 @@ export default [
     },
   },
   {
+    name: 'road-review-report',
+    async show(scene) {
+      await openRoad(scene);
+      await scene.page.getByRole('button', { name: 'Report review' }).first().click();
+    },
+  },
+  {
     name: 'road-review-form',
     async show(scene) {
       await openRoad(scene);

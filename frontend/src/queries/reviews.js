@@ -13,6 +13,10 @@ function getReviewPath(roadId) {
   return `/roads/${roadId}/review`;
 }
 
+function getReportPath(reviewId) {
+  return `/reviews/${reviewId}/report`;
+}
+
 export function useRoadReviews(roadId) {
   return usePagedQuery({
     queryKey: [...ROADS_KEY, 'reviews', roadId],
@@ -52,5 +56,21 @@ export function useDeleteReview({ id, name }) {
     path: getReviewPath(id),
     label: t('discover.review.writes.delete', { name }),
     invalidates: [ROADS_KEY, MY_REVIEWS_KEY],
+  }));
+}
+
+/** Returns `hasUnsentReport(review)`. Once a report is sent, the server leaves the review out. */
+export function useHasUnsentReport() {
+  const writes = useSelector(selectPendingWrites);
+  return (review) => writes.some(({ path }) => path === getReportPath(review.id));
+}
+
+export function useReportReview({ name }) {
+  const { t } = useTranslation();
+  return useWrite((review) => ({
+    method: 'POST',
+    path: getReportPath(review.id),
+    label: t('discover.review.writes.report', { name }),
+    invalidates: [ROADS_KEY],
   }));
 }

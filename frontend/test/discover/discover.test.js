@@ -223,6 +223,43 @@ describe('Road detail', () => {
   });
 });
 
+describe('Reporting a review', () => {
+  const spamText = 'Buy cheap tires';
+
+  async function openRoadWithSpam(options) {
+    const roadId = await server.callBackend('test/support/roads.js', 'insertCuratedRoad', {
+      lines: ['0,200000 0,203000'],
+    });
+    const author = await server.createUser();
+    await author.client.put(`/roads/${roadId}/review`, { stars: 1, text: spamText });
+    const app = await renderScreen('RoadDetail', { roadId }, options);
+    await screen.findByText(spamText);
+    return app;
+  }
+
+  test.each([
+    ['with signal', true],
+    ['without signal', false],
+  ])('hides it %s', async (_description, isOnline) => {
+    const { network } = await openRoadWithSpam();
+    network.isOnline = isOnline;
+
+    await pressControl('Report review');
+    await pressControl('Report');
+
+    await screen.findByText(/now hidden from you/);
+    await waitFor(() => expect(screen.queryByText(spamText)).toBeNull());
+  });
+
+  test('asks a signed-out visitor to sign in', async () => {
+    await openRoadWithSpam({ user: null });
+
+    await pressControl('Report review');
+
+    expect(await screen.findByText('Sign in to report a review.')).toBeOnTheScreen();
+  });
+});
+
 describe('My reviews', () => {
   beforeEach(async () => {
     await user.client.put(`/roads/${notchRoad.id}/review`, { stars: 2, text: 'Potholes' });

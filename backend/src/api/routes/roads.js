@@ -12,6 +12,7 @@ import {
   deleteReview,
   listOwnReviews,
   listRoadReviews,
+  reportReview,
   saveReview,
 } from '../../services/reviews.js';
 import { getRoad, getRoadDraft, listRoadRegions, listRoads } from '../../services/roads.js';
@@ -31,6 +32,7 @@ export function createRoadsRouter(context) {
   const router = Router();
   const limitBrowsing = createRateLimit(context, BROWSING_LIMIT);
   const limitMatching = createRateLimit(context, MATCHING_LIMIT);
+  const limitReviewing = createRateLimit(context, REVIEW_LIMIT);
 
   router.get('/roads', limitBrowsing, async (request, response) => {
     response.json(await listRoads(context, roadListQuerySchema.parse(request.query)));
@@ -69,7 +71,7 @@ export function createRoadsRouter(context) {
   router.put(
     '/roads/:id/review',
     requireUser,
-    createRateLimit(context, REVIEW_LIMIT),
+    limitReviewing,
     createWriteHandler(context, (request) => {
       const input = reviewInputSchema.parse(request.body);
       return saveReview(context, request.actor, getIdParameter(request), input);
@@ -81,6 +83,15 @@ export function createRoadsRouter(context) {
     requireUser,
     createWriteHandler(context, (request) =>
       deleteReview(context, request.actor, getIdParameter(request)),
+    ),
+  );
+
+  router.post(
+    '/reviews/:id/report',
+    requireUser,
+    limitReviewing,
+    createWriteHandler(context, (request) =>
+      reportReview(context, request.actor, getIdParameter(request)),
     ),
   );
 

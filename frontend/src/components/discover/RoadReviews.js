@@ -1,26 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens';
 import Button from '../ui/Button';
 import ErrorNotice from '../ui/ErrorNotice';
 import QueryState from '../ui/QueryState';
-import RowGroup from '../ui/RowGroup';
 import Section from '../ui/Section';
+import OtherReviews from './OtherReviews';
 import OwnReviewCard from './OwnReviewCard';
 import RatingSummary from './RatingSummary';
-import ReviewContent from './ReviewContent';
-
-function renderOtherReviews(reviews) {
-  const otherReviews = reviews.filter((review) => !review.isMine);
-  if (otherReviews.length === 0) return null;
-  return (
-    <RowGroup>
-      {otherReviews.map((review) => (
-        <ReviewContent key={review.id} review={review} style={styles.review} />
-      ))}
-    </RowGroup>
-  );
-}
 
 /** `query` is the result of `useRoadReviews`. */
 export default function RoadReviews({ road, query }) {
@@ -34,7 +19,7 @@ export default function RoadReviews({ road, query }) {
         prompt={t('discover.review.prompt')}
       />
       <QueryState query={query} skeletonHeights={[96]}>
-        {renderOtherReviews}
+        {(reviews) => <OtherReviews road={road} reviews={reviews} />}
       </QueryState>
       {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
       {query.hasNextPage && (
@@ -48,7 +33,3 @@ export default function RoadReviews({ road, query }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  review: { padding: spacing.lg },
-});
