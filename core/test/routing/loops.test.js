@@ -1,5 +1,5 @@
 import { getBounds, getBoundsCenter } from '../../src/geometry/bounds.js';
-import { decodePolyline } from '../../src/geometry/polyline.js';
+import { decodePolyline, encodePolyline } from '../../src/geometry/polyline.js';
 import { planDirections } from '../../src/routing/directions.js';
 import { generateLoop } from '../../src/routing/loops.js';
 import { buildGraphFromAscii } from '../support/asciiGraph.js';
@@ -76,6 +76,27 @@ test.each([
   const drafts = SEEDS.map((seed) => planLoop({ start: points.O, bearingDeg: 90, seed }));
 
   expect(drafts.flatMap(listRoadNames)).not.toContain(roadName);
+});
+
+test.each(['ACDB', 'AEFB'])('prefers the well-rated road %s to its equal', (roadName) => {
+  const map = `
+      C---D
+    A       B
+    | E---F |
+    G---S---H
+  `;
+  const ways = nameWays({ ACDB: {}, AEFB: {}, AGSHB: {} });
+  const ring = buildGraphFromAscii(map, { ways, gridSizeM: 1000 });
+  const geometry = encodePolyline([...roadName].map((name) => ring.points[name]));
+
+  const draft = generateLoop(ring.graph, {
+    start: ring.points.S,
+    targetDistanceM: 22_000,
+    seed: 1,
+    ratedRoads: [{ geometry, ratingAvg: 5 }],
+  });
+
+  expect(listRoadNames(draft)).toContain(roadName);
 });
 
 test('repeats only the access road of a start on a dead end', () => {
