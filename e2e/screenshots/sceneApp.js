@@ -48,8 +48,10 @@ export function createSceneApp(page, { appUrl, apiUrl }) {
     },
 
     /** Makes API requests whose path starts with `pathPrefix` fail, as without signal. */
-    failRequests(pathPrefix = '') {
-      return interceptRequests(pathPrefix, (route) => route.abort());
+    async failRequests(pathPrefix = '') {
+      // A successful health probe would make the app load the failed requests again.
+      await interceptRequests('/health', (route) => route.abort());
+      await interceptRequests(pathPrefix, (route) => route.abort());
     },
 
     /** Leaves those requests unanswered, to show a loading state. */

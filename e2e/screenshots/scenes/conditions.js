@@ -105,7 +105,7 @@ export default [
     name: 'conditions-no-signal',
     async show(scene) {
       await scene.app.failRequests('/conditions');
-      await openConditions(scene);
+      await openDrive(scene, 'Conditions', true);
     },
   },
   {

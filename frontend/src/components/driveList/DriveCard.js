@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useUnits } from '../../hooks/useUnits';
 import {
   formatAttendanceCounts,
@@ -29,6 +30,7 @@ function getBadgeProps({ status, isOrganizer, attendance }, t) {
 export default function DriveCard({ drive }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const units = useUnits();
   const badgeProps = getBadgeProps(drive, t);
   const start = formatDriveStart(drive);
@@ -49,7 +51,7 @@ export default function DriveCard({ drive }) {
       trailing={<DriveAvatars drive={drive} />}
     >
       <Text
-        variant={drive.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={isNarrow || drive.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
         color="onBrand"
         numberOfLines={4}
       >

@@ -1,14 +1,15 @@
 import { EVENT_SORTS } from '@cavalcade/core/schemas/event';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsSignedIn } from '../../store/session';
+import { spacing } from '../../theme/tokens';
 import PageTitle from '../layout/PageTitle';
 import SyncNotice from '../layout/SyncNotice';
 import IconButton from '../ui/IconButton';
 import SearchField from '../ui/SearchField';
 import SegmentPicker from '../ui/SegmentPicker';
-import WrapRow from '../ui/WrapRow';
 import EventFilterChips from './EventFilterChips';
 import RangeChip from './RangeChip';
 
@@ -44,13 +45,24 @@ export default function EventListHeader({ search }) {
             value={search.text}
             onChangeText={search.changeText}
           />
-          <WrapRow>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.chipRow}
+            contentContainerStyle={styles.chips}
+          >
             <EventFilterChips filters={search.filters} onChange={search.changeFilters} />
             {search.view === 'date' && <RangeChip search={search} />}
-          </WrapRow>
+          </ScrollView>
         </>
       )}
       {search.query.data && <SyncNotice />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chipRow: { marginHorizontal: -spacing.xl },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+});

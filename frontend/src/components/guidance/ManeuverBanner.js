@@ -14,6 +14,11 @@ const ICON_SIZE = 60;
 const MAX_FIGURE_LENGTH = 8;
 const MAX_TITLE_SCALE = 1.15;
 
+/** Keeps a line from breaking inside a final road number, such as "VT 108". */
+function attachRoadNumber(text) {
+  return text?.replace(/ (?=\d+\w?$)/, '\u00a0');
+}
+
 export default function ManeuverBanner({ summary, session, style }) {
   const { colors } = useTheme();
   const units = useUnits();
@@ -48,7 +53,7 @@ export default function ManeuverBanner({ summary, session, style }) {
           {title}
         </Text>
         <Text color={textColor} numberOfLines={2} style={styles.detail}>
-          {detail}
+          {attachRoadNumber(detail)}
         </Text>
       </View>
     </View>

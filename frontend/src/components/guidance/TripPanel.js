@@ -14,6 +14,8 @@ import Button from '../ui/Button';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
+const MAX_FIGURE_SCALE = 1.1;
+
 /** Arrival time, remaining stops and End. A tap or an upward swipe opens the drive's options. */
 export default function TripPanel({ summary, onEnd }) {
   const { t } = useTranslation();
@@ -41,8 +43,16 @@ export default function TripPanel({ summary, onEnd }) {
             onPress={showTripMenu}
             style={styles.figures}
           >
-            <Text color="textSecondary" numberOfLines={1} style={styles.remainder}>
-              <Text style={styles.time}>{clockTime}</Text> {dayPeriod} · {distance}
+            <Text
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+              style={styles.remainder}
+            >
+              <Text maxFontSizeMultiplier={MAX_FIGURE_SCALE} style={styles.time}>
+                {clockTime}
+              </Text>{' '}
+              {dayPeriod} · {distance}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {nextStopText}

@@ -40,7 +40,7 @@ export default function CoverHeader({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="onBrandSecondary" style={styles.subtitle}>
+          <Text variant="caption" color="onBrandSecondary" style={styles.title}>
             {subtitle}
           </Text>
         )}
@@ -53,6 +53,5 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
   backButton: { marginRight: 'auto' },
   titles: { gap: spacing.xs },
-  subtitle: { width: '66%' },
   title: { width: '56%' },
 });

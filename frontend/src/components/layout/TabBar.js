@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import { radii, shadows, sizes, spacing } from '../../theme/tokens';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
@@ -11,13 +12,17 @@ const FADE_LOCATIONS = [0, 0.6];
 
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useTheme();
+  // On a wide window the fade would cover a map and its credit.
+  const isWide = useIsWideWindow();
   return (
     <View style={[styles.position, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-      <LinearGradient
-        colors={[`${colors.page}00`, colors.page]}
-        locations={FADE_LOCATIONS}
-        style={[StyleSheet.absoluteFill, styles.fade]}
-      />
+      {!isWide && (
+        <LinearGradient
+          colors={[`${colors.page}00`, colors.page]}
+          locations={FADE_LOCATIONS}
+          style={[StyleSheet.absoluteFill, styles.fade]}
+        />
+      )}
       <View
         role="tablist"
         style={[styles.bar, { backgroundColor: colors.raised, borderColor: colors.divider }]}

@@ -1,8 +1,10 @@
 import { Text as NativeText } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { textVariants } from '../../theme/tokens';
+import { fonts, textVariants } from '../../theme/tokens';
 
 export const MAX_FONT_SCALE = 1.5;
+// Serif titles are large already, and would otherwise break inside a word.
+const MAX_SERIF_FONT_SCALE = 1.15;
 
 function getVariantStyle(variant, isFitted) {
   if (!isFitted) return textVariants[variant];
@@ -16,9 +18,10 @@ function getVariantStyle(variant, isFitted) {
 export default function Text({ variant = 'body', color = 'text', align, style, ...textProps }) {
   const { colors } = useTheme();
   const variantStyle = getVariantStyle(variant, textProps.adjustsFontSizeToFit);
+  const isSerif = variantStyle.fontFamily === fonts.serif;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isSerif ? MAX_SERIF_FONT_SCALE : MAX_FONT_SCALE}
       style={[variantStyle, { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
