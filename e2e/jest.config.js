@@ -1,6 +1,6 @@
 export default {
   globalSetup: './support/buildWebPlanner.js',
-  maxWorkers: 1,
+  maxWorkers: 2,
   testMatch: ['<rootDir>/*.test.js'],
   testTimeout: 90_000,
   transform: {},

@@ -44,6 +44,7 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   maxWorkers: Math.min(4, availableParallelism()),
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   testTimeout: 60_000,
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.js', '!**/*.android.test.js']),
