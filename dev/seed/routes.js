@@ -3,7 +3,7 @@ import { createRoute } from '@cavalcade/backend/services/routes';
 import { loopRequestSchema } from '@cavalcade/core/schemas/directions';
 import { directionsRequestSchema, routeInputSchema } from '@cavalcade/core/schemas/route';
 
-const ROUND_TRIP_DISTANCE_M = 90_000;
+const ROUND_TRIP_DISTANCE_M = 80_000;
 const SHORT_LOOP_DISTANCE_M = 55_000;
 const WEST_DEG = 270;
 const STOP_DETAILS = [

@@ -47,14 +47,22 @@ export function createSceneApp(page, { appUrl, apiUrl }) {
       return page.getByRole(role, { name, exact: true }).last().click();
     },
 
-    /** Makes API requests whose path starts with `pathPrefix` fail, as without signal. */
-    async failRequests(pathPrefix = '') {
-      // A successful health probe would make the app load the failed requests again.
-      await interceptRequests('/health', (route) => route.abort());
-      await interceptRequests(pathPrefix, (route) => route.abort());
+    /**
+     * Cuts the signal at the first API request whose path starts with `pathPrefix`. Any later
+     * success would make the app reload what failed. With a prefix, map tiles still load.
+     */
+    failRequests(pathPrefix = '') {
+      let hasSignal = true;
+      return interceptRequests('', (route) => {
+        const { pathname } = new URL(route.request().url());
+        const isMatch = pathname.startsWith(pathPrefix);
+        if (isMatch) hasSignal = false;
+        const isSparedTile = !isMatch && pathname.startsWith('/tiles');
+        return hasSignal || isSparedTile ? route.fallback() : route.abort();
+      });
     },
 
-    /** Leaves those requests unanswered, to show a loading state. */
+    /** Leaves requests under `pathPrefix` unanswered, to show a loading state. */
     stallRequests(pathPrefix) {
       return interceptRequests(pathPrefix, (route) => finishRequest(route.request()));
     },

@@ -68,6 +68,7 @@ export default [
     name: 'navigation-off-route-after-sunset',
     async show(scene) {
       await startRoundTrip(scene, { solarHour: 0 });
+      await advanceCar(scene.page, 400);
       await leaveRoute(scene.page);
       await scene.page.getByText(/^Back to the route · /).waitFor();
       await advanceCar(scene.page, 40);
@@ -77,7 +78,7 @@ export default [
     name: 'navigation-no-signal',
     async show(scene) {
       await startRoundTrip(scene);
-      await advanceCar(scene.page, 40);
+      await advanceCar(scene.page, 400);
       await scene.app.waitUntilIdle();
       await scene.app.failRequests();
       await leaveRoute(scene.page);

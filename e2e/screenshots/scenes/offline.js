@@ -35,7 +35,7 @@ async function driveWithoutSignal(scene, solarHour) {
   const { route } = await launchWithPack(scene);
   await app.failRequests();
   await startSimulatedDrive(page, { route, solarHour });
-  await advanceCar(page, 40);
+  await advanceCar(page, 400);
   await page.getByText('No signal · using offline map').waitFor();
 }
 

@@ -3,6 +3,7 @@ import { buildTimetable } from '@cavalcade/core/route/timing';
 import { formatDate, formatTime } from '@cavalcade/core/text/dateTime';
 import { formatDistance } from '@cavalcade/core/text/format';
 import { useTranslation } from 'react-i18next';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useUnits } from '../../hooks/useUnits';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatStopName } from '../../utils/stopDisplay';
@@ -15,11 +16,14 @@ import Text from '../ui/Text';
 function TimetableRow({ drive, entry, stopNumber }) {
   const { t } = useTranslation();
   const units = useUnits();
+  const isNarrow = useIsNarrowWindow();
   const { startsAt, timeZone } = drive;
   const { stop, arrivalMs, departureMs } = entry;
   const arrivalDate = formatDate(arrivalMs, timeZone);
+  const arrivalTime = formatTime(arrivalMs, timeZone);
   const facts = [
     arrivalDate !== formatDate(startsAt, timeZone) && arrivalDate,
+    isNarrow && arrivalTime,
     stop.kind === 'start' ? t('planner.stop.start') : formatDistance(stop.progressM, units),
     stop.kind === 'destination' && t('planner.stop.finish'),
     stop.purpose && t(`planner.purposes.${stop.purpose}`),
@@ -30,7 +34,7 @@ function TimetableRow({ drive, entry, stopNumber }) {
       leading={<NumberDisc number={stopNumber} />}
       title={formatStopName(stop, stopNumber)}
       subtitle={`${joinDetails(facts)}\n${stop.notes}`.trim()}
-      trailing={<Text variant="strong">{formatTime(arrivalMs, timeZone)}</Text>}
+      trailing={!isNarrow && <Text variant="strong">{arrivalTime}</Text>}
     />
   );
 }
