@@ -13,5 +13,5 @@ export default {
   userInterfaceStyle,
   ios: { bundleIdentifier: ios.bundleIdentifier },
   android: { package: android.package },
-  extra: { ...extra, apiPort: Number(process.env.PORT || 3000) },
+  extra,
 };

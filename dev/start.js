@@ -42,6 +42,7 @@ await runCommand(async () => {
   const expo = spawnExpo(['start', '--dev-client', '--port', METRO_PORT], {
     cwd: import.meta.dirname,
     stdio: 'inherit',
+    env: { EXPO_PUBLIC_API_PORT: String(server.context.config.port) },
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill(signal));
   const [exitCode] = await once(expo, 'exit');

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-const { hostUri, extra } = Constants.expoConfig;
+const [host] = Constants.expoConfig.hostUri.split(':');
 
 /** The API runs on the computer that serves the JavaScript, so a phone on its network finds it. */
-export const DEV_API_URL = `http://${hostUri.split(':')[0]}:${extra.apiPort}`;
+export const DEV_API_URL = `http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`;

@@ -1,6 +1,4 @@
-import Constants from 'expo-constants';
-
-const defaultUrl = `http://${window.location.hostname}:${Constants.expoConfig.extra.apiPort}`;
+const defaultUrl = `http://${window.location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 
 /** The screenshot runner stores the address of its own server. */
 export const DEV_API_URL = localStorage.getItem('cavalcade.apiUrl') ?? defaultUrl;
