@@ -37,6 +37,7 @@ export default [
       'import-x/ignore': ['node_modules', '\\.(json|png|wav|ttf|css)$'],
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],

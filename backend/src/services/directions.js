@@ -37,8 +37,9 @@ export async function planLoop(context, request, { signal } = {}) {
 async function requireRejoinPath(context, taskUrl, input, signal) {
   const options = { near: input.location, signal, isShort: true };
   const path = await context.roadData.runTask(taskUrl, input, options);
-  if (!path)
+  if (!path) {
     throw new InputError('rejoinNotFound', 'No known road leads from location to the route');
+  }
   return path;
 }
 

@@ -10,8 +10,9 @@ const PLAYBACK_RATES = [1, 4, 16, 64];
 function listCarControls(simulator, { isPlaying, playbackRate, isGpsLost, isRealGps }) {
   const { updateSettings } = simulator;
   const nextRate = PLAYBACK_RATES.find((rate) => rate > playbackRate) ?? PLAYBACK_RATES[0];
-  if (isRealGps)
+  if (isRealGps) {
     return [{ icon: 'car-cog', label: 'Simulate', onPress: () => simulator.setRealGps(false) }];
+  }
   return [
     {
       icon: isPlaying ? 'pause' : 'play',

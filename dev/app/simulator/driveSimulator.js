@@ -124,8 +124,9 @@ export function createDriveSimulator(realServices) {
     setSignalLost,
     setRealGps: async (isOn) => updateSettings({ isRealGps: await location.setRealGps(isOn) }),
     missTurn() {
-      if (!vehicle.detour)
+      if (!vehicle.detour) {
         vehicle = missNextTurn(vehicle, line, services.guidance.getRoute()?.maneuvers ?? []);
+      }
     },
     advanceBy(distanceM) {
       for (let drivenM = 0; drivenM < distanceM; drivenM += SPEED_MPS) runStep(SPEED_MPS);

@@ -46,8 +46,9 @@ export default function DescribeDriveScreen({ navigation }) {
   }
 
   function renderStep() {
-    if (plan.data)
+    if (plan.data) {
       return <DescribedDrive draft={plan.data} onEdit={plan.reset} onOpen={openInPlanner} />;
+    }
     if (plan.isPending) {
       return (
         <PlanningProgress

@@ -16,8 +16,9 @@ export default function EmailSignInScreen() {
   const requestCode = useRequestEmailCode();
   const submitEmail = handleSubmit(({ email }) => requestCode.mutate(email));
 
-  if (requestCode.isSuccess)
+  if (requestCode.isSuccess) {
     return <CodeStep email={requestCode.variables} onChangeEmail={requestCode.reset} />;
+  }
 
   return (
     <Screen

@@ -18,12 +18,14 @@ function Invitation({ shareToken }) {
   const attendedDriveId = query.data?.drive.attendance?.driveId;
 
   useEffect(() => {
-    if (isFocused && attendedDriveId)
+    if (isFocused && attendedDriveId) {
       navigation.replace('DriveDetail', { driveId: attendedDriveId });
+    }
   }, [navigation, isFocused, attendedDriveId]);
 
-  if (query.data && !isUnavailable)
+  if (query.data && !isUnavailable) {
     return <InvitationPreview invitation={query.data} onRefresh={query.refetch} />;
+  }
   const action = {
     label: t('drives.join.anotherLink'),
     onPress: () => navigation.setParams({ shareToken: undefined }),
@@ -40,7 +42,8 @@ function Invitation({ shareToken }) {
 }
 
 export default function JoinDriveScreen({ navigation, route: { params } }) {
-  if (params?.shareToken)
+  if (params?.shareToken) {
     return <Invitation key={params.shareToken} shareToken={params.shareToken} />;
+  }
   return <LinkEntry onFound={(shareToken) => navigation.setParams({ shareToken })} />;
 }

@@ -16,8 +16,9 @@ export default function RecordScreen() {
   if (isRecording && !hasStarted) setHasStarted(true);
   useSessionExit(hasStarted && !isRecording);
 
-  if (hasStarted)
+  if (hasStarted) {
     return <DrivingMode>{isRecording && <RecorderView session={session} />}</DrivingMode>;
+  }
   return (
     <AccountGate title={t('recording.title')} message={t('recording.signIn')}>
       <RecorderIntro />

@@ -29,8 +29,9 @@ export function findCachedDrive(queryClient, predicate) {
 function prefetchRoute({ api, queryClient }, drive) {
   const options = getRouteQueryOptions(api, { routeId: drive.routeId, driveId: drive.id });
   const cachedVersion = queryClient.getQueryData(options.queryKey)?.version ?? 0;
-  if (isDriveActive(drive) && cachedVersion < drive.routeVersion)
+  if (isDriveActive(drive) && cachedVersion < drive.routeVersion) {
     queryClient.prefetchQuery(options);
+  }
 }
 
 /** The react-query options of one drive, for screens and for services. */

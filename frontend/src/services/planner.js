@@ -52,8 +52,9 @@ export function createPlanner({ store, api }) {
     store.dispatch(startRouting());
     try {
       const draft = await api.post(request.path, request.body, { signal });
-      if (!signal.aborted)
+      if (!signal.aborted) {
         commitChange(request.createAction({ draft, plan: createPlan(draft, getState().plan) }));
+      }
     } catch ({ code, details }) {
       if (!signal.aborted) store.dispatch(finishRouting({ failure: { code, details } }));
     }

@@ -40,8 +40,9 @@ export function createMenuPresenter(mapTemplate) {
 
   return async function presentMenu(menu) {
     if (menu && menu.key === openMenu?.key) {
-      if (menu.type === 'list')
+      if (menu.type === 'list') {
         await openMenu.template.updateSections(convertSections(menu.sections));
+      }
       return;
     }
     if (openMenu) await closeMenu();

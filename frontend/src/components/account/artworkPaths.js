@@ -73,8 +73,9 @@ function buildLandscape() {
         0.45,
       );
       paths.minorRoads += formatPath([junction, laneEnd], 2, 0.6);
-      if (getNoise(column + 7, row) > 0.15)
+      if (getNoise(column + 7, row) > 0.15) {
         paths.woods += formatPath([junction, east, south, junction], 4, 0.7);
+      }
     }
   }
   return paths;

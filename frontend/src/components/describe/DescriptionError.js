@@ -6,8 +6,9 @@ import Notice from '../ui/Notice';
 export default function DescriptionError({ error, onRetry, onReplaceName }) {
   const { t } = useTranslation();
   const { name, suggestion } = error.details ?? {};
-  if (!suggestion)
+  if (!suggestion) {
     return <ErrorNotice error={error} onRetry={isTransientError(error) && onRetry} />;
+  }
   return (
     <Notice
       icon="map-marker-question-outline"

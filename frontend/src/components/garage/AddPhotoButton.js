@@ -28,11 +28,12 @@ export default function AddPhotoButton({ remainingCount, onAdd, style }) {
     },
     onError(error) {
       if (error.code !== 'cameraDenied') showError(error);
-      else
+      else {
         showToast(getErrorText(error), {
           label: t('openSettings'),
           onPress: () => Linking.openSettings(),
         });
+      }
     },
   });
 

@@ -75,8 +75,9 @@ export default function VehicleForm({ savedVehicle }) {
       confirmLabel: t('garage.removal.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       deleteVehicle.mutate(savedVehicle, { onSuccess: closeForm, onError: showError });
+    }
   }
 
   const deleteButton = savedVehicle && (

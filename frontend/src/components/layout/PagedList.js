@@ -22,8 +22,9 @@ export default function PagedList({
   const { colors } = useTheme();
 
   function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
       query.fetchNextPage();
+    }
   }
 
   function renderFooter() {

@@ -14,8 +14,9 @@ export function usePackDetail(pack) {
     (state) => status === 'downloading' && selectDownloadProgress(state),
   );
 
-  if (status === 'ready')
+  if (status === 'ready') {
     return t('offline.detail.ready', { size: formatSize(pack.file.byteCount) });
+  }
   if (status === 'stale') return t('offline.detail.stale');
   if (status === 'queued') {
     return t(isOnline ? 'offline.detail.queued' : 'offline.detail.queuedWithoutSignal');

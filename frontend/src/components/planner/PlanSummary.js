@@ -16,8 +16,9 @@ export default function PlanSummary() {
   const { plan, draft, isRouting } = useSelector(selectPlanner);
 
   function formatHeading() {
-    if (draft)
+    if (draft) {
       return `${formatDistance(draft.distanceM, units)} · ${formatDuration(draft.durationS, { isCompact: true })}`;
+    }
     if (plan.mode === 'loop') return t('planner.prompts.loop');
     return t(plan.stops.length === 0 ? 'planner.prompts.start' : 'planner.prompts.next');
   }

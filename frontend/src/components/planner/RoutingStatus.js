@@ -18,8 +18,9 @@ export default function RoutingStatus() {
 
   function getFailureAction() {
     if (failure.code === 'stopLimit') return null;
-    if (!STOP_FAILURE_CODES.includes(failure.code))
+    if (!STOP_FAILURE_CODES.includes(failure.code)) {
       return { label: t('retry'), onPress: planner.retryRouting };
+    }
     return history.length > 0 && { label: t('planner.undoStop'), onPress: planner.undoLastEdit };
   }
 

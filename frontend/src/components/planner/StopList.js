@@ -29,8 +29,9 @@ export default function StopList({ onAddStop, onSelectStop }) {
 
   function moveRow(fromIndex, toIndex) {
     drag.set(null);
-    if (fromIndex !== toIndex)
+    if (fromIndex !== toIndex) {
       planner.editPlan((current) => reorderStops(current, fromIndex, toIndex));
+    }
   }
 
   return (

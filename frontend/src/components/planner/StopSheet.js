@@ -41,8 +41,9 @@ export default function StopSheet({ stop, onClose }) {
   function closeSheet(finalEdit) {
     return handleSubmit((details) => {
       const isAutoNamed = stop.isAutoNamed && details.name === stop.name;
-      if (isDirty)
+      if (isDirty) {
         planner.editPlan((plan) => updateStop(plan, stop.id, { ...details, isAutoNamed }));
+      }
       if (finalEdit) planner.editPlan(finalEdit);
       onClose();
     })();

@@ -26,8 +26,9 @@ export default function NotificationScheduler({ syncNotifications }) {
     if (!hasDriveReminder) return undefined;
     return queryClient.getQueryCache().subscribe(({ action, query }) => {
       const isReply = action?.type === 'success' && !action.manual;
-      if (isReply && matchQuery({ queryKey: driveKeys.all }, query))
+      if (isReply && matchQuery({ queryKey: driveKeys.all }, query)) {
         refetch({ cancelRefetch: false });
+      }
     });
   }, [hasDriveReminder, queryClient, refetch]);
 

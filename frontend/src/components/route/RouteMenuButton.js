@@ -24,8 +24,9 @@ export default function RouteMenuButton({ route }) {
       confirmLabel: t('delete'),
       isDestructive: true,
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       deletion.mutate(route, { onSuccess: () => navigation.goBack(), onError: showError });
+    }
   }
 
   const items = [

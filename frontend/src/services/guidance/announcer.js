@@ -19,8 +19,9 @@ export function announceEffects(services, session, effects) {
   const { units, isHeadsetMode } = selectPreferences(store.getState());
   for (const effect of effects) {
     if (DEPARTURE_EFFECT_TYPES.includes(effect.type)) audio.cancelTopic(DIRECTIONS_TOPIC);
-    if (effect.type === 'chime' && !session.isMuted)
+    if (effect.type === 'chime' && !session.isMuted) {
       audio.playChime(effect.kind, { isHeadsetMode });
+    }
   }
   const options = { units, session };
   const speeches = effects.map((effect) => describeEffect(effect, options)).filter(Boolean);

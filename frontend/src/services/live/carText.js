@@ -6,8 +6,9 @@ import { getStopName } from '../guidance/stopText';
 
 /** "0.3 mi ahead", or the car's distance along the route if the viewer is not on it. */
 export function formatCarGap(car, units, format = formatDistance) {
-  if (car.gapM === null)
+  if (car.gapM === null) {
     return i18n.t('group.car.along', { distance: format(car.progressM, units) });
+  }
   const distance = format(car.gapM, units);
   return i18n.t(car.isAhead ? 'group.car.ahead' : 'group.car.behind', { distance });
 }

@@ -75,8 +75,9 @@ export function createLiveSession(services, { driveId, route, isGuided }) {
   }
 
   function setRoute(nextRoute) {
-    if (nextRoute.version !== group.route.version)
+    if (nextRoute.version !== group.route.version) {
       group = applyRoute(group, toGroupRoute(nextRoute));
+    }
     publishGroup();
   }
 

@@ -11,7 +11,8 @@ export async function createNonce() {
 /** The OAuth client id that the build holds under `settingName`. */
 export function requireClientId(settingName) {
   const clientId = Constants.expoConfig.extra[settingName];
-  if (!clientId)
+  if (!clientId) {
     throw new InputError('providerUnavailable', `${settingName} is not set in this build`);
+  }
   return clientId;
 }

@@ -43,8 +43,9 @@ export default function NativeMap({
       (marker) =>
         getDistanceM(marker, point) < getTouchRadiusM(point, zoom) && marker.kind !== 'puck',
     );
-    if (!(onMarkerPress && isOnMarker))
+    if (!(onMarkerPress && isOnMarker)) {
       dispatchMapPress({ point, zoom, lines, onPress, onLinePress });
+    }
   }
 
   return (

@@ -16,9 +16,9 @@ export function useNativeCamera({ camera, layout, onUserPan, onViewportChange })
     zoomRef.current = viewport.zoom;
     isGestureRef.current = false;
     setHeadingDeg(viewport.headingDeg);
-    if (durationMs > 0)
+    if (durationMs > 0) {
       mapRef.current.animateCamera(toNativeCamera(viewport), { duration: durationMs });
-    else mapRef.current.setCamera(toNativeCamera(viewport));
+    } else mapRef.current.setCamera(toNativeCamera(viewport));
   }
   const releaseCamera = useCamera({ camera, layout, isReady, moveCamera });
 
@@ -35,11 +35,12 @@ export function useNativeCamera({ camera, layout, onUserPan, onViewportChange })
     isGestureRef.current = false;
     onViewportChange?.(viewport);
     // A gesture can rotate the map. The read fails only if the map has been removed meanwhile.
-    if (viewport.isUserGesture)
+    if (viewport.isUserGesture) {
       mapRef.current.getCamera().then(
         ({ heading }) => setHeadingDeg(heading),
         () => {},
       );
+    }
   }
 
   const mapProps = {
