@@ -36,32 +36,32 @@ function findEventId({ seed }, title) {
 
 /** The list, after `prepare(scene)` and before `act(scene)`. */
 function createListScene(name, { prepare, act, getOptions, viewports }) {
-  async function show(scene) {
+  async function showScene(scene) {
     await prepare?.(scene);
     await openList(scene, getOptions?.(scene));
     await act?.(scene);
   }
-  return { name, viewports, show };
+  return { name, viewports, show: showScene };
 }
 
 function createDetailScene(name, title, { act, viewports } = {}) {
-  async function show(scene) {
+  async function showScene(scene) {
     await openEvent(scene, findEventId(scene, title));
     await act?.(scene);
   }
-  return { name, viewports, show };
+  return { name, viewports, show: showScene };
 }
 
 /** The event that has a reminder, on a device whose notification permission is `permission`. */
 function createPermissionScene(name, permission) {
-  async function act({ page }) {
+  async function setPermission({ page }) {
     await page.evaluate((value) => {
       const { notifier, queryClient } = globalThis.cavalcade.services;
       notifier.setPermission(value);
       return queryClient.invalidateQueries();
     }, permission);
   }
-  return createDetailScene(name, 'Autocross', { act });
+  return createDetailScene(name, 'Autocross', { act: setPermission });
 }
 
 function scrollToText(page, text) {
