@@ -75,6 +75,11 @@ export default [
       'react-hooks/rules-of-hooks': 'error',
     },
   },
+  {
+    // The peers are installed only when a benchmark first runs.
+    files: ['bench/**/*.js'],
+    rules: { 'import-x/no-unresolved': ['error', { ignore: ['^@turf/', '^@valhallajs/'] }] },
+  },
   restrictImports(['core/src/**/*.js'], ['node:*', 'react*', '@cavalcade/*', ...TOOLING_MODULES]),
   restrictImports(['backend/{src,scripts}/**/*.js'], ['@cavalcade/frontend', ...TOOLING_MODULES]),
   restrictImports(
