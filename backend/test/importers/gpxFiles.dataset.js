@@ -63,7 +63,7 @@ describe.each(samples)('$file', (expected) => {
   });
 });
 
-test('offers a three-day tour whole, then day by day', () => {
+test('lists a whole three-day tour before its days', () => {
   const { parts } = readGpxOutline(readSample('furkot-three-days.gpx'));
 
   expect(parts.map((part) => part.isWholeTrip)).toEqual([true, false, false, false]);

@@ -53,7 +53,7 @@ async function finishPurchase({ id }) {
   if (Platform.OS === 'ios') await StoreBilling.finishPurchase(id);
 }
 
-function subscribe(onPurchasesChanged) {
+function subscribeToPurchases(onPurchasesChanged) {
   const subscription = StoreBilling.addListener('onPurchasesChanged', onPurchasesChanged);
   return () => subscription.remove();
 }
@@ -67,6 +67,6 @@ export function createBilling() {
     restore,
     getUnfinishedPurchases: () => StoreBilling.getUnfinishedPurchases(),
     finishPurchase,
-    subscribe,
+    subscribe: subscribeToPurchases,
   };
 }
